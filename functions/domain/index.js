@@ -1,0 +1,4 @@
+export * from './input/index.js';
+export * from './plans/index.js';
+export * from './time/index.js';
+export * from './catalog/index.js';

@@ -1,0 +1,70 @@
+import { DAY_MS, getDayRange, HOUR_MS } from '../time/index.js';
+import { expandSchedule, sortByTime } from './expandPlan.js';
+import { MAX_PERIOD_DAYS } from './planFieldsSchema.js';
+import { getVersionRanges, groupVersionsBySeries } from './versions.js';
+
+/** A recorded intake replaces the nearest assumed dose within this distance. */
+const ASSUMED_DOSE_TOLERANCE_MS = 12 * HOUR_MS;
+
+/** Ranges to search for an adjacent occurrence. The last covers the longest gap of any plan. */
+const SEARCH_RANGES_MS = [2 * DAY_MS, (MAX_PERIOD_DAYS + 2) * DAY_MS];
+
+/** Returns the occurrences of all plans in [startAt, endAt), earliest first, versions resolved. */
+export function expandPlans({ plans, startAt, endAt }) {
+  const occurrenceLists = groupVersionsBySeries(plans)
+    .flatMap((versions) => getVersionRanges({ versions, startAt, endAt }))
+    .map(expandSchedule);
+  return sortByTime([].concat(...occurrenceLists));
+}
+
+/** Returns the first occurrence of `plans` at or after `at`, or null. */
+export function findNextOccurrence({ plans, at }) {
+  const latestStartAt = plans.reduce(
+    (latestAt, plan) => Math.max(latestAt, getDayRange(plan.startDate, plan.timeZone).startAt),
+    at,
+  );
+  for (const rangeMs of SEARCH_RANGES_MS) {
+    const [occurrence] = expandPlans({ plans, startAt: at, endAt: latestStartAt + rangeMs });
+    if (occurrence) return occurrence;
+  }
+  return null;
+}
+
+/** Returns the last occurrence of `plans` at or before `at`, or null. */
+export function findPreviousOccurrence({ plans, at }) {
+  for (const rangeMs of SEARCH_RANGES_MS) {
+    const occurrence = expandPlans({ plans, startAt: at - rangeMs, endAt: at + 1 }).pop();
+    if (occurrence) return occurrence;
+  }
+  return null;
+}
+
+function removeNearestDose(doses, intake) {
+  const getDistanceMs = (dose) => Math.abs(dose.at - intake.at);
+  const [nearestDose] = doses
+    .filter((dose) => getDistanceMs(dose) < ASSUMED_DOSE_TOLERANCE_MS)
+    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+  return doses.filter((dose) => dose !== nearestDose);
+}
+
+/**
+ * Returns the doses in [startAt, endAt) between a plan's `takenSinceDate` and the moment it was
+ * entered. They count for the curve only. A dose that `intakes` already records is left out.
+ */
+export function getAssumedDoses({ plans, intakes = [], startAt, endAt }) {
+  const doses = plans
+    .filter((plan) => plan.takenSinceDate && !plan.previousPlanId && plan.validFrom > startAt)
+    .flatMap((plan) => {
+      const scheduledDoses = expandSchedule({
+        plan,
+        startAt,
+        endAt: Math.min(endAt, plan.validFrom),
+        firstDate: plan.takenSinceDate,
+      });
+      return intakes
+        .filter(({ drugId, planId }) => drugId === plan.drugId && !planId)
+        .filter(({ at }) => at >= startAt && at < plan.validFrom)
+        .reduce(removeNearestDose, scheduledDoses);
+    });
+  return sortByTime(doses);
+}

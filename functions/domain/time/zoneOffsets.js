@@ -1,0 +1,48 @@
+import { dayjs } from './dayjs.js';
+import { DAY_MS, MINUTE_MS } from './durations.js';
+
+/** Offsets are cached in periods of this length. No zone changes its offset twice within one. */
+const PERIOD_MS = 6 * DAY_MS;
+
+/** Caches a pure function of an integer index and a time zone. */
+export function memoizeByZone(computeValue) {
+  const valuesByZone = new Map();
+  return (index, timeZone) => {
+    let values = valuesByZone.get(timeZone);
+    if (values === undefined) {
+      values = new Map();
+      valuesByZone.set(timeZone, values);
+    }
+    let value = values.get(index);
+    if (value === undefined) {
+      value = computeValue(index, timeZone);
+      values.set(index, value);
+    }
+    return value;
+  };
+}
+
+/** Calls Intl, which is too slow for a loop over occurrences. */
+function readOffsetMs(at, timeZone) {
+  return dayjs.utc(at).tz(timeZone).utcOffset() * MINUTE_MS;
+}
+
+/** Returns the offsets at both ends of a period, and the instant at which the second one starts. */
+const getOffsetPeriod = memoizeByZone((periodIndex, timeZone) => {
+  let lowAt = periodIndex * PERIOD_MS;
+  let highAt = lowAt + PERIOD_MS;
+  const startOffsetMs = readOffsetMs(lowAt, timeZone);
+  const endOffsetMs = readOffsetMs(highAt, timeZone);
+  while (startOffsetMs !== endOffsetMs && highAt - lowAt > MINUTE_MS) {
+    const middleAt = Math.floor((lowAt + highAt) / 2 / MINUTE_MS) * MINUTE_MS;
+    if (readOffsetMs(middleAt, timeZone) === startOffsetMs) lowAt = middleAt;
+    else highAt = middleAt;
+  }
+  return { startOffsetMs, endOffsetMs, transitionAt: highAt };
+});
+
+/** Returns local time minus UTC, in ms, in the IANA zone `timeZone` at the instant `at`. */
+export function getZoneOffsetMs(at, timeZone) {
+  const period = getOffsetPeriod(Math.floor(at / PERIOD_MS), timeZone);
+  return at < period.transitionAt ? period.startOffsetMs : period.endOffsetMs;
+}
