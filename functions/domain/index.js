@@ -2,3 +2,4 @@ export * from './input/index.js';
 export * from './plans/index.js';
 export * from './time/index.js';
 export * from './catalog/index.js';
+export * from './reminders/index.js';
