@@ -1,0 +1,78 @@
+import { BlurView } from 'expo-blur';
+import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated, { FadeInDown } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../../contexts/ThemeContext.js';
+import { IconButton } from './IconButton.js';
+import { Column, Row } from './Layout.js';
+import { Text } from './Text.js';
+
+/**
+ * A modal sheet whose content scrolls. With `isFullHeight` the content is a list that scrolls
+ * itself. iOS presents one modal per parent, so render a second sheet inside the first.
+ */
+export function BottomSheet({ title, isVisible = true, isFullHeight, footer, onClose, children }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={onClose}
+    >
+      {/* On Android a modal is outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.fill}>
+        <BlurView intensity={8} tint="dark" style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} tabIndex={-1} style={styles.scrim} onPress={onClose} />
+        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
+          <Animated.View
+            entering={FadeInDown.duration(180)}
+            onAccessibilityEscape={onClose}
+            style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: insets.bottom }]}
+          >
+            <Row justify="space-between" style={styles.header}>
+              <Text variant="heading" role="heading">
+                {title}
+              </Text>
+              <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+            </Row>
+            {isFullHeight ? (
+              <View style={styles.fill}>{children}</View>
+            ) : (
+              <ScrollView
+                tabIndex={0}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            )}
+            {footer && <Column style={styles.footer}>{footer}</Column>}
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const createStyles = ({ colors, spacing, radius }) =>
+  StyleSheet.create({
+    fill: { flex: 1 },
+    scrim: { ...StyleSheet.absoluteFillObject, backgroundColor: colors.scrim },
+    frame: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    sheet: {
+      flexShrink: 1,
+      marginTop: spacing.xl,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.surface,
+    },
+    header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
+  });

@@ -1,0 +1,59 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useStyles } from '../../contexts/ThemeContext.js';
+import { ScreenHeader } from './ScreenHeader.js';
+
+/**
+ * The frame of every screen: safe areas, header, keyboard avoidance and a fixed `footer`.
+ * Set `isScrollable` to false when the content is a list that scrolls itself.
+ * A screen outside the tabs has a back button unless `hasBackButton` is false.
+ */
+export function Screen({ isScrollable = true, scrollRef, footer, children, ...headerProps }) {
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const header = headerProps.title && <ScreenHeader hasBackButton={!isTab} {...headerProps} />;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+      {header}
+      {isScrollable ? (
+        <ScrollContent ref={scrollRef}>{children}</ScrollContent>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+      <View style={[footer && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
+        {footer && <View style={styles.footerContent}>{footer}</View>}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** A scrolling column with the screen's margins and the gap between cards. */
+export function ScrollContent(scrollViewProps) {
+  const styles = useStyles(createStyles);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      {...scrollViewProps}
+    />
+  );
+}
+
+const createStyles = ({ colors, spacing, radius }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.canvas },
+    fill: { flex: 1 },
+    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+    footer: {
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colors.surface,
+      boxShadow: `0 -2px 12px ${colors.shadow}`,
+    },
+    footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  });

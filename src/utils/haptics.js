@@ -1,0 +1,13 @@
+import * as Haptics from 'expo-haptics';
+
+export function playSelectionHaptic() {
+  Haptics.selectionAsync();
+}
+
+export function playSuccessHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success);
+}
+
+export function playWarningHaptic() {
+  Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+}
