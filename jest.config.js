@@ -1,0 +1,64 @@
+const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.js$';
+const PHONE_TEST_DIRECTORIES = 'components|contexts|features|hooks|services';
+
+/** Packages that are published as ES modules, Flow or TypeScript, and so need Babel. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  '@react-navigation',
+  '@?expo',
+  'd3-',
+  'internmap',
+].join('|');
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.js$': [
+      'babel-jest',
+      { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
+    ],
+  },
+};
+
+function createPhoneProject({ platform, displayName, testMatch }) {
+  return {
+    displayName,
+    testMatch,
+    preset: `jest-expo/${platform}`,
+    resolver: '<rootDir>/test/support/resolver.cjs',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
+    testPathIgnorePatterns: ['/node_modules/', EMULATOR_TEST_PATTERN],
+    transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES})`],
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/**/*.test.js'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/test/acceptance/',
+        `<rootDir>/src/(${PHONE_TEST_DIRECTORIES})/`,
+        EMULATOR_TEST_PATTERN,
+      ],
+    },
+    { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/**/*.emulator.test.js'] },
+    ...['ios', 'android'].flatMap((platform) => [
+      createPhoneProject({
+        platform,
+        displayName: platform,
+        testMatch: [`<rootDir>/src/@(${PHONE_TEST_DIRECTORIES})/**/*.test.js`],
+      }),
+      createPhoneProject({
+        platform,
+        displayName: `acceptance-${platform}`,
+        testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
+      }),
+    ]),
+  ],
+};
