@@ -3,3 +3,5 @@ export * from './plans/index.js';
 export * from './time/index.js';
 export * from './catalog/index.js';
 export * from './reminders/index.js';
+export * from './care/index.js';
+export { groupBy } from './collections.js';

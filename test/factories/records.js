@@ -129,3 +129,9 @@ export function buildOccurrenceIntake(occurrence, overrides = {}) {
     ...overrides,
   });
 }
+
+/** Returns a collection after `writtenDocuments` are stored: each replaces the one with its id. */
+export function mergeDocuments(storedDocuments, writtenDocuments) {
+  const entries = [...storedDocuments, ...writtenDocuments].map((record) => [record.id, record]);
+  return [...new Map(entries).values()];
+}

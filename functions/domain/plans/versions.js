@@ -1,5 +1,5 @@
-import { getDayRange, getLocalDate } from '../time/index.js';
-import { expandPlan } from './expandPlan.js';
+import { DAY_MS, getDayRange, getLocalDate } from '../time/index.js';
+import { expandSchedule } from './expandPlan.js';
 
 /** The id breaks ties, so that every phone and the server agree on the order. */
 function compareNewestFirst(first, second) {
@@ -30,19 +30,20 @@ export function hasSameTimes(first, second) {
   return first.timeZone === second.timeZone && first.timesOfDay.join() === second.timesOfDay.join();
 }
 
-/**
- * Versions overlap when two phones edited offline. Neither knew the other's doses, so the rule
- * that new times wait until tomorrow once a dose was due is applied here.
- */
-function getEffectiveStartAt(plan, olderPlan) {
-  const isOverlapping = olderPlan && (olderPlan.validUntil ?? Infinity) > plan.validFrom;
-  if (!isOverlapping || hasSameTimes(plan, olderPlan)) return plan.validFrom;
+function clampRange({ plan, startAt, endAt }, minAt, maxAt) {
+  return { plan, startAt: Math.max(startAt, minAt), endAt: Math.min(endAt, maxAt) };
+}
 
-  const date = getLocalDate(plan.validFrom, olderPlan.timeZone);
-  const day = getDayRange(date, olderPlan.timeZone);
-  const dueDoses = expandPlan({ plan: olderPlan, startAt: day.startAt, endAt: plan.validFrom });
-  if (dueDoses.length === 0) return plan.validFrom;
-  return Math.max(day.endAt, getDayRange(date, plan.timeZone).endAt);
+/**
+ * A phone that edits offline does not know the doses of another phone's version. So the rule that
+ * new times wait for the end of a day that already had a dose is applied again to `olderRanges`.
+ */
+function getEffectiveStartAt(plan, olderRanges) {
+  const day = getDayRange(getLocalDate(plan.validFrom, plan.timeZone), plan.timeZone);
+  const earlierDoses = olderRanges
+    .filter((range) => range.plan.timeZone === plan.timeZone && !hasSameTimes(range.plan, plan))
+    .flatMap((range) => expandSchedule(clampRange(range, day.startAt, plan.validFrom)));
+  return earlierDoses.length > 0 ? day.endAt : plan.validFrom;
 }
 
 /** Returns the instants at which a series was stopped. */
@@ -63,19 +64,19 @@ function getVersionEndAt(plan, stopTimes) {
  */
 export function getVersionRanges({ versions, startAt, endAt }) {
   const stopTimes = getStopTimes(versions);
-  const ranges = [];
-  let newerStartAt = endAt;
-  for (let index = 0; index < versions.length && newerStartAt > startAt; index += 1) {
-    const plan = versions[index];
-    const effectiveStartAt = getEffectiveStartAt(plan, versions[index + 1]);
-    ranges.push({
-      plan,
-      startAt: Math.max(startAt, effectiveStartAt),
-      endAt: Math.min(newerStartAt, getVersionEndAt(plan, stopTimes)),
-    });
-    newerStartAt = Math.min(newerStartAt, effectiveStartAt);
+  // A version takes effect within a day of its validFrom, so any before this one has been replaced.
+  const oldestIndex = versions.findIndex((plan) => plan.validFrom < startAt - 2 * DAY_MS);
+  const recentVersions = versions.slice(0, oldestIndex === -1 ? versions.length : oldestIndex + 1);
+
+  let ranges = [];
+  for (const plan of recentVersions.reverse()) {
+    const planStartAt = ranges.length > 0 ? getEffectiveStartAt(plan, ranges) : plan.validFrom;
+    ranges = [
+      ...ranges.map((range) => clampRange(range, -Infinity, planStartAt)),
+      { plan, startAt: planStartAt, endAt: getVersionEndAt(plan, stopTimes) },
+    ];
   }
-  return ranges;
+  return ranges.map((range) => clampRange(range, startAt, endAt));
 }
 
 function isSeriesCurrent(versions, now) {

@@ -1,0 +1,1 @@
+export { getReminders } from './getReminders.js';
