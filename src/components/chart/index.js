@@ -1,0 +1,2 @@
+export { ConcentrationChart } from './ConcentrationChart.js';
+export { LevelsCard, LevelThresholds } from './LevelsCard.js';

@@ -1,0 +1,42 @@
+import { formatDate } from '@dosewave/domain';
+import { StyleSheet, View } from 'react-native';
+import { openLink } from '../../utils/openLink.js';
+import { Icon, Text, Touchable } from '../ui/index.js';
+
+function formatSource({ kind, title, date }) {
+  return kind === 'label' ? `${title}, ${formatDate(date, 'MMM YYYY')}` : title;
+}
+
+/** Names catalog sources, and links to those that have an address. */
+export function SourceLinks({ sources }) {
+  if (sources.length === 0) return null;
+  return (
+    <View>
+      {sources.map((source) =>
+        source.url ? (
+          <Touchable
+            key={source.id}
+            role="link"
+            hitSlop={8}
+            style={styles.source}
+            onPress={() => openLink(source.url)}
+          >
+            <Text variant="caption" style={styles.linkText}>
+              {formatSource(source)}
+            </Text>
+            <Icon name="open-outline" size={14} />
+          </Touchable>
+        ) : (
+          <View key={source.id} style={styles.source}>
+            <Text variant="caption">{formatSource(source)}</Text>
+          </View>
+        ),
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  source: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  linkText: { textDecorationLine: 'underline' },
+});

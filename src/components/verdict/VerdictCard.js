@@ -1,0 +1,88 @@
+import { describeFinding } from '@dosewave/domain';
+import { Fragment } from 'react';
+import { useTheme } from '../../contexts/ThemeContext.js';
+import { useCatalog } from '../../hooks/useCatalog.js';
+import { applyOpacity, getToneColors } from '../../styles/theme.js';
+import {
+  Card,
+  Column,
+  Divider,
+  Icon,
+  Row,
+  SEVERITY_LABELS,
+  Text,
+  TONE_ICONS,
+} from '../ui/index.js';
+import { SourceLinks } from './SourceLinks.js';
+
+const AMOUNT_PATTERN = /(\d[\d,.]* (?:mg|mcg)(?:\/L|\/kg)?)/;
+
+/**
+ * A verdict and its findings, worst first. `children` follow the findings. Renders nothing for a
+ * null verdict, which means that the device has expired.
+ */
+export function VerdictCard({ verdict, findings, isTaken, children }) {
+  const theme = useTheme();
+  if (verdict === null) return null;
+  const tone = verdict === 'ok' ? 'brand' : verdict;
+  const dividerColor = applyOpacity(getToneColors(theme, tone).foreground, 0.2);
+
+  return (
+    <Card tone={tone} aria-live="polite">
+      {verdict === 'ok' && <Headline tone="brand" text="No problem found" isPrimary />}
+      {findings.map((finding, index) => {
+        const isPrimary = index === 0 && verdict !== 'ok';
+        return (
+          <Fragment key={index}>
+            {!isPrimary && <Divider style={{ backgroundColor: dividerColor }} />}
+            <FindingDetail finding={finding} isTaken={isTaken} isPrimary={isPrimary} />
+          </Fragment>
+        );
+      })}
+      {children}
+    </Card>
+  );
+}
+
+/** One finding: severity, numbers, advice and sources. */
+export function FindingDetail({ finding, isTaken, isPrimary }) {
+  const catalog = useCatalog();
+  const { title, message, advice, sources } = describeFinding({ catalog, finding, isTaken });
+  return (
+    <Column gap="sm">
+      <Headline
+        tone={finding.severity}
+        text={`${SEVERITY_LABELS[finding.severity]}: ${title}`}
+        isPrimary={isPrimary}
+      />
+      <Text>{emphasizeAmounts(message)}</Text>
+      {Boolean(advice) && <Text variant="label">{advice}</Text>}
+      <SourceLinks sources={sources} />
+    </Column>
+  );
+}
+
+function Headline({ tone, text, isPrimary }) {
+  const { foreground } = getToneColors(useTheme(), tone);
+  return (
+    <Row gap="sm" align="flex-start">
+      <Icon name={TONE_ICONS[tone]} size={isPrimary ? 24 : 20} color={foreground} />
+      <Text variant={isPrimary ? 'heading' : 'label'} role="heading" color={foreground} isBold>
+        {text}
+      </Text>
+    </Row>
+  );
+}
+
+/** Splitting on a capturing group puts the matches at the odd indexes. */
+function emphasizeAmounts(message) {
+  return message.split(AMOUNT_PATTERN).map((part, index) =>
+    index % 2 === 0 ? (
+      part
+    ) : (
+      <Text key={index} isBold>
+        {part}
+      </Text>
+    ),
+  );
+}
