@@ -5,3 +5,4 @@ export * from './catalog/index.js';
 export * from './reminders/index.js';
 export * from './care/index.js';
 export { groupBy } from './collections.js';
+export { getEliminationRate } from './curve/eliminationRate.js';

@@ -209,3 +209,44 @@ export const combinationFileSchema = z.strictObject({
     )
     .min(1),
 });
+
+/** One statement about every pair of an id in `between` and an id in `and`. */
+const interactionRuleSchema = z.strictObject({
+  id: idSchema,
+  // Ingredient ids or class ids.
+  between: z.array(idSchema).min(1),
+  and: z.array(idSchema).min(1),
+  severity: z.enum(['minor', 'moderate', 'major']),
+  summary: z.string().min(10).max(90),
+  mechanism: sentenceSchema,
+  advice: sentenceSchema,
+  // The wait for a drug of `and` after one of `between`; `reverseMinGap` is for the other order.
+  minGap: durationSchema.optional(),
+  reverseMinGap: durationSchema.optional(),
+  spacingOnly: z.literal(true).optional(),
+  // The rule applies only above this daily amount of the single ingredient in `between`.
+  aboveDaily: amountSchema.optional(),
+  // For two ingredients: this rule replaces those on their classes instead of adding to them.
+  overridesClassRules: z.literal(true).optional(),
+  sources: z.array(citationSchema).min(1),
+  note: z.string().optional(),
+});
+
+export const interactionFileSchema = z.strictObject({
+  labels: labelsSchema,
+  rules: z.array(interactionRuleSchema),
+});
+
+export const classesFileSchema = z.array(
+  z.strictObject({
+    id: idSchema,
+    name: z.string(),
+    isDuplicateTherapy: z.literal(true).optional(),
+    isAllergyGroup: z.literal(true).optional(),
+    additiveEffect: z.enum(['drowsiness', 'bleeding', 'serotonin', 'qt']).optional(),
+  }),
+);
+
+export const sourcesFileSchema = z.array(
+  z.strictObject({ id: idSchema, title: z.string(), url: z.url().optional() }),
+);

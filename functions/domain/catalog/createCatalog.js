@@ -1,4 +1,4 @@
-import { groupByKey } from './groupByKey.js';
+import { groupBy } from '../collections.js';
 import { createInteractionIndex } from './interactions.js';
 import { compareDrugs } from './drugs.js';
 import { createSearchIndex } from './searchIndex.js';
@@ -28,9 +28,9 @@ export function createCatalog(snapshot) {
   const ingredientsById = indexById(ingredients);
   const classesById = indexById(classes);
   const sourcesById = indexById(snapshot.sources);
-  const drugsByGroup = groupByKey(drugs, (drug) => drug.groupId);
-  const modelsByIngredient = groupByKey(snapshot.drugModels, (model) => model.ingredientId);
-  const sideEffectsByIngredient = groupByKey(snapshot.sideEffects, (effect) => effect.ingredientId);
+  const drugsByGroup = groupBy(drugs, (drug) => drug.groupId);
+  const modelsByIngredient = groupBy(snapshot.drugModels, (model) => model.ingredientId);
+  const sideEffectsByIngredient = groupBy(snapshot.sideEffects, (effect) => effect.ingredientId);
 
   return {
     deviceInfo,

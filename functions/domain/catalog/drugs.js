@@ -1,4 +1,4 @@
-import { groupByKey } from './groupByKey.js';
+import { groupBy } from '../collections.js';
 
 const RELEASE_RANKS = { immediate: 0, delayed: 1, extended: 2 };
 
@@ -35,7 +35,7 @@ export function compareDrugs(first, second) {
  * Returns `[{ groupId, name, drugs }]`; for search results, `drugs[0]` is the group's best match.
  */
 export function groupDrugs(drugs) {
-  return [...groupByKey(drugs, (drug) => drug.groupId)].map(([groupId, groupMembers]) => ({
+  return [...groupBy(drugs, (drug) => drug.groupId)].map(([groupId, groupMembers]) => ({
     groupId,
     name: groupMembers[0].name,
     drugs: groupMembers,

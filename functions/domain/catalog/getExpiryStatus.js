@@ -1,7 +1,4 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc.js';
-
-dayjs.extend(utc);
+import { dayjs } from '../time/dayjs.js';
 
 const DEVICE_LIFETIME_YEARS = 2;
 const EXPIRY_WARNING_DAYS = 90;

@@ -1,8 +1,13 @@
-export { combinationFileSchema, ingredientFileSchema } from './catalogFileSchemas.js';
+export {
+  classesFileSchema,
+  combinationFileSchema,
+  ingredientFileSchema,
+  interactionFileSchema,
+  sourcesFileSchema,
+} from './catalogFileSchemas.js';
 export { addCustomDrugs, createCatalog } from './createCatalog.js';
 export { formatDrugName, groupDrugs } from './drugs.js';
 export { getExpiryStatus } from './getExpiryStatus.js';
-export { groupByKey } from './groupByKey.js';
 export { findInteraction, findInteractions } from './interactions.js';
 export { searchDrugs } from './searchDrugs.js';
 export { decodeSnapshot, encodeSnapshot } from './snapshotEncoding.js';

@@ -1,5 +1,5 @@
 import { compareText } from './drugs.js';
-import { groupByKey } from './groupByKey.js';
+import { groupBy } from '../collections.js';
 
 const SEVERITY_RANKS = { minor: 0, moderate: 1, major: 2 };
 
@@ -13,7 +13,7 @@ function reverseInteraction(interaction) {
 /** Indexes each rule under both of its sides, oriented so that the key is its `drugA`. */
 export function createInteractionIndex(interactions) {
   const orientedRules = interactions.flatMap((rule) => [rule, reverseInteraction(rule)]);
-  return { rulesBySide: groupByKey(orientedRules, (rule) => rule.drugA), pairCache: new Map() };
+  return { rulesBySide: groupBy(orientedRules, (rule) => rule.drugA), pairCache: new Map() };
 }
 
 /** A rule with a gap or dose threshold may give no finding, so it must not hide another rule. */

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 import { compareDrugs, compareText } from './drugs.js';
-import { groupByKey } from './groupByKey.js';
+import { groupBy } from '../collections.js';
 
 /** The words and abbreviations that packages print for each release. */
 const RELEASE_WORDS = {
@@ -36,7 +36,7 @@ function compareProducts([first], [second]) {
  * `products`, which is in display order.
  */
 export function createSearchIndex({ drugs, ingredientsById }) {
-  const products = [...groupByKey(drugs, getProductKey).values()]
+  const products = [...groupBy(drugs, getProductKey).values()]
     .map((productDrugs) => productDrugs.sort(compareDrugs))
     .sort(compareProducts);
   const getIngredientNames = ({ ingredientId }) => {

@@ -1,0 +1,30 @@
+const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
+
+/** Splits a citation into the label's set id or the table's id, and the section or row. */
+export function parseCitation(citation, labels) {
+  const [key, ...locationParts] = citation.split('#');
+  return { sourceId: labels[key]?.setId ?? key, location: locationParts.join('#') };
+}
+
+/** Replaces a citation's file-local label key with the label's set id. */
+export function getSourceRef(citation, labels) {
+  const { sourceId, location } = parseCitation(citation, labels);
+  return `${sourceId}#${location}`;
+}
+
+/** Lists the citations within `value` as `{ path, citation, figure }`; `figure` may be `null`. */
+export function listCitations(value, path = '') {
+  if (value === null || typeof value !== 'object') return [];
+  const ownCitations = value.sources ?? (value.source ? [value.source] : []);
+  return [
+    ...ownCitations.map((citation) => ({ path, citation, figure: value.unit ? value : null })),
+    ...Object.entries(value).flatMap(([key, child]) =>
+      listCitations(child, path ? `${path}.${key}` : key),
+    ),
+  ];
+}
+
+export function buildLabelSource({ setId, title, version, date }) {
+  const url = DAILYMED_LABEL_URL + setId;
+  return { id: setId, kind: 'label', title: `FDA label: ${title}`, url, version, date };
+}
