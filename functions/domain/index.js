@@ -6,3 +6,5 @@ export * from './reminders/index.js';
 export * from './care/index.js';
 export { groupBy } from './collections.js';
 export { getEliminationRate } from './curve/eliminationRate.js';
+export * from './curve/index.js';
+export * from './verdict/index.js';

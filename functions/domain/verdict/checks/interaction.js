@@ -1,0 +1,104 @@
+import { findInteractions } from '../../catalog/index.js';
+import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { findConcurrentUse, getOtherUse } from '../concurrentUse.js';
+import { findDailyExcess } from '../dailyExcess.js';
+import { createFinding, getDrugIds } from '../findings.js';
+
+const FINDING_SEVERITIES = { major: 'danger', moderate: 'caution', minor: 'info' };
+
+/** The other ingredient's daily amount is taken around its doses just before and after this one. */
+function exceedsDoseThreshold({ context, exposure, otherUse, interaction }) {
+  if (!interaction.aboveDailyMg) return true;
+  const { ingredientId, amountMg } = interaction.aboveDailyMg;
+  const isAbove = (dose, takenDoses) =>
+    dose.amountMg === null || findDailyExcess(context, { dose, takenDoses }, amountMg) !== null;
+
+  if (ingredientId === exposure.ingredient.id) return isAbove(exposure.dose, exposure.takenDoses);
+  const doses = otherUse.getDoses();
+  const adjacentDoses = [
+    doses.filter(({ at }) => at <= exposure.dose.at).at(-1),
+    doses.find(({ at }) => at > exposure.dose.at),
+  ];
+  return adjacentDoses.some((dose) => dose && isAbove(dose, doses));
+}
+
+/** Returns the nearest dose that is closer than the rule's gap. `drugA` is the other ingredient. */
+function findShortGap({ exposure: { dose }, otherUse, interaction }) {
+  const { minGapH, reverseMinGapH = minGapH } = interaction;
+  if (!minGapH && !reverseMinGapH) return null;
+  const getRequiredGapH = ({ at }) =>
+    Math.max(at <= dose.at ? minGapH : 0, at >= dose.at ? reverseMinGapH : 0);
+  const getGapH = ({ at }) => Math.abs(at - dose.at) / HOUR_MS;
+
+  const [otherDose] = otherUse
+    .getDoses()
+    .filter((candidate) => getGapH(candidate) < getRequiredGapH(candidate))
+    .sort((first, second) => getGapH(first) - getGapH(second));
+  if (!otherDose) return null;
+  return {
+    gapH: getGapH(otherDose),
+    minGapH: getRequiredGapH(otherDose),
+    isOtherDoseLater: otherDose.at > dose.at,
+    waitAfterH: minGapH ?? 0,
+    drugIds: getDrugIds([dose, otherDose]),
+  };
+}
+
+function checkInteraction(pair) {
+  const { context, exposure, otherUse, interaction } = pair;
+  const shortGap = findShortGap(pair);
+  if (interaction.spacingOnly && !shortGap) return [];
+  const concurrentUse = findConcurrentUse(context, exposure, otherUse);
+  if ((!concurrentUse && !shortGap) || !exceedsDoseThreshold(pair)) return [];
+
+  const severity = FINDING_SEVERITIES[interaction.severity];
+  const { summary, mechanism, advice, sourceRefs } = interaction;
+  const finding = createFinding(exposure, {
+    kind: 'interaction',
+    ingredientIds: [exposure.ingredient.id, otherUse.ingredient.id],
+    summary,
+    mechanism,
+    advice,
+    sourceRefs,
+  });
+  if (!shortGap) return [{ ...finding, ...concurrentUse, rule: 'interaction', severity }];
+  const spacingSeverity = concurrentUse && severity === 'danger' ? 'danger' : 'caution';
+  return [{ ...finding, ...shortGap, rule: 'spacing', severity: spacingSeverity }];
+}
+
+function getOtherIngredients({ timeline }, exposure) {
+  return timeline.ingredients.filter((ingredient) => ingredient !== exposure.ingredient);
+}
+
+/** Applies every interaction rule between one ingredient of the dose and the patient's others. */
+export function checkInteractions(context, exposure) {
+  return getOtherIngredients(context, exposure).flatMap((ingredient) => {
+    const ingredientIds = [ingredient.id, exposure.ingredient.id];
+    return findInteractions({ catalog: context.catalog, ingredientIds }).flatMap((interaction) => {
+      const otherUse = getOtherUse(context, exposure, ingredient);
+      return checkInteraction({ context, exposure, otherUse, interaction });
+    });
+  });
+}
+
+/** Reports another active ingredient of a class that should not be doubled. */
+export function checkDuplicateTherapy(context, exposure) {
+  const classIds = exposure.ingredient.classIds.filter(
+    (classId) => context.catalog.getClass(classId)?.isDuplicateTherapy,
+  );
+  return getOtherIngredients(context, exposure).flatMap((ingredient) => {
+    const classId = classIds.find((id) => ingredient.classIds.includes(id));
+    const concurrentUse =
+      classId && findConcurrentUse(context, exposure, getOtherUse(context, exposure, ingredient));
+    if (!concurrentUse) return [];
+    return createFinding(exposure, {
+      ...concurrentUse,
+      kind: 'overlap',
+      rule: 'duplicateTherapy',
+      severity: 'caution',
+      classId,
+      ingredientIds: [exposure.ingredient.id, ingredient.id],
+      sourceRefs: [exposure.ingredient.sourceRef],
+    });
+  });
+}

@@ -1,0 +1,41 @@
+import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { createFinding, getDrugIds, isDanger } from '../findings.js';
+import { getDosesNear } from '../totals.js';
+import { checkDoseLimits, checkPeak, WEEKLY_WINDOW_MS } from './overdose.js';
+
+function isOverdose(context, exposure) {
+  return [checkDoseLimits, checkPeak].some((check) => check(context, exposure).some(isDanger));
+}
+
+/** Returns the exposure as it would be with `addedDoses` taken too. */
+function addTakenDoses(exposure, addedDoses) {
+  return {
+    ...exposure,
+    takenDoses: [...exposure.takenDoses, ...addedDoses].sort((a, b) => a.at - b.at),
+    assumedDoses: exposure.assumedDoses.filter((dose) => !addedDoses.includes(dose)),
+  };
+}
+
+/** Reports the first planned or assumed dose that would be an overdose together with this one. */
+export function checkPlannedDoses(context, exposure) {
+  const { dose, assumedDoses, plannedDoses } = exposure;
+  const distanceMs = dose.drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
+  const unrecordedDoses = getDosesNear([...assumedDoses, ...plannedDoses], dose.at, distanceMs);
+
+  const plannedDose = unrecordedDoses.find((candidate, index) => {
+    const projection = addTakenDoses(exposure, unrecordedDoses.slice(0, index + 1));
+    return isOverdose(context, { ...projection, dose: candidate.at > dose.at ? candidate : dose });
+  });
+  if (!plannedDose || isOverdose(context, exposure)) return [];
+  return [
+    createFinding(exposure, {
+      kind: 'overlap',
+      rule: 'plannedOverLimit',
+      severity: 'caution',
+      offsetH: (plannedDose.at - dose.at) / HOUR_MS,
+      plannedDrugId: plannedDose.drug.id,
+      drugIds: getDrugIds([dose, plannedDose]),
+      sourceRefs: [exposure.ingredient.sourceRef],
+    }),
+  ];
+}

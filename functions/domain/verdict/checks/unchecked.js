@@ -1,0 +1,111 @@
+import { getUnmodelledDurationH } from '../../curve/lookBack.js';
+import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { findDailyExcess } from '../dailyExcess.js';
+import { createFinding } from '../findings.js';
+import { getAdultAgeYears, getLimitScopes, getProductScope, isChild } from '../limitScopes.js';
+import { getDosesNear } from '../totals.js';
+
+function createUncheckedFinding({ rule, drugId, severity = 'caution' }) {
+  return {
+    kind: 'unchecked',
+    rule,
+    severity,
+    ingredientIds: [],
+    drugIds: [drugId],
+    sourceRefs: [],
+  };
+}
+
+/** Reports missing inputs that concern the whole dose. */
+export function checkInputs({ profile, dose, drug, exposures, isHistoryComplete }) {
+  const isReviewed = Boolean(drug?.isReviewed);
+  const rules = [
+    !profile && 'noProfile',
+    !isHistoryComplete && 'incompleteHistory',
+    !isReviewed && 'unreviewedDrug',
+    isReviewed && exposures.length < Math.max(1, drug.ingredients.length) && 'noDoseLimit',
+  ];
+  return rules.filter(Boolean).map((rule) => createUncheckedFinding({ rule, drugId: dose.drugId }));
+}
+
+/**
+ * Reports other drugs in use that no rule can cover. One that the catalog lacks is a caution,
+ * because it can be another product with the dose's own ingredient.
+ */
+export function checkOtherDrugs({ catalog, timeline, dose }) {
+  const activeDurationMs = getUnmodelledDurationH(null) * HOUR_MS;
+  return timeline.drugIds.flatMap((drugId) => {
+    const drug = catalog.getDrug(drugId);
+    if (drugId === dose.drugId || drug?.isReviewed) return [];
+    const records = Object.values(timeline.getRecords(drugId)).flat();
+    if (getDosesNear(records, dose.at, activeDurationMs).length === 0) return [];
+    return drug
+      ? createUncheckedFinding({ rule: 'otherUnreviewedDrug', drugId, severity: 'info' })
+      : createUncheckedFinding({ rule: 'otherUnknownDrug', drugId });
+  });
+}
+
+/** A single-dose limit bounds a day only with a minimum interval, or if there is no other dose. */
+function limitsDailyTotal({ limits, dose, takenDoses }) {
+  if (limits.maxDailyMg || limits.usualMaxDailyMg || limits.maxWeeklyMg) return true;
+  const isOnlyDose = getDosesNear(takenDoses, dose.at, DAY_MS).length === 1;
+  return Boolean(limits.maxSingleMg && (limits.minIntervalH || isOnlyDose));
+}
+
+/** A prescription lifts a product's limit, which then vouches only for a total within it. */
+function isWithinProductLimit(context, exposure) {
+  const scope = getProductScope(exposure);
+  if (!scope || !limitsDailyTotal(scope)) return false;
+  return !findDailyExcess(context, scope, scope.limits.maxDailyMg ?? Infinity);
+}
+
+/** Reports an ingredient whose amount no limit covers. */
+export function checkLimitCoverage(context, exposure) {
+  const hasLimit =
+    exposure.dose.amountMg !== null &&
+    (getLimitScopes(context, exposure).some(limitsDailyTotal) ||
+      isWithinProductLimit(context, exposure));
+  if (hasLimit || !exposure.dose.drug.isReviewed) return [];
+  return [createFinding(exposure, { kind: 'unchecked', rule: 'noDoseLimit', severity: 'caution' })];
+}
+
+/** Reports a child with no paediatric limit. Those limits describe no extended-release product. */
+export function checkChildCoverage(context, exposure) {
+  if (!isChild(context, exposure)) return [];
+  const { ingredient, dose } = exposure;
+  const scope = getLimitScopes(context, exposure).find(({ name }) => name === 'child');
+  const limits = { ...scope?.limits, minIntervalH: ingredient.limits.minIntervalH };
+  if (dose.drug.release !== 'extended' && limitsDailyTotal({ ...exposure, limits })) return [];
+  return [
+    createFinding(exposure, {
+      kind: 'unchecked',
+      rule: 'noChildLimit',
+      severity: 'caution',
+      adultAgeYears: getAdultAgeYears(exposure),
+      sourceRefs: [dose.drug.sourceRef],
+    }),
+  ];
+}
+
+/** Reports a pregnancy when the ingredient's label has no statement on it. */
+export function checkPregnancyCoverage({ profile }, exposure) {
+  const hasStatement = exposure.ingredient.conditions.some(({ when }) => when.pregnant);
+  if (!profile?.pregnant || hasStatement) return [];
+  return [
+    createFinding(exposure, { kind: 'unchecked', rule: 'noPregnancyData', severity: 'caution' }),
+  ];
+}
+
+/** True if a clearance value can change the curve or the verdict of an exposure. */
+export function dependsOnClearance({ ingredient, dose }) {
+  const hasRenalCondition = ingredient.conditions.some(
+    ({ when }) => when.crClBelow || when.crClAtLeast,
+  );
+  return hasRenalCondition || Boolean(dose.model?.renalAdjust);
+}
+
+/** States that normal kidney function was assumed. Most patients know no value, so it is `info`. */
+export function checkClearanceCoverage({ profile }, exposure) {
+  if (!profile || Number.isFinite(profile.crClMlMin) || !dependsOnClearance(exposure)) return [];
+  return [createFinding(exposure, { kind: 'unchecked', rule: 'noClearance', severity: 'info' })];
+}

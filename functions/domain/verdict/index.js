@@ -1,0 +1,6 @@
+export { describeFinding } from './describeFinding.js';
+export { evaluateDose } from './evaluateDose.js';
+export { findEarliestDoseTime } from './findEarliestDoseTime.js';
+export { simulateDose } from './simulateDose.js';
+export { simulatePlan } from './simulatePlan.js';
+export { validateDose } from './validateDose.js';

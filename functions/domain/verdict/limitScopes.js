@@ -1,0 +1,102 @@
+import { containsInstant } from '../curve/planPeriods.js';
+import { findPlan } from './schedule.js';
+import { exceedsLimit } from './totals.js';
+
+const DEFAULT_ADULT_AGE_YEARS = 18;
+
+/** Returns the age from which the label gives the adult dose. */
+export function getAdultAgeYears({ ingredient, dose }) {
+  return (
+    dose.drug.limits?.adultAgeYears ?? ingredient.limits.adultAgeYears ?? DEFAULT_ADULT_AGE_YEARS
+  );
+}
+
+export function isChild({ ageYears }, exposure) {
+  return ageYears !== null && ageYears < getAdultAgeYears(exposure);
+}
+
+function isInRange(value, min = 0, below = Infinity) {
+  return value >= min && value < below;
+}
+
+function getLowerLimitMg({ fixedMg = Infinity, mgPerKg = Infinity, weightKg }) {
+  const limitMg = Math.min(fixedMg, mgPerKg * weightKg);
+  return Number.isFinite(limitMg) ? limitMg : null;
+}
+
+function getChildScope(context, exposure) {
+  if (!isChild(context, exposure)) return null;
+  const { weightKg } = context.profile;
+  const band = exposure.ingredient.limits.paediatric?.find(
+    ({ minAgeYears, belowAgeYears, minWeightKg, belowWeightKg }) =>
+      isInRange(context.ageYears, minAgeYears, belowAgeYears) &&
+      isInRange(weightKg, minWeightKg, belowWeightKg),
+  );
+  if (!band) return null;
+  const limits = {
+    maxSingleMg: getLowerLimitMg({
+      fixedMg: band.maxSingleMg,
+      mgPerKg: band.maxSingleMgPerKg,
+      weightKg,
+    }),
+    maxDailyMg: getLowerLimitMg({
+      fixedMg: band.maxDailyMg,
+      mgPerKg: band.maxDailyMgPerKg,
+      weightKg,
+    }),
+    sourceRefs: { maxSingleMg: band.sourceRef, maxDailyMg: band.sourceRef },
+  };
+  return { ...exposure, name: 'child', limits };
+}
+
+/** One unit of an unreviewed strength above a limit shows that the limit is for another use. */
+function isOutsideLabel({ ingredient, dose }) {
+  const { maxSingleMg, maxDailyMg, usualMaxDailyMg } = ingredient.limits;
+  const limitMg = maxSingleMg ?? maxDailyMg ?? usualMaxDailyMg ?? Infinity;
+  return !dose.drug.isReviewed && exceedsLimit(dose.amountMg / dose.unitCount, limitMg);
+}
+
+function getIngredientScope(exposure) {
+  if (isOutsideLabel(exposure)) return null;
+  return { ...exposure, name: 'ingredient', limits: exposure.ingredient.limits };
+}
+
+/** An as-needed dose has no occurrence, so it is matched to its plan by drug, time and amount. */
+function isPrescribed({ plans }, { dose, planPeriods }) {
+  const plan =
+    findPlan(plans, dose) ??
+    planPeriods.find(
+      (period) =>
+        !period.isScheduled &&
+        period.drug === dose.drug &&
+        containsInstant(period, dose.at) &&
+        !exceedsLimit(dose.unitCount, period.unitCount),
+    )?.plan;
+  return Boolean(plan?.prescribedBy || plan?.isPrescribed);
+}
+
+/** Returns a product's own limits and its doses in the basis of `strengthMg`, or null. */
+export function getProductScope(exposure) {
+  const { drug } = exposure.dose;
+  if (!drug.limits || !drug.strengthMg) return null;
+  const convertDose = (dose) => ({ ...dose, amountMg: dose.unitCount * drug.strengthMg });
+  const dose = convertDose(exposure.dose);
+  const takenDoses = exposure.takenDoses
+    .filter((other) => other.drug === drug)
+    .map((other) => (other === exposure.dose ? dose : convertDose(other)));
+  return { ...exposure, name: 'product', limits: drug.limits, dose, takenDoses };
+}
+
+/**
+ * Returns the sets of limits that apply to an exposure, each as the exposure with a `name`
+ * (`child`, `ingredient` or `product`), its `limits`, and the doses that count towards them.
+ */
+export function getLimitScopes(context, exposure) {
+  const { ingredient, dose } = exposure;
+  const isFirstIngredient = dose.drug.ingredients[0].ingredientId === ingredient.id;
+  return [
+    getChildScope(context, exposure),
+    getIngredientScope(exposure),
+    isFirstIngredient && !isPrescribed(context, exposure) ? getProductScope(exposure) : null,
+  ].filter((scope) => scope !== null);
+}

@@ -1,0 +1,71 @@
+import { formatAmount, formatNumber } from '../../input/index.js';
+import { formatInSentence, formatList } from './names.js';
+
+function describeClearance({ crClMlMin }, comparison) {
+  const ownValue = formatNumber(crClMlMin, { maxDecimalCount: 1 });
+  return `with kidney function (creatinine clearance) ${comparison} mL/min (yours is ${ownValue})`;
+}
+
+/** For each test of a condition: its topic for a title, and its phrase for a sentence. */
+const CONDITION_WORDS = {
+  pregnant: { topic: 'pregnancy', describe: () => 'in pregnancy' },
+  crClBelow: {
+    topic: 'your kidneys',
+    describe: (clearance, finding) => describeClearance(finding, `below ${clearance}`),
+  },
+  crClAtLeast: {
+    topic: 'your kidneys',
+    describe: (clearance, finding) =>
+      finding.when.crClBelow ? null : describeClearance(finding, `from ${clearance}`),
+  },
+  hepaticAtLeast: {
+    topic: 'your liver',
+    describe: (level) =>
+      `with ${{ mild: 'any', moderate: 'moderate or severe', severe: 'severe' }[level]} liver impairment`,
+  },
+  smoker: { topic: 'smoking', describe: () => 'by people who smoke' },
+  ageAtLeast: { topic: 'age', describe: (years) => `from the age of ${years}` },
+  ageBelow: {
+    topic: 'age',
+    describe: (years) =>
+      `under the age of ${years < 1 ? `${Math.round(years * 12)} months` : years}`,
+  },
+  sex: { topic: 'your profile', describe: (sex) => `by ${sex === 'female' ? 'women' : 'men'}` },
+};
+
+function describeCondition({ finding, ingredient, name }) {
+  const testNames = Object.keys(CONDITION_WORDS).filter((testName) => testName in finding.when);
+  const phrases = testNames
+    .map((testName) => CONDITION_WORDS[testName].describe(finding.when[testName], finding))
+    .filter(Boolean);
+  const use = finding.aboveDailyMg
+    ? `more than ${formatAmount(finding.aboveDailyMg, ingredient?.displayUnit)} a day`
+    : 'use';
+  const statement = finding.severity === 'info' ? 'has a note on' : 'warns about';
+  return {
+    title: `${name} and ${CONDITION_WORDS[testNames[0]]?.topic ?? 'its label'}`,
+    message: `${['The label', statement, use, formatList(phrases)].join(' ').trim()}.`,
+    advice: finding.advice,
+  };
+}
+
+function describeAllergy({ catalog, finding, name, drugNames, isTaken }) {
+  const { allergyId, ingredientIds } = finding;
+  const allergen = catalog.getIngredient(allergyId) ?? catalog.getClass(allergyId);
+  const relation =
+    allergyId === ingredientIds[0]
+      ? `${drugNames[0]} contains it.`
+      : `${name} belongs to the same group.`;
+  return {
+    title: `Allergy: ${formatInSentence(name)}`,
+    message: `Your profile lists an allergy to ${formatInSentence(allergen?.name ?? allergyId)}. ${relation}`,
+    advice: isTaken
+      ? 'Call your prescriber or pharmacist now. If you have swelling, a rash or trouble breathing, call your local emergency number.'
+      : 'Tell your prescriber or pharmacist about the allergy before you take it.',
+  };
+}
+
+export const CONTRAINDICATION_DESCRIBERS = {
+  condition: describeCondition,
+  allergy: describeAllergy,
+};

@@ -1,0 +1,29 @@
+import { formatDrugName } from '../../catalog/index.js';
+import { formatDuration, HOUR_MS, MINUTE_MS } from '../../time/index.js';
+
+/** Joins words as 'A', 'A and B' or 'A, B and C'. */
+export function formatList(words) {
+  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
+
+/** Lower-cases a name for use inside a sentence. 'St John’s wort' and 'NSAIDs' keep their case. */
+export function formatInSentence(name) {
+  return /[A-Z]/.test(name.slice(1)) ? name : name.toLowerCase();
+}
+
+/** Rounds down, so that a gap just short of a limit is never printed as equal to it. */
+export function formatHours(durationH) {
+  const durationMs = Math.round(durationH * HOUR_MS);
+  return formatDuration(durationMs - (durationMs % MINUTE_MS));
+}
+
+/** A stored finding can name an ingredient that an older catalog lacks. */
+export function getIngredientName(catalog, ingredientId) {
+  return catalog.getIngredient(ingredientId)?.name ?? 'Another medicine';
+}
+
+/** A stored record can name a drug that an older catalog lacks. */
+export function getDrugName(catalog, drugId) {
+  const drug = catalog.getDrug(drugId);
+  return drug ? formatDrugName(drug) : 'A medicine';
+}

@@ -1,0 +1,92 @@
+import { formatAmount, formatNumber, formatUnitCount } from '../../input/index.js';
+import { formatHours, formatInSentence, formatList } from './names.js';
+
+const EMERGENCY_ADVICE =
+  'Call your local emergency number or poison centre now, even if you feel well.';
+
+function isOverTheCounterLimit({ finding, drug }) {
+  return finding.scope === 'product' && Boolean(drug?.isOverTheCounter);
+}
+
+function getAdvice(subject) {
+  const { finding, isTaken } = subject;
+  if (finding.severity !== 'danger') return 'Check this amount with your prescriber or pharmacist.';
+  if (finding.isPlan) {
+    return 'Check the dose and schedule with your prescriber or pharmacist before you start.';
+  }
+  if (isTaken) {
+    return isOverTheCounterLimit(subject)
+      ? 'Take no more, and ask a pharmacist.'
+      : EMERGENCY_ADVICE;
+  }
+  return isOverTheCounterLimit(subject)
+    ? 'Ask a pharmacist before you take this much.'
+    : 'Ask your prescriber or pharmacist before you take it. If it is already taken, call your local emergency number or poison centre now.';
+}
+
+/** A combination's own limit is shown in units, since its mg describe only one ingredient. */
+function formatLimitAmount({ finding, drug, ingredient }, amountMg) {
+  return finding.scope === 'product' && drug?.ingredients.length > 1
+    ? formatUnitCount({ drug, unitCount: amountMg / drug.strengthMg })
+    : formatAmount(Number(amountMg.toPrecision(5)), ingredient?.displayUnit);
+}
+
+/** Names the ingredient and its products wherever the amount is not simply that of one product. */
+function describeTotal(subject, period) {
+  const { finding, drug, drugNames, name } = subject;
+  const hasSeveralProducts = drugNames.length > 1;
+  const isPartOfProduct = finding.scope !== 'product' && drug?.name !== name;
+  return [
+    finding.isPlan ? 'This plan makes' : 'This dose makes',
+    formatLimitAmount(subject, finding.totalMg),
+    (hasSeveralProducts || isPartOfProduct) && `of ${formatInSentence(name)}`,
+    hasSeveralProducts ? `${period}, from ${formatList(drugNames)}.` : `${period}.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function describeLimit(subject) {
+  const limit = `The label allows ${formatLimitAmount(subject, subject.finding.limitMg)}`;
+  if (subject.finding.scope === 'child') return `${limit} at this age and weight.`;
+  if (isOverTheCounterLimit(subject)) return `${limit} without a prescription.`;
+  return subject.finding.scope === 'product' ? `${limit} of this product.` : `${limit}.`;
+}
+
+function createLimitDescriber(title, period) {
+  return (subject) => ({
+    title,
+    message: `${describeTotal(subject, period)} ${describeLimit(subject)}`,
+    advice: getAdvice(subject),
+  });
+}
+
+function formatLevel(concentrationMgL) {
+  return `${formatNumber(Number(concentrationMgL.toPrecision(3)), { maxDecimalCount: 6 })} mg/L`;
+}
+
+export const OVERDOSE_DESCRIBERS = {
+  singleLimit: createLimitDescriber('Too much at once', 'at once'),
+  dailyLimit: createLimitDescriber('Over the daily limit', 'in 24 hours'),
+  weeklyLimit: createLimitDescriber('Over the weekly limit', 'in under a week'),
+  usualLimit: (subject) => ({
+    title: `${subject.finding.severity === 'danger' ? 'Far above' : 'Above'} the usual dose`,
+    message: `${describeTotal(subject, 'in 24 hours')} The highest usual amount is ${formatLimitAmount(subject, subject.finding.limitMg)}.`,
+    advice: getAdvice(subject),
+  }),
+  weeklyPlanAmount: (subject) => ({
+    title: 'More than your weekly dose',
+    message: `${describeTotal(subject, 'in under a week')} Your plan is for ${formatLimitAmount(subject, subject.finding.limitMg)} a week.`,
+    advice: getAdvice(subject),
+  }),
+  weeklyRepeat: (subject) => ({
+    title: 'A weekly medicine, repeated too soon',
+    message: `${subject.name} is taken once a week. This puts two doses ${formatHours(subject.finding.gapH)} apart.`,
+    advice: getAdvice(subject),
+  }),
+  toxicPeak: (subject) => ({
+    title: 'Level high enough to cause harm',
+    message: `${subject.name} is estimated to reach ${formatLevel(subject.finding.peakMgL)} in your blood. Harm is reported above ${formatLevel(subject.finding.mtcMgL)}.`,
+    advice: getAdvice(subject),
+  }),
+};
