@@ -2,7 +2,7 @@
 export function createTaskQueue() {
   let lastTask = Promise.resolve();
 
-  return function runTask(task) {
+  return async function runTask(task) {
     const result = lastTask.then(task);
     // The caller receives the rejection through `result`; the next task runs regardless.
     lastTask = result.catch(() => {});

@@ -1,0 +1,24 @@
+import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
+import { strFromU8, strToU8 } from 'fflate';
+
+const importKey = (key) => AESEncryptionKey.import(key, 'base64');
+
+/** AES-256-GCM. Keys and ciphertexts (nonce, data and tag combined) are base64 strings. */
+export const cipher = {
+  async generateKey() {
+    const key = await AESEncryptionKey.generate();
+    return key.encoded('base64');
+  },
+
+  async encrypt(plaintext, key) {
+    const sealedData = await aesEncryptAsync(strToU8(plaintext), await importKey(key));
+    return sealedData.combined('base64');
+  },
+
+  /** Rejects if `ciphertext` was modified or was encrypted with another key. */
+  async decrypt(ciphertext, key) {
+    // On Android, fromCombined accepts bytes only, although its type also allows base64.
+    const sealedData = AESSealedData.fromCombined(strToU8(atob(ciphertext), true));
+    return strFromU8(await aesDecryptAsync(sealedData, await importKey(key)));
+  },
+};

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import Constants from 'expo-constants';
+import { randomUUID } from 'expo-crypto';
+import { getReactNativePersistence } from 'firebase/auth';
+
+import { cipher } from './cipher.js';
+import { clock } from './clock.js';
+import { createFirebaseServices } from './firebase/createFirebaseServices.js';
+import { network } from './network.js';
+import { createNotifications } from './notifications.js';
+import { createSecureStorage } from './secureStorage.js';
+
+/**
+ * Returns the adapters through which the app reaches Firebase and the phone. An entry point
+ * replaces a service by passing it under the same name.
+ *
+ * @param {object} options
+ * @param {{ host, authPort, firestorePort, functionsPort }} [options.emulators]
+ * @param {object} [options.authPersistence] Where Firebase keeps the session; SecureStore by default.
+ */
+export function createServices({
+  firebaseConfig,
+  region,
+  emulators,
+  secureStorage = createSecureStorage(AsyncStorage),
+  authPersistence = getReactNativePersistence(secureStorage),
+  notifications = createNotifications({ clock }),
+  ...overrides
+}) {
+  const applicationIds = {
+    iosBundleId: Constants.expoConfig.ios?.bundleIdentifier,
+    androidPackageName: Constants.expoConfig.android?.package,
+  };
+
+  return {
+    ...createFirebaseServices({
+      firebaseConfig,
+      region,
+      emulators,
+      authPersistence,
+      applicationIds,
+    }),
+    cipher,
+    clock,
+    createId: () => randomUUID().replaceAll('-', ''),
+    network,
+    notifications,
+    secureStorage,
+    storage: AsyncStorage,
+    ...overrides,
+  };
+}
