@@ -8,3 +8,4 @@ export { groupBy } from './collections.js';
 export { getEliminationRate } from './curve/eliminationRate.js';
 export * from './curve/index.js';
 export * from './verdict/index.js';
+export * from './profile/index.js';

@@ -1,0 +1,16 @@
+import { createMailer } from '../../functions/src/support/createMailer.js';
+import { LOOPBACK_HOST, PORTS } from '../emulatorConfig.js';
+import { createFakePushGateway } from '../fakePushGateway.js';
+
+/** Returns the adapters of the functions in development: nothing leaves this machine. */
+export function createDevAdapters() {
+  return {
+    clock: { getNow: () => Date.now() },
+    pushGateway: createFakePushGateway(),
+    mailer: createMailer(() => ({
+      smtpUrl: `smtp://${LOOPBACK_HOST}:${PORTS.smtp}`,
+      senderAddress: 'no-reply@dosewave.test',
+      appUrl: `http://localhost:${PORTS.metro}`,
+    })),
+  };
+}

@@ -1,0 +1,27 @@
+import { PORTS } from '../emulatorConfig.js';
+import { startPanel } from '../panel/startPanel.js';
+import { startSmtpServer } from '../startSmtpServer.js';
+import { EMULATOR_ENVIRONMENT } from './emulatorEnvironment.js';
+import { checkPorts, checkPrograms } from './prerequisites.js';
+import { runCommand } from './processes.js';
+import { startEmulators } from './startEmulators.js';
+
+/** Starts the SMTP server, the panel and the emulators. Returns the result of `startEmulators`. */
+export async function startBackend({ host, signal }) {
+  const { metro, ...backendPorts } = PORTS;
+  checkPrograms();
+  await checkPorts({ host, ports: backendPorts });
+
+  console.log('Starting the Firebase emulators…');
+  const { messages } = await startSmtpServer({ port: PORTS.smtp, signal });
+  await startPanel({ host, messages, signal });
+  return startEmulators({ host, signal });
+}
+
+/** Builds the catalog, publishes it to the emulators and creates the demo accounts. */
+export async function loadDemoData({ signal }) {
+  const options = { signal, env: EMULATOR_ENVIRONMENT };
+  await runCommand(['npm', 'run', '--silent', 'catalog:build'], options);
+  await runCommand(['npm', 'run', '--silent', 'catalog:publish'], options);
+  await runCommand(['node', 'dev/seed/seed.js'], options);
+}

@@ -1,0 +1,2 @@
+export * from './callableSchemas.js';
+export * from './careLinks.js';
