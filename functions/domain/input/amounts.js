@@ -1,3 +1,5 @@
+import { formatDrugName } from '../catalog/drugs.js';
+
 const MCG_PER_MG = 1000;
 
 /** The countable unit of a drug, by a keyword of its `form`. The first match applies. */
@@ -10,6 +12,8 @@ const UNIT_NAMES = [
   { keyword: 'patch', singular: 'patch', plural: 'patches' },
   { keyword: 'suppositor', singular: 'suppository', plural: 'suppositories' },
   { keyword: 'lozenge', singular: 'lozenge', plural: 'lozenges' },
+  { keyword: 'drink', singular: 'drink', plural: 'drinks' },
+  { keyword: 'liquid', singular: 'mL', plural: 'mL' },
   { keyword: 'cream', singular: 'application', plural: 'applications' },
   { keyword: 'ointment', singular: 'application', plural: 'applications' },
   { keyword: 'gel', singular: 'application', plural: 'applications' },
@@ -52,12 +56,14 @@ export function formatDose({ drug, doseMg, unitCount }) {
 }
 
 /**
- * Names a dose: 'Ibuprofen 400 mg', or 'Albuterol, 2 puffs'. A combination is counted in units,
- * because its `doseMg` describes only one of its ingredients.
+ * Names a dose: 'Ibuprofen 400 mg', or 'Albuterol 90 mcg, 2 puffs'. A combination is counted in
+ * units, because its `doseMg` describes only one ingredient. `drug` is null until it has synced.
  */
 export function formatDrugDose({ drug, doseMg, unitCount }) {
+  if (drug === null) return 'Unknown medicine';
   if (doseMg !== null && drug.ingredients.length <= 1) {
-    return `${drug.name} ${formatAmount(doseMg, drug.displayUnit)}`;
+    return formatDrugName({ ...drug, strengthText: formatAmount(doseMg, drug.displayUnit) });
   }
-  return `${drug.name}, ${formatUnitCount({ drug, unitCount: unitCount ?? doseMg / drug.strengthMg })}`;
+  const unitsText = formatUnitCount({ drug, unitCount: unitCount ?? doseMg / drug.strengthMg });
+  return `${formatDrugName(drug)}, ${unitsText}`;
 }

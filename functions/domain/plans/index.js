@@ -1,6 +1,8 @@
 export { getAgendaDoses, isAnswered, MISSED_AFTER_MS, SNOOZE_MS } from './agendaDoses.js';
 export { expandPlan } from './expandPlan.js';
-export { expandPlans, findNextOccurrence, getAssumedDoses } from './occurrences.js';
+export { formatSchedule, WEEKDAY_NAMES } from './formatSchedule.js';
+export { getOccurrenceDose, matchDoseToPlan, MAX_EARLY_MS } from './matchDoseToPlan.js';
+export { expandPlans, findNextOccurrence, getAssumedDoses, isSuperseded } from './occurrences.js';
 export { createPlan, endPlan, revisePlan } from './planChanges.js';
 export { dayCountSchema, planFieldsSchema } from './planFieldsSchema.js';
 export { scheduleTaperSteps } from './taper.js';

@@ -39,6 +39,13 @@ export function findPreviousOccurrence({ plans, at }) {
   return null;
 }
 
+/** True once a later occurrence of the same series has fallen due. */
+export function isSuperseded({ plans, occurrence, now }) {
+  const seriesPlans = plans.filter((plan) => plan.seriesId === occurrence.seriesId);
+  const nextOccurrence = findNextOccurrence({ plans: seriesPlans, at: occurrence.at + 1 });
+  return nextOccurrence !== null && nextOccurrence.at <= now;
+}
+
 function removeNearestDose(doses, intake) {
   const getDistanceMs = (dose) => Math.abs(dose.at - intake.at);
   const [nearestDose] = doses

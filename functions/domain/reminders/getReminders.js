@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.js';
 import { getAgendaDoses, isAnswered } from '../plans/index.js';
 import { DAY_MS, MINUTE_MS } from '../time/index.js';
 import { getReminderText, OPEN_APP_TEXT } from './reminderText.js';
@@ -8,14 +9,7 @@ const FOLLOW_UP_SLOT_COUNT = 4;
 /** Tried in order until one fills `maxCount`, so that a dense schedule is expanded only briefly. */
 const HORIZONS_DAYS = [8, 64, 512];
 
-function groupDoses(doses, getKey) {
-  const groups = new Map();
-  for (const dose of doses) {
-    const key = getKey(dose);
-    groups.set(key, [...(groups.get(key) ?? []), dose]);
-  }
-  return [...groups.values()];
-}
+const groupDoses = (doses, getKey) => [...groupBy(doses, getKey).values()];
 
 function getDoseEvents(doses) {
   const plannedDoses = doses.filter((dose) => dose.status === 'planned');
@@ -72,7 +66,7 @@ function getComingEvents({ plans, intakes, now, maxCount }) {
  * Returns the notifications that should be pending at `now`, earliest first. If there are more
  * than `maxCount`, the last one asks the user to open the app, which schedules the next ones.
  * @returns {{ id: string, kind: 'dose'|'snooze'|'followUp'|'openApp', at: number, title: string,
- * body: string, plannedAt: ?number, occurrenceIds: string[] }[]}
+ * body: string, plannedAt: number, occurrenceIds: string[] }[]}
  */
 export function getReminders({ plans, intakes, catalog, settings, formatTime, maxCount, now }) {
   if (!settings.remindersEnabled) return [];
@@ -86,7 +80,7 @@ export function getReminders({ plans, intakes, catalog, settings, formatTime, ma
         kind: 'openApp',
         at,
         ...OPEN_APP_TEXT,
-        plannedAt: null,
+        plannedAt: at,
         occurrenceIds: [],
       };
     }

@@ -101,8 +101,10 @@ describe('amounts', () => {
       { ingredientId: 'drug-a', amountMg: 5 },
       { ingredientId: 'drug-b', amountMg: 325 },
     ];
-    const drug = buildDrug({ strengthMg: 5, ingredients });
-    expect(formatDrugDose({ drug, doseMg: 10, unitCount: null })).toBe('Drug A/Drug B, 2 tablets');
+    const drug = buildDrug({ strengthMg: 5, strengthText: '5/325 mg', ingredients });
+    expect(formatDrugDose({ drug, doseMg: 10, unitCount: null })).toBe(
+      'Drug A/Drug B 5/325 mg, 2 tablets',
+    );
   });
 });
 

@@ -1,0 +1,31 @@
+import { getParisAt } from '../../../../test/factories/instants.js';
+import { buildOccurrenceIntake, buildPlan } from '../../../../test/factories/records.js';
+import { findNextOccurrence, matchDoseToPlan } from '../index.js';
+
+const plan = buildPlan({ timesOfDay: ['08:00', '20:00'] });
+const morningDose = findNextOccurrence({ plans: [plan], at: getParisAt('01-12 00:00') });
+
+function matchDoseAt(time, { plans = [plan], intakes = [], ...fields } = {}) {
+  const dose = { drugId: plan.drugId, doseMg: 400, at: getParisAt(`01-12 ${time}`), ...fields };
+  return matchDoseToPlan({ plans, intakes, dose });
+}
+
+describe('matchDoseToPlan', () => {
+  it.each(['06:00', '08:20', '13:00'])('answers the 08:00 occurrence with a dose at %s', (time) => {
+    expect(matchDoseAt(time)).toMatchObject({ id: morningDose.id, plannedAt: morningDose.at });
+  });
+
+  it.each([
+    ['more than 2 h early', '05:59', {}],
+    ['of another amount', '08:00', { doseMg: 200 }],
+    ['of another drug', '08:00', { drugId: 'drug-b-400mg-tablet' }],
+    ['after the occurrence was taken', '08:30', { intakes: [buildOccurrenceIntake(morningDose)] }],
+  ])('answers no occurrence with a dose %s', (_, time, options) => {
+    expect(matchDoseAt(time, options).id).toBeUndefined();
+  });
+
+  it('links a dose to the as-needed plan of its drug', () => {
+    const plans = [buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })];
+    expect(matchDoseAt('08:00', { plans }).planId).toBe(plans[0].id);
+  });
+});

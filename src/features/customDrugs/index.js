@@ -1,0 +1,1 @@
+export { CustomDrugSheet } from './CustomDrugSheet.js';

@@ -1,0 +1,2 @@
+export { ReminderEffects } from './ReminderEffects.js';
+export { ReminderWarning } from './ReminderWarning.js';

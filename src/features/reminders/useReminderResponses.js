@@ -1,0 +1,49 @@
+import { getLocalDate, isSuperseded } from '@dosewave/domain';
+import { useRouter } from 'expo-router';
+import { useEffect, useEffectEvent } from 'react';
+import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { useDoseActions } from '../../hooks/useDoseActions.js';
+import { showToast } from '../../utils/toast.js';
+import { getReminderDoses } from './reminders.api.js';
+
+/** Returns why a reminder's button cannot be applied to `doses`, in the user's words, or null. */
+function getRefusalMessage({ plans, now }, doses) {
+  if (doses.length === 0) return 'That dose is no longer planned. Nothing was recorded.';
+  if (doses.every((dose) => dose.status === 'taken'))
+    return 'That dose is already recorded as taken.';
+  // Recording an old dose at the present time would count it together with the current one.
+  if (
+    doses.some((dose) => dose.status !== 'taken' && isSuperseded({ plans, occurrence: dose, now }))
+  ) {
+    return 'That reminder is out of date. Choose the dose that you want to record.';
+  }
+  return null;
+}
+
+/** Applies Taken, Snooze and Skip from a notification, including the one that launched the app. */
+export function useReminderResponses() {
+  const client = useClient();
+  const router = useRouter();
+  const { clock, notifications } = useServices();
+  const { takeDoses, snoozeDoses, skipDoses } = useDoseActions();
+
+  const handleResponse = useEffectEvent((response) => {
+    const records = { ...client.patientSource.store.getState(), now: clock.getNow() };
+    const doses = getReminderDoses(records, response);
+    const answerDoses = { take: takeDoses, snooze: snoozeDoses, skip: skipDoses }[response.action];
+    const refusalMessage = answerDoses && getRefusalMessage(records, doses);
+
+    if (answerDoses && !refusalMessage) {
+      answerDoses(doses.filter((dose) => dose.status !== 'taken'));
+      return;
+    }
+    if (refusalMessage) showToast({ tone: 'caution', message: refusalMessage });
+    const date = getLocalDate(response.plannedAt, clock.getTimeZone());
+    router.navigate({ pathname: '/agenda', params: { date } });
+  });
+
+  useEffect(
+    () => notifications.watchResponses((response) => handleResponse(response)),
+    [notifications],
+  );
+}

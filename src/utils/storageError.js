@@ -1,0 +1,3 @@
+/** Shown when `enqueueWrite` rejects, which means that the phone could not store the write. */
+export const STORAGE_ERROR_MESSAGE =
+  'That was not saved. Free some storage on your phone, then try again.';
