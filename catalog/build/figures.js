@@ -77,3 +77,8 @@ export function getFraction(figure) {
 export function getVolumeLPerKg(figure, weightKg) {
   return getValue(figure, 'centre') / (figure.unit === 'L' ? weightKg : 1);
 }
+
+/** Returns the ratio of the larger of two positive values to the smaller. */
+export function getFoldDifference(first, second) {
+  return Math.max(first / second, second / first);
+}

@@ -1,7 +1,7 @@
 import { dayjs } from '../time/dayjs.js';
 
 const DEVICE_LIFETIME_YEARS = 2;
-const EXPIRY_WARNING_DAYS = 90;
+const EXPIRY_WARNING_DAYS = 60;
 
 function getStatus(remainingDays) {
   if (remainingDays > EXPIRY_WARNING_DAYS) return 'valid';

@@ -1,0 +1,57 @@
+import { HOUR_MS, sampleConcentration } from '@dosewave/domain';
+import { getDurationH } from '../build/figures.js';
+import { listLabelledRegimens } from './labelledRegimens.js';
+import { createReferencePatient, simulateRegimen, START_AT } from './referencePatient.js';
+
+const SAMPLES_PER_HOUR = 6;
+const MAX_FOLD_ERROR = 2;
+
+function listModelledRegimens(catalog, file, kind) {
+  if (!file.kinetics) return [];
+  return listLabelledRegimens(catalog, file)
+    .filter(({ kinds }) => kinds.includes(kind))
+    .flatMap(({ description, variants }) => {
+      const variant = variants.find(({ drug }) => drug.covered);
+      const model = variant && catalog.getModel(file.id, variant.release);
+      return model ? { ...variant, model, description } : [];
+    });
+}
+
+/** Lists the usual regimens whose level never reaches the mec. */
+export function findIneffectiveRegimens(catalog, file) {
+  const patient = createReferencePatient(catalog);
+  const reachesBand = ({ ingredientId, windows }) => ingredientId === file.id && windows.length > 0;
+  return listModelledRegimens(catalog, file, 'usual')
+    .filter((regimen) => !simulateRegimen(patient, regimen).curves.some(reachesBand))
+    .map(({ description }) => `${description} does not reach the mec`);
+}
+
+/** Samples a week, since a window may outlast the 48 h that a simulation covers. */
+function getWindowH(catalog, { model, amountMg }) {
+  const samples = sampleConcentration({
+    model,
+    profile: createReferencePatient(catalog).profile,
+    doses: [{ at: START_AT, doseMg: amountMg }],
+    startAt: START_AT,
+    endAt: START_AT + 168 * HOUR_MS,
+  });
+  return (
+    samples.filter((sample) => sample.concentrationMgL >= model.mecMgL).length / SAMPLES_PER_HOUR
+  );
+}
+
+/** Lists the usual doses of an immediate drug whose window is not within 2-fold of the label's. */
+export function findImplausibleWindows(catalog, file) {
+  if (file.effectType !== 'immediate') return [];
+  return listModelledRegimens(catalog, file, 'usual').flatMap((regimen) => {
+    const { effectDuration } = file.kinetics.models.find(
+      ({ release }) => release === regimen.release,
+    );
+    const [shortestH, longestH] = ['low', 'high'].map((bound) =>
+      getDurationH(effectDuration, bound),
+    );
+    const windowH = getWindowH(catalog, regimen);
+    if (windowH >= shortestH / MAX_FOLD_ERROR && windowH <= longestH * MAX_FOLD_ERROR) return [];
+    return `${regimen.description} works for ${windowH.toFixed(1)} h, labelled ${shortestH}-${longestH} h`;
+  });
+}

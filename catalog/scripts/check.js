@@ -1,0 +1,36 @@
+import { createCatalog } from '@dosewave/domain';
+import { buildCatalog } from '../build/buildCatalog.js';
+import { readCatalogFiles } from '../build/readCatalogFiles.js';
+import { findImplausibleWindows, findIneffectiveRegimens } from '../check/curveProperties.js';
+import { findModelWarnings } from '../check/findModelWarnings.js';
+import {
+  findFalseOverdoses,
+  findUndetectedTenfoldDoses,
+  findUnenforcedMaximums,
+} from '../check/safetyProperties.js';
+
+const PROPERTY_CHECKS = [
+  findFalseOverdoses,
+  findUndetectedTenfoldDoses,
+  findUnenforcedMaximums,
+  findIneffectiveRegimens,
+  findImplausibleWindows,
+];
+
+const ids = process.argv.slice(2);
+const files = readCatalogFiles();
+const { snapshot, errors: buildErrors } = buildCatalog(files);
+const catalog = createCatalog(snapshot);
+
+const isSelected = (text) => ids.length === 0 || ids.some((id) => text.includes(`/${id}.json`));
+const selectedFiles = [...files.ingredientFiles, ...files.combinationFiles].filter((file) =>
+  isSelected(file.filePath),
+);
+const runCheck = (check) =>
+  selectedFiles.flatMap((file) => check(catalog, file).map((message) => `${file.id}: ${message}`));
+
+const errors = [...buildErrors.filter(isSelected), ...PROPERTY_CHECKS.flatMap(runCheck)];
+runCheck(findModelWarnings).forEach((message) => console.log(`warning ${message}`));
+errors.forEach((message) => console.log(`error ${message}`));
+console.log(`Checked ${selectedFiles.length} files: ${errors.length} errors.`);
+process.exitCode = errors.length === 0 ? 0 : 1;
