@@ -9,3 +9,5 @@ export { getEliminationRate } from './curve/eliminationRate.js';
 export * from './curve/index.js';
 export * from './verdict/index.js';
 export * from './profile/index.js';
+export * from './alerts/index.js';
+export * from './recommendations/index.js';

@@ -1,4 +1,4 @@
-export { describeFinding } from './describeFinding.js';
+export { describeFinding, getSources } from './describeFinding.js';
 export { evaluateDose } from './evaluateDose.js';
 export { findEarliestDoseTime } from './findEarliestDoseTime.js';
 export { simulateDose } from './simulateDose.js';

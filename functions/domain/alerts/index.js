@@ -1,0 +1,3 @@
+export { deriveAlerts } from './deriveAlerts.js';
+export { isAlertOpen, mergeAlerts } from './mergeAlerts.js';
+export { findSymptomMatches } from './symptomCauses.js';

@@ -1,0 +1,78 @@
+import { getUniqueValues, groupBy } from '../collections.js';
+import { containsInstant } from '../curve/planPeriods.js';
+import { DAY_MS } from '../time/index.js';
+import { WEEKLY_WINDOW_MS } from '../verdict/checks/overdose.js';
+import { describeFinding } from '../verdict/describeFinding.js';
+import { getFindings } from '../verdict/getFindings.js';
+import { isOnSchedule, isPlannedAmount } from '../verdict/schedule.js';
+import { getDosesNear } from '../verdict/totals.js';
+
+const ALERT_KINDS = ['overdose', 'interaction', 'contraindication'];
+
+/** All overdose findings of an ingredient share an alert; each label condition has its own. */
+function getTopic({ kind, rule, conditionIndex = '', ingredientIds }) {
+  const name = kind === 'contraindication' ? `${rule}${conditionIndex}` : kind;
+  return [name, ...[...ingredientIds].sort()].join('_');
+}
+
+function getScheduledPlanIds({ dose, getPlanPeriods }, ingredient) {
+  return getPlanPeriods(ingredient)
+    .filter((period) => period.isScheduled && containsInstant(period, dose.plannedAt ?? dose.at))
+    .map(({ plan }) => plan.id);
+}
+
+/** An excess belongs to the latest dose that left the schedule, or else to the plans themselves. */
+function getExcessOriginIds(context, { ingredient, dose, takenDoses }) {
+  const distanceMs = dose.drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
+  const offScheduleDose = getDosesNear(takenDoses, dose.at, distanceMs)
+    .filter((other) => !isOnSchedule(context.plans, other))
+    .at(-1);
+  if (offScheduleDose) return [offScheduleDose.id];
+  return [dose.planId, ...getScheduledPlanIds(context, ingredient)];
+}
+
+/**
+ * Returns the ids of the intake or the plan versions that a finding stems from. Doses with the
+ * same origin share one alert, whichever drug of an interacting pair they are for.
+ */
+function getOriginIds(context, finding) {
+  const { catalog, plans, exposures, getOtherDoses } = context;
+  const [ingredientId, otherIngredientId] = finding.ingredientIds;
+  const exposure = exposures.find(({ ingredient }) => ingredient.id === ingredientId);
+  const { dose } = exposure;
+  if (finding.kind === 'overdose' || finding.aboveDailyMg)
+    return getExcessOriginIds(context, exposure);
+  if (!isPlannedAmount(plans, dose)) return [dose.id];
+
+  const planIds = [dose.planId, ...getScheduledPlanIds(context, exposure.ingredient)];
+  if (!otherIngredientId) return planIds;
+  const otherIngredient = catalog.getIngredient(otherIngredientId);
+  const otherPlanIds = getScheduledPlanIds(context, otherIngredient);
+  const otherDose = getOtherDoses(otherIngredient).at(-1);
+  if (otherPlanIds.length > 0 || !otherDose) return [...planIds, ...otherPlanIds];
+  return isPlannedAmount(plans, otherDose) ? [...planIds, otherDose.planId] : [otherDose.id];
+}
+
+/** Returns one cause for each overdose, interaction or contraindication of a taken dose. */
+export function getVerdictCauses(context) {
+  const alertFindings = getFindings(context).filter(
+    ({ kind, severity }) => ALERT_KINDS.includes(kind) && severity !== 'info',
+  );
+  return [...groupBy(alertFindings, getTopic)].map(([topic, findings]) => {
+    const [finding] = findings;
+    const { catalog, dose } = context;
+    const { title, message, advice } = describeFinding({ catalog, finding, isTaken: true });
+    return {
+      idParts: [topic, finding.severity, ...getUniqueValues(getOriginIds(context, finding)).sort()],
+      at: dose.at,
+      kind: finding.kind,
+      severity: finding.severity,
+      title,
+      message,
+      advice,
+      findings,
+      drugIds: getUniqueValues(findings.flatMap(({ drugIds }) => drugIds)),
+      sourceRefs: getUniqueValues(findings.flatMap(({ sourceRefs }) => sourceRefs)),
+    };
+  });
+}

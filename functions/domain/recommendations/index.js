@@ -1,0 +1,2 @@
+export { getRecommendations } from './getRecommendations.js';
+export { applyScheduleChanges, simulateScheduleChanges } from './scheduleChanges.js';

@@ -1,0 +1,39 @@
+import { groupBy } from '../../collections.js';
+import { getAgendaDoses } from '../../plans/index.js';
+import { DAY_MS } from '../../time/index.js';
+import { formatInSentence } from '../../verdict/text/names.js';
+
+const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
+
+/** An ingredient's advice does not carry over to a combination, which has its own label. */
+function getLabelAdvice(catalog, { ingredients }) {
+  if (ingredients.length !== 1) return null;
+  return catalog.getIngredient(ingredients[0].ingredientId)?.missedDose ?? null;
+}
+
+/** Gives the label's advice for each plan whose latest dose in the last 24 h is missed. */
+export function recommendAfterMissedDose({
+  catalog,
+  plans,
+  currentPlans,
+  intakes,
+  now,
+  formatDayTime,
+}) {
+  const doses = getAgendaDoses({ plans, intakes, startAt: now - DAY_MS, endAt: now, now });
+  const dosesBySeriesId = groupBy(doses, ({ seriesId }) => seriesId);
+
+  return currentPlans.flatMap(({ seriesId }) => {
+    const dose = dosesBySeriesId.get(seriesId)?.at(-1);
+    const drug = dose?.status === 'missed' && catalog.getDrug(dose.drugId);
+    if (!drug?.isReviewed) return [];
+    return {
+      idParts: [dose.id],
+      rule: 'missedDose',
+      text: `If you missed your ${formatInSentence(drug.name)}`,
+      reason: `No dose is recorded for ${formatDayTime(dose.at)}. ${getLabelAdvice(catalog, drug) ?? DEFAULT_ADVICE}`,
+      sourceRefs: [drug.sourceRef],
+      action: { type: 'openAgenda' },
+    };
+  });
+}

@@ -1,0 +1,40 @@
+import { groupBy } from '../../collections.js';
+import { formatDrugDose } from '../../input/index.js';
+import { DAY_MS } from '../../time/index.js';
+import { evaluateDose, findEarliestDoseTime } from '../../verdict/index.js';
+import { formatInSentence } from '../../verdict/text/names.js';
+
+function getLatestAsNeededIntakes({ intakes, currentPlans, now }) {
+  const scheduledDrugIds = currentPlans
+    .filter(({ recurrence }) => recurrence.type !== 'asNeeded')
+    .map(({ drugId }) => drugId);
+  const recentIntakes = intakes
+    .filter(({ at, status }) => at > now - DAY_MS && status === 'taken')
+    .filter(({ drugId, plannedAt }) => !plannedAt && !scheduledDrugIds.includes(drugId))
+    .sort((first, second) => second.at - first.at);
+  return [...groupBy(recentIntakes, ({ drugId }) => drugId).values()].map(([intake]) => intake);
+}
+
+/**
+ * Gives the earliest time at which the last as-needed dose could be repeated within the label's
+ * limits. After a dangerous dose it gives none, since the alert's advice applies.
+ */
+export function recommendNextDose(records) {
+  const { catalog, now, formatDayTime } = records;
+  return getLatestAsNeededIntakes(records).flatMap((intake) => {
+    const { drugId, doseMg, unitCount, planId } = intake;
+    const dose = { drugId, doseMg, unitCount, planId, at: Math.max(now, intake.at) };
+    const earliestAt = findEarliestDoseTime({ ...records, dose });
+    if (!earliestAt || evaluateDose({ ...records, dose: intake }).verdict === 'danger') return [];
+
+    const drug = catalog.getDrug(drugId);
+    return {
+      idParts: [intake.id],
+      rule: 'nextDose',
+      text: `No more ${formatInSentence(drug.name)} before ${formatDayTime(earliestAt)}`,
+      reason: `You took ${formatDrugDose({ drug, doseMg, unitCount })} (${formatDayTime(intake.at)}). The same again any sooner would be outside the label’s limits.`,
+      sourceRefs: [drug.sourceRef],
+      action: { type: 'simulate', drugId },
+    };
+  });
+}
