@@ -5,6 +5,7 @@ import { getReactNativePersistence } from 'firebase/auth';
 
 import { cipher } from './cipher.js';
 import { clock } from './clock.js';
+import { createDateTimePicker } from './dateTimePicker.js';
 import { createFirebaseServices } from './firebase/createFirebaseServices.js';
 import { network } from './network.js';
 import { createNotifications } from './notifications.js';
@@ -43,6 +44,7 @@ export function createServices({
     cipher,
     clock,
     createId: () => randomUUID().replaceAll('-', ''),
+    dateTimePicker: createDateTimePicker(),
     network,
     notifications,
     secureStorage,

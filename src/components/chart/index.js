@@ -1,2 +1,3 @@
+export { ChartHelpButton } from './ChartHelpButton.js';
 export { ConcentrationChart } from './ConcentrationChart.js';
 export { LevelsCard, LevelThresholds } from './LevelsCard.js';

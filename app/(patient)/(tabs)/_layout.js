@@ -1,0 +1,1 @@
+export { PatientTabs as default } from '../../../src/features/shell/PatientTabs.js';

@@ -1,0 +1,1 @@
+export { SimulateScreen as default } from '../../../src/features/simulate/SimulateScreen.js';

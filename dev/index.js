@@ -1,0 +1,39 @@
+import '@expo/metro-runtime';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { browserLocalPersistence } from 'firebase/auth';
+import { Platform } from 'react-native';
+import { App } from '../src/App.js';
+import { routeContext } from '../src/routeContext.js';
+import { createServices } from '../src/services/createServices.js';
+import { FIREBASE_CONFIG, PORTS, REGION } from './emulatorConfig.js';
+import { createFakePushGateway } from './fakePushGateway.js';
+import { fakeDateTimePicker } from './fakes/fakeDateTimePicker.js';
+import { fakeSecureStorage } from './fakes/fakeSecureStorage.js';
+
+const isBrowser = Platform.OS === 'web';
+
+/** Stand-ins for what only a phone has. */
+function createBrowserFakes() {
+  return {
+    authPersistence: browserLocalPersistence,
+    dateTimePicker: fakeDateTimePicker,
+    secureStorage: fakeSecureStorage,
+  };
+}
+
+const services = createServices({
+  firebaseConfig: FIREBASE_CONFIG,
+  region: REGION,
+  emulators: {
+    // The emulators run on the machine that serves the bundle.
+    host: isBrowser ? location.hostname : Constants.expoConfig.hostUri.split(':')[0],
+    authPort: PORTS.auth,
+    firestorePort: PORTS.firestore,
+    functionsPort: PORTS.functions,
+  },
+  pushGateway: createFakePushGateway(),
+  ...(isBrowser && createBrowserFakes()),
+});
+
+registerRootComponent(() => <App services={services} routeContext={routeContext} />);

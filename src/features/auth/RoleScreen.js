@@ -1,0 +1,116 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm, useWatch } from 'react-hook-form';
+import {
+  Banner,
+  Button,
+  Card,
+  FormField,
+  FormTextField,
+  Icon,
+  ListGroup,
+  ListRow,
+  Screen,
+  Text,
+} from '../../components/ui/index.js';
+import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { chooseRole } from './auth.api.js';
+import { getAuthErrorMessage } from './authErrors.js';
+import { roleFormSchema } from './authSchemas.js';
+import { VerifyEmailCard } from './components/VerifyEmailCard.js';
+
+const ROLES = [
+  {
+    role: 'patient',
+    icon: 'person',
+    title: 'Patient',
+    subtitle: 'Follow your own medicines, or those of someone you care for',
+  },
+  {
+    role: 'hcp',
+    icon: 'medkit',
+    title: 'Professional',
+    subtitle: 'Follow patients who invite you, and propose plans',
+  },
+];
+
+export function RoleScreen() {
+  const { functions } = useServices();
+  const client = useClient();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(roleFormSchema),
+    defaultValues: { role: 'patient', displayName: '', licenceNumber: '', specialty: '' },
+  });
+  const role = useWatch({ control, name: 'role' });
+  const request = useAsyncAction((fields) => chooseRole({ functions, client }, fields));
+
+  const footer = (
+    <>
+      {request.error && <Banner tone="danger" message={getAuthErrorMessage(request.error)} />}
+      <Button label="Continue" isLoading={request.isRunning} onPress={handleSubmit(request.run)} />
+    </>
+  );
+
+  return (
+    <Screen
+      overline="Welcome to Dosewave"
+      title="Who are you?"
+      hasBackButton={false}
+      footer={footer}
+    >
+      <FormField component={RoleOptions} control={control} name="role" />
+      <Card>
+        <FormTextField
+          control={control}
+          name="displayName"
+          label="Your name"
+          autoComplete="name"
+          autoCapitalize="words"
+        />
+        {role === 'hcp' && (
+          <>
+            <FormTextField
+              control={control}
+              name="licenceNumber"
+              label="Licence number"
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <FormTextField control={control} name="specialty" label="Specialty" />
+            <Text variant="caption">We check your licence before you can see any patient.</Text>
+          </>
+        )}
+      </Card>
+      <VerifyEmailCard />
+      <Button variant="text" label="Use another account" onPress={client.signOut} />
+    </Screen>
+  );
+}
+
+function RoleOptions({ value, onChange }) {
+  return (
+    <ListGroup>
+      {ROLES.map(({ role, ...rowProps }) => {
+        const isSelected = role === value;
+        return (
+          <ListRow
+            key={role}
+            {...rowProps}
+            role="radio"
+            aria-label={rowProps.title}
+            aria-checked={isSelected}
+            trailing={
+              <Icon
+                name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+                size={24}
+                color={isSelected ? 'brand' : 'textMuted'}
+              />
+            }
+            hasChevron={false}
+            onPress={() => onChange(role)}
+          />
+        );
+      })}
+    </ListGroup>
+  );
+}

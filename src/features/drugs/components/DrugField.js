@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { DrugTile } from '../../../components/dose/index.js';
+import { Button, Column, Field, FieldButton, Row, Text } from '../../../components/ui/index.js';
+import { formatProduct } from '../drugText.js';
+import { DrugPickerSheet } from './DrugPickerSheet.js';
+
+/** Shows the chosen `drug`, or a button to choose one while it is null. */
+export function DrugField({ drug, error, onChange }) {
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const openPicker = () => setIsPickerOpen(true);
+
+  return (
+    <Field error={error}>
+      {drug ? (
+        <Row isWrapping style={{ rowGap: 0 }}>
+          <DrugTile drug={drug} />
+          <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 }}>
+            <Text variant="label">{drug.name}</Text>
+            <Text variant="caption">{formatProduct(drug)}</Text>
+          </Column>
+          <Button variant="text" label="Change" aria-label="Change medicine" onPress={openPicker} />
+        </Row>
+      ) : (
+        <FieldButton
+          label="Medicine"
+          icon="search"
+          placeholder="Choose a medicine"
+          hasError={Boolean(error)}
+          onPress={openPicker}
+        />
+      )}
+      {isPickerOpen && (
+        <DrugPickerSheet onSelect={onChange} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </Field>
+  );
+}

@@ -1,0 +1,3 @@
+export { DrugField } from './components/DrugField.js';
+export { DrugPickerSheet } from './components/DrugPickerSheet.js';
+export { formatProduct } from './drugText.js';

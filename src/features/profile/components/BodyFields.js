@@ -1,0 +1,79 @@
+import { MIN_BIRTH_DATE } from '@dosewave/domain';
+import { useWatch } from 'react-hook-form';
+import {
+  Card,
+  DateField,
+  FormField,
+  FormTextField,
+  Row,
+  SegmentedControl,
+  SelectField,
+} from '../../../components/ui/index.js';
+
+const SEX_OPTIONS = [
+  { value: 'female', label: 'Female' },
+  { value: 'male', label: 'Male' },
+];
+
+const UNIT_OPTIONS = [
+  { value: 'metric', label: 'kg, cm' },
+  { value: 'imperial', label: 'lb, ft' },
+];
+
+export function BodyFields({ control, todayDate, onChangeUnitSystem }) {
+  const unitSystem = useWatch({ control, name: 'unitSystem' });
+  const numberProps = { control, inputMode: 'decimal', enterKeyHint: 'done', maxLength: 8 };
+
+  return (
+    <Card title="Body">
+      <FormField
+        component={SelectField}
+        control={control}
+        name="sex"
+        label="Sex"
+        options={SEX_OPTIONS}
+      />
+      <FormField
+        component={DateField}
+        control={control}
+        name="birthDate"
+        label="Date of birth"
+        initialValue="1980-01-01"
+        minimumDate={MIN_BIRTH_DATE}
+        maximumDate={todayDate}
+      />
+      <SegmentedControl
+        label="Units"
+        options={UNIT_OPTIONS}
+        value={unitSystem}
+        onChange={onChangeUnitSystem}
+      />
+      {unitSystem === 'metric' ? (
+        <Row align="flex-start">
+          <FormTextField {...numberProps} name="weight" label="Weight" unit="kg" isFlexible />
+          <FormTextField {...numberProps} name="heightCm" label="Height" unit="cm" isFlexible />
+        </Row>
+      ) : (
+        <>
+          <FormTextField {...numberProps} name="weight" label="Weight" unit="lb" />
+          <Row align="flex-start">
+            <FormTextField
+              {...numberProps}
+              name="heightFeet"
+              label="Height, feet"
+              unit="ft"
+              isFlexible
+            />
+            <FormTextField
+              {...numberProps}
+              name="heightInches"
+              label="Height, inches"
+              unit="in"
+              isFlexible
+            />
+          </Row>
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import {
+  convertProfileFormUnits,
+  createProfileFormSchema,
+  createProfileFormValues,
+  getLocalDate,
+  isLargeWeightChange,
+} from '@dosewave/domain';
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useUnitSystem } from '../../hooks/useUnitSystem.js';
+import { showToast } from '../../utils/toast.js';
+import { saveProfile } from './profile.api.js';
+
+/** `unconfirmedFields` holds a submitted profile whose weight change awaits confirmation. */
+export function useProfileForm(profile) {
+  const client = useClient();
+  const { clock } = useServices();
+  const todayDate = getLocalDate(clock.getNow(), clock.getTimeZone());
+  const [unconfirmedFields, setUnconfirmedFields] = useState(null);
+  const [isSaved, setIsSaved] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(createProfileFormSchema({ profile, todayDate })),
+    defaultValues: createProfileFormValues({ profile, unitSystem: useUnitSystem() }),
+  });
+
+  const save = useAsyncAction(async (fields) => {
+    setUnconfirmedFields(null);
+    const unitSystem = form.getValues('unitSystem');
+    await saveProfile({ client, clock }, { fields, unitSystem, previousProfile: profile });
+    showToast({ message: 'Profile saved.' });
+    setIsSaved(true);
+  });
+
+  const submit = form.handleSubmit(async (fields) => {
+    if (profile && isLargeWeightChange(profile.weightKg, fields.weightKg))
+      setUnconfirmedFields(fields);
+    else await save.run(fields);
+  });
+
+  function changeUnitSystem(unitSystem) {
+    const changes = convertProfileFormUnits({ values: form.getValues(), unitSystem, profile });
+    for (const [name, value] of Object.entries(changes)) form.setValue(name, value);
+    form.clearErrors(['weight', 'heightCm', 'heightFeet']);
+  }
+
+  return {
+    form,
+    todayDate,
+    save,
+    isSaved,
+    unconfirmedFields,
+    submit,
+    changeUnitSystem,
+    cancelConfirmation: () => setUnconfirmedFields(null),
+  };
+}

@@ -1,0 +1,26 @@
+import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { ProfilePrompt } from '../../components/patient/ProfilePrompt.js';
+import { Screen } from '../../components/ui/index.js';
+import { ExpiryBanner } from '../../components/verdict/index.js';
+import { useCatalog } from '../../hooks/useCatalog.js';
+import { usePatient } from '../../hooks/usePatient.js';
+import { DoseSimulator } from './components/DoseSimulator.js';
+import { DrugChoice } from './components/DrugChoice.js';
+
+export function SimulateScreen() {
+  const navigation = useNavigation();
+  const { drugId } = useLocalSearchParams();
+  const drug = useCatalog().getDrug(drugId);
+  const hasProfile = usePatient((patient) => patient.profile !== null);
+  const changeDrug = (nextDrug) => navigation.setParams({ drugId: nextDrug?.id });
+
+  // The key resets the amount, which must never carry over to another drug.
+  if (hasProfile && drug)
+    return <DoseSimulator key={drug.id} drug={drug} onChangeDrug={changeDrug} />;
+  return (
+    <Screen title="Simulate">
+      <ExpiryBanner />
+      {hasProfile ? <DrugChoice onSelect={changeDrug} /> : <ProfilePrompt />}
+    </Screen>
+  );
+}

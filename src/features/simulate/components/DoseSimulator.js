@@ -1,0 +1,114 @@
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { createDoseInput, DoseField } from '../../../components/dose/index.js';
+import {
+  Button,
+  ButtonRow,
+  Card,
+  FieldButton,
+  MedicalNotice,
+  Screen,
+  Text,
+} from '../../../components/ui/index.js';
+import { ExpiryBanner } from '../../../components/verdict/index.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useRecordIntake } from '../../../hooks/useRecordIntake.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { capitalize } from '../../../utils/capitalize.js';
+import { DrugField } from '../../drugs/index.js';
+import { useSimulation } from '../useSimulation.js';
+import { CurveCard } from './CurveCard.js';
+import { DoseTimeSheet } from './DoseTimeSheet.js';
+import { SimulationVerdict } from './SimulationVerdict.js';
+
+export function DoseSimulator({ drug, onChangeDrug }) {
+  const { formatDayTime } = useTimeFormat();
+  const [doseInput, setDoseInput] = useState(() => createDoseInput({ drug }));
+  const [selectedAt, setSelectedAt] = useState(null);
+  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
+  const { dose, result, earliestAt, doseError, timeError } = useSimulation({
+    drug,
+    doseInput,
+    selectedAt,
+  });
+
+  const timeButton = (
+    <FieldButton
+      label="When"
+      icon="time-outline"
+      text={selectedAt === null ? 'Now' : capitalize(formatDayTime(selectedAt))}
+      onPress={() => setIsTimeSheetOpen(true)}
+    />
+  );
+
+  return (
+    <Screen title="Simulate">
+      <ExpiryBanner />
+      <Card>
+        <DrugField drug={drug} onChange={onChangeDrug} />
+        <DoseField
+          drug={drug}
+          value={doseInput}
+          error={doseError}
+          isLabelHidden
+          accessory={timeButton}
+          onChange={setDoseInput}
+        />
+      </Card>
+      {result && (
+        <>
+          <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={setSelectedAt} />
+          <CurveCard dose={dose} result={result} />
+          <DoseActions dose={dose} timeError={timeError} onRecorded={() => onChangeDrug(null)} />
+        </>
+      )}
+      <MedicalNotice />
+      {isTimeSheetOpen && (
+        <DoseTimeSheet
+          selectedAt={selectedAt}
+          onChange={setSelectedAt}
+          onClose={() => setIsTimeSheetOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+function DoseActions({ dose, timeError, onRecorded }) {
+  const router = useRouter();
+  const recordIntake = useRecordIntake();
+  const { drugId, doseMg, unitCount } = dose;
+  const planParams = doseMg === null ? { drugId, unitCount } : { drugId, doseMg };
+
+  const record = useAsyncAction(async () => {
+    const isSaved = await recordIntake(dose);
+    if (!isSaved) return;
+    // Left on screen, the recorded dose would be simulated again as a second one.
+    onRecorded();
+    router.push('/history');
+  });
+
+  return (
+    <>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label="Record as taken"
+          isDisabled={Boolean(timeError)}
+          isLoading={record.isRunning}
+          onPress={record.run}
+        />
+        <Button
+          variant="secondary"
+          label="Plan"
+          onPress={() => router.push({ pathname: '/plan', params: planParams })}
+        />
+      </ButtonRow>
+      {timeError && (
+        <Text variant="caption" color="text" align="center">
+          {timeError}
+        </Text>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { getInstant, getLocalDate, getLocalTime, HOUR_MS } from '@dosewave/domain';
+import {
+  BottomSheet,
+  Button,
+  Chip,
+  DateField,
+  Row,
+  TimeField,
+} from '../../../components/ui/index.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+
+const DELAYS_H = [1, 2, 4, 8];
+
+/** Chooses the instant of the simulated dose; null means now. */
+export function DoseTimeSheet({ selectedAt, onChange, onClose }) {
+  const now = useNow();
+  const { timeZone } = useTimeFormat();
+  const date = getLocalDate(selectedAt ?? now, timeZone);
+  const time = getLocalTime(selectedAt ?? now, timeZone);
+  const changeInstant = (changes) => onChange(getInstant({ date, time, timeZone, ...changes }));
+
+  function selectAndClose(at) {
+    onChange(at);
+    onClose();
+  }
+
+  return (
+    <BottomSheet title="When is this dose?" onClose={onClose}>
+      <Row gap="sm" isWrapping>
+        <Chip label="Now" isSelected={selectedAt === null} onPress={() => selectAndClose(null)} />
+        {DELAYS_H.map((delayH) => (
+          <Chip
+            key={delayH}
+            label={`In ${delayH} h`}
+            onPress={() => selectAndClose(now + delayH * HOUR_MS)}
+          />
+        ))}
+      </Row>
+      <DateField label="Day" value={date} onChange={(value) => changeInstant({ date: value })} />
+      <TimeField label="Time" value={time} onChange={(value) => changeInstant({ time: value })} />
+      <Button label="Show result" onPress={onClose} />
+    </BottomSheet>
+  );
+}
