@@ -5,9 +5,12 @@ import { browserLocalPersistence } from 'firebase/auth';
 import { Platform } from 'react-native';
 import { App } from '../src/App.js';
 import { routeContext } from '../src/routeContext.js';
+import { clock } from '../src/services/clock.js';
 import { createServices } from '../src/services/createServices.js';
 import { FIREBASE_CONFIG, PORTS, REGION } from './emulatorConfig.js';
 import { createFakePushGateway } from './fakePushGateway.js';
+import { createBrowserNotifications } from './fakes/browserNotifications.js';
+import { createBrowserSharing } from './fakes/browserSharing.js';
 import { fakeDateTimePicker } from './fakes/fakeDateTimePicker.js';
 import { fakeSecureStorage } from './fakes/fakeSecureStorage.js';
 
@@ -18,7 +21,9 @@ function createBrowserFakes() {
   return {
     authPersistence: browserLocalPersistence,
     dateTimePicker: fakeDateTimePicker,
+    notifications: createBrowserNotifications({ clock }),
     secureStorage: fakeSecureStorage,
+    sharing: createBrowserSharing(),
   };
 }
 

@@ -9,7 +9,9 @@ import { createDateTimePicker } from './dateTimePicker.js';
 import { createFirebaseServices } from './firebase/createFirebaseServices.js';
 import { network } from './network.js';
 import { createNotifications } from './notifications.js';
+import { pushGateway } from './pushGateway.js';
 import { createSecureStorage } from './secureStorage.js';
+import { createSharing } from './sharing.js';
 
 /**
  * Returns the adapters through which the app reaches Firebase and the phone. An entry point
@@ -26,6 +28,7 @@ export function createServices({
   secureStorage = createSecureStorage(AsyncStorage),
   authPersistence = getReactNativePersistence(secureStorage),
   notifications = createNotifications({ clock }),
+  sharing = createSharing(),
   ...overrides
 }) {
   const applicationIds = {
@@ -47,7 +50,9 @@ export function createServices({
     dateTimePicker: createDateTimePicker(),
     network,
     notifications,
+    pushGateway,
     secureStorage,
+    sharing,
     storage: AsyncStorage,
     ...overrides,
   };

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 
 import { HOUR_MS } from '@dosewave/domain';
 
+import { createFakePushGateway } from '../../dev/fakePushGateway.js';
 import { createFakeNotifications } from '../../dev/fakes/fakeNotifications.js';
+import { createFakeSharing } from '../../dev/fakes/fakeSharing.js';
 import { buildFixtureSnapshot } from '../factories/catalog.js';
 import { TIME_ZONE } from '../factories/records.js';
 import { createFakeAuth } from './fakes/fakeAuth.js';
@@ -49,7 +51,9 @@ export function createFakePhoneServices({ now, timeZone }) {
     createId: () => randomUUID().replaceAll('-', ''),
     network: createFakeNetwork(),
     notifications: createFakeNotifications({ clock }),
+    pushGateway: createFakePushGateway(),
     secureStorage: createFakeStorage(),
+    sharing: createFakeSharing(),
     storage: createFakeStorage(),
   };
 }

@@ -39,6 +39,8 @@ function getOriginIds(context, finding) {
   const { catalog, plans, exposures, getOtherDoses } = context;
   const [ingredientId, otherIngredientId] = finding.ingredientIds;
   const exposure = exposures.find(({ ingredient }) => ingredient.id === ingredientId);
+  // A cream or eye drop has no exposure, and only an allergy as a finding.
+  if (!exposure) return [context.dose.planId ?? context.dose.id];
   const { dose } = exposure;
   if (finding.kind === 'overdose' || finding.aboveDailyMg)
     return getExcessOriginIds(context, exposure);

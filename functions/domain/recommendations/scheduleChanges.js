@@ -1,5 +1,5 @@
 import { groupBy } from '../collections.js';
-import { getCurrentPlans, revisePlan } from '../plans/index.js';
+import { findNextOccurrence, getCurrentPlans, revisePlan } from '../plans/index.js';
 import { getLocalTime } from '../time/index.js';
 import { getVerdict, rankFindings } from '../verdict/findings.js';
 import { simulatePlan } from '../verdict/simulatePlan.js';
@@ -29,22 +29,28 @@ export function applyScheduleChanges({ plans, intakes, changes, createId, now })
   );
 }
 
-/** Simulates each changed plan with the other changes applied; returns `{ verdict, findings }`. */
+function getChangedPlans(records, changes) {
+  const createId = (seriesId) => `${seriesId}_preview`;
+  const documents = applyScheduleChanges({ ...records, changes, createId });
+  return [...new Map([...records.plans, ...documents].map((plan) => [plan.id, plan])).values()];
+}
+
+/**
+ * Simulates each changed plan with the other changes applied. Returns the `verdict`, the `findings`
+ * and `nextDoseTimes`: for each change, the instant of its plan's next dose, or null.
+ */
 export function simulateScheduleChanges({ changes, ...records }) {
   const currentPlans = getCurrentPlans(records);
-  const findings = changes.flatMap((change) => {
-    const documents = applyScheduleChanges({
-      ...records,
-      changes: changes.filter((other) => other !== change),
-      createId: (seriesId) => `${seriesId}_preview`,
-    });
-    const plansById = new Map([...records.plans, ...documents].map((plan) => [plan.id, plan]));
-    const plan = currentPlans.find(({ seriesId }) => seriesId === change.seriesId);
-    return simulatePlan({
-      ...records,
-      plans: [...plansById.values()],
-      plan: { ...plan, timesOfDay: change.timesOfDay },
-    }).findings;
+  const findings = changes.flatMap(({ seriesId, timesOfDay }) => {
+    const otherChanges = changes.filter((change) => change.seriesId !== seriesId);
+    const plan = { ...currentPlans.find((current) => current.seriesId === seriesId), timesOfDay };
+    return simulatePlan({ ...records, plans: getChangedPlans(records, otherChanges), plan })
+      .findings;
   });
-  return { verdict: getVerdict(findings), findings: rankFindings(findings) };
+  const changedPlans = getChangedPlans(records, changes);
+  const nextDoseTimes = changes.map(({ seriesId }) => {
+    const plans = changedPlans.filter((plan) => plan.seriesId === seriesId);
+    return findNextOccurrence({ plans, at: records.now })?.at ?? null;
+  });
+  return { verdict: getVerdict(findings), findings: rankFindings(findings), nextDoseTimes };
 }

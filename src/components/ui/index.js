@@ -17,7 +17,7 @@ export { CountBadge, IconButton } from './IconButton.js';
 export { Column, Divider, Row } from './Layout.js';
 export { ListGroup, SectionTitle } from './ListGroup.js';
 export { ListRow, SwitchRow } from './ListRow.js';
-export { MedicalNotice } from './MedicalNotice.js';
+export { MEDICAL_NOTICE, MedicalNotice } from './MedicalNotice.js';
 export { Screen, ScrollContent } from './Screen.js';
 export { SegmentedControl } from './SegmentedControl.js';
 export { SelectField } from './SelectField.js';

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { openLink } from '../../utils/openLink.js';
 import { Icon, Text, Touchable } from '../ui/index.js';
 
-function formatSource({ kind, title, date }) {
+export function formatSource({ kind, title, date }) {
   return kind === 'label' ? `${title}, ${formatDate(date, 'MMM YYYY')}` : title;
 }
 

@@ -1,6 +1,6 @@
 import { groupBy } from '../../collections.js';
 import { getAgendaDoses } from '../../plans/index.js';
-import { DAY_MS } from '../../time/index.js';
+import { DAY_MS, getLocalDate } from '../../time/index.js';
 import { formatInSentence } from '../../verdict/text/names.js';
 
 const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
@@ -14,6 +14,7 @@ function getLabelAdvice(catalog, { ingredients }) {
 /** Gives the label's advice for each plan whose latest dose in the last 24 h is missed. */
 export function recommendAfterMissedDose({
   catalog,
+  profile,
   plans,
   currentPlans,
   intakes,
@@ -33,7 +34,7 @@ export function recommendAfterMissedDose({
       text: `If you missed your ${formatInSentence(drug.name)}`,
       reason: `No dose is recorded for ${formatDayTime(dose.at)}. ${getLabelAdvice(catalog, drug) ?? DEFAULT_ADVICE}`,
       sourceRefs: [drug.sourceRef],
-      action: { type: 'openAgenda' },
+      action: { type: 'openAgenda', date: getLocalDate(dose.at, profile.timeZone) },
     };
   });
 }

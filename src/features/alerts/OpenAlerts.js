@@ -1,0 +1,41 @@
+import { isAlertOpen } from '@dosewave/domain';
+import { useRouter } from 'expo-router';
+import { useState } from 'react';
+import { ListGroup, ListRow } from '../../components/ui/index.js';
+import { usePatientSource } from '../../contexts/PatientSourceContext.js';
+import { AlertRow } from './components/AlertRow.js';
+import { AlertSheet } from './components/AlertSheet.js';
+import { useAlerts } from './useAlerts.js';
+
+const MAX_ROW_COUNT = 3;
+
+/** Home's card with the most severe open alerts. */
+export function OpenAlerts() {
+  const router = useRouter();
+  const { isReadOnly } = usePatientSource();
+  const alerts = useAlerts();
+  const [selectedId, setSelectedId] = useState(null);
+  const openAlerts = alerts.filter(isAlertOpen);
+  const selectedAlert = alerts.find(({ id }) => id === selectedId);
+  const hiddenCount = openAlerts.length - MAX_ROW_COUNT;
+
+  return (
+    <>
+      {openAlerts.length > 0 && (
+        <ListGroup title="Open alerts">
+          {openAlerts.slice(0, MAX_ROW_COUNT).map((alert) => (
+            <AlertRow key={alert.id} alert={alert} onPress={() => setSelectedId(alert.id)} />
+          ))}
+          {hiddenCount > 0 && (
+            <ListRow
+              title={`${hiddenCount} more in Alerts`}
+              titleColor={isReadOnly ? 'textMuted' : 'brand'}
+              onPress={isReadOnly ? undefined : () => router.push('/alerts')}
+            />
+          )}
+        </ListGroup>
+      )}
+      {selectedAlert && <AlertSheet alert={selectedAlert} onClose={() => setSelectedId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { StyleSheet } from 'react-native';
+import {
+  Card,
+  Column,
+  Icon,
+  MedicalNotice,
+  Row,
+  Text,
+  TONE_ICONS,
+} from '../../../components/ui/index.js';
+import { SourceLinks } from '../../../components/verdict/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
+
+/** An alert's summary and sources. `ref` gives the view that is shared as an image. */
+export function AlertSummary({ summary, ref }) {
+  const styles = useStyles(createStyles);
+  const { severity, headline, messages, advice, facts, sources } = summary;
+  return (
+    <Column ref={ref} collapsable={false} style={styles.frame}>
+      <Card tone={severity} gap="sm">
+        <Row gap="sm" align="flex-start">
+          <Icon name={TONE_ICONS[severity]} size={24} color={severity} />
+          <Text variant="heading" role="heading" color={severity}>
+            {headline}
+          </Text>
+        </Row>
+        {messages.map((message) => (
+          <Text key={message}>{message}</Text>
+        ))}
+        {advice && <Text isBold>{advice}</Text>}
+      </Card>
+      <Column style={styles.facts}>
+        {facts.map(({ label, value }) => (
+          <Column key={label} gap="none" accessible>
+            <Text variant="overline">{label}</Text>
+            <Text>{value}</Text>
+          </Column>
+        ))}
+        {sources.length > 0 && (
+          <Column gap="none">
+            <Text variant="overline">{sources.length === 1 ? 'Source' : 'Sources'}</Text>
+            <SourceLinks sources={sources} />
+          </Column>
+        )}
+      </Column>
+      <MedicalNotice />
+    </Column>
+  );
+}
+
+const createStyles = ({ colors, spacing }) =>
+  StyleSheet.create({
+    // The frame takes over the sheet's margins, so that the shared image has them too.
+    frame: {
+      marginHorizontal: -spacing.lg,
+      marginBottom: -spacing.lg,
+      paddingHorizontal: spacing.lg,
+      paddingVertical: spacing.sm,
+      backgroundColor: colors.surface,
+    },
+    facts: { paddingHorizontal: spacing.xs },
+  });

@@ -1,0 +1,1 @@
+export { TopRecommendation } from './TopRecommendation.js';

@@ -1,0 +1,10 @@
+export const ICONS_BY_RULE = {
+  delayedDose: 'hourglass',
+  missedDose: 'calendar',
+  spacing: 'swap-horizontal',
+  prolongedUse: 'medkit',
+  nextDose: 'time',
+  childWeight: 'scale',
+  reminderTime: 'alarm',
+  clearance: 'water',
+};

@@ -1,0 +1,28 @@
+import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showToast } from '../../utils/toast.js';
+import { dismissRecommendation, restoreRecommendations } from './recommendations.api.js';
+
+function showStorageError() {
+  showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
+}
+
+/** Returns `dismiss(recommendation)`, which offers undo, and `restore(recommendations)`. */
+export function useDismissal() {
+  const client = useClient();
+  const { clock } = useServices();
+
+  function restore(recommendations) {
+    restoreRecommendations(client, recommendations).catch(showStorageError);
+  }
+
+  function dismiss(recommendation) {
+    const action = { label: 'Undo', onPress: () => restore([recommendation]) };
+    dismissRecommendation(client, recommendation, clock.getNow()).then(
+      () => showToast({ message: 'Recommendation dismissed', action }),
+      showStorageError,
+    );
+  }
+
+  return { dismiss, restore };
+}

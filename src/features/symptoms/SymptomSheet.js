@@ -1,0 +1,90 @@
+import { HOUR_MS, INPUT_LIMITS } from '@dosewave/domain';
+import { useState } from 'react';
+import {
+  Banner,
+  BottomSheet,
+  Chip,
+  Row,
+  SearchField,
+  SegmentedControl,
+  Text,
+} from '../../components/ui/index.js';
+import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useCatalog } from '../../hooks/useCatalog.js';
+import { usePatient } from '../../hooks/usePatient.js';
+import { capitalize } from '../../utils/capitalize.js';
+import { playSuccessHaptic } from '../../utils/haptics.js';
+import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showToast } from '../../utils/toast.js';
+import { deleteSymptom, logSymptom } from './symptoms.api.js';
+import { getSuggestedTerms, searchTerms } from './symptomTerms.js';
+
+const START_OPTIONS = [
+  { value: 0, label: 'Now' },
+  { value: 1, label: '1 h ago' },
+  { value: 4, label: '4 h ago' },
+];
+
+/** Logs a symptom with one tap on its name. Mount it to open it. */
+export function SymptomSheet({ onClose }) {
+  const client = useClient();
+  const { clock } = useServices();
+  const catalog = useCatalog();
+  const intakes = usePatient((patient) => patient.intakes);
+  const symptoms = usePatient((patient) => patient.symptoms);
+  // Computed once, so that the chips do not move while the sheet is open.
+  const [suggestedTerms] = useState(() =>
+    getSuggestedTerms({ catalog, intakes, symptoms, now: clock.getNow() }),
+  );
+  const [query, setQuery] = useState('');
+  const [elapsedH, setElapsedH] = useState(0);
+  const { terms, ownTerm } = query.trim()
+    ? searchTerms({ catalog, query })
+    : { terms: suggestedTerms };
+
+  const logging = useAsyncAction(async (term) => {
+    const symptom = await logSymptom(client, { term, at: clock.getNow() - elapsedH * HOUR_MS });
+    const undoLog = () =>
+      deleteSymptom(client, symptom).catch(() =>
+        showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE }),
+      );
+    onClose();
+    playSuccessHaptic();
+    showToast({ message: `${term} logged`, action: { label: 'Undo', onPress: undoLog } });
+  });
+
+  return (
+    <BottomSheet title="Log a symptom" onClose={onClose}>
+      <SegmentedControl
+        label="When it started"
+        options={START_OPTIONS}
+        value={elapsedH}
+        onChange={setElapsedH}
+      />
+      <SearchField
+        label="Search symptoms"
+        value={query}
+        maxLength={INPUT_LIMITS.maxNameLength}
+        onChangeText={setQuery}
+      />
+      <Row gap="sm" isWrapping>
+        {terms.map((term) => (
+          <Chip key={term} label={term} onPress={() => logging.run(term)} />
+        ))}
+        {ownTerm && (
+          <Chip
+            icon="add"
+            label={`Log “${ownTerm}”`}
+            onPress={() => logging.run(capitalize(ownTerm))}
+          />
+        )}
+      </Row>
+      {logging.error && <Banner tone="danger" message={STORAGE_ERROR_MESSAGE} />}
+      <Text variant="caption">
+        For trouble breathing, chest pain, fainting or a swollen face, call your local emergency
+        number now.
+      </Text>
+    </BottomSheet>
+  );
+}

@@ -1,0 +1,1 @@
+export { SymptomSheet } from './SymptomSheet.js';
