@@ -1,4 +1,5 @@
 import {
+  DAY_MS,
   deriveAlerts,
   describeFinding,
   evaluateDose,
@@ -11,9 +12,7 @@ import { showToast } from '../utils/toast.js';
 import { useCatalog } from './useCatalog.js';
 import { useWriteIntakes } from './useWriteIntakes.js';
 
-const MAX_SHOWN_ALERT_COUNT = 200;
-
-const isDanger = ({ severity }) => severity === 'danger';
+const MAX_SHOWN_ALERT_COUNT = 100;
 
 function createIntake(client, enteredDose) {
   const { plans, intakes } = client.patientSource.store.getState();
@@ -35,39 +34,50 @@ function createIntake(client, enteredDose) {
   };
 }
 
-/** Returns the ids of the danger alerts that an intake raises or repeats. */
-function getAlertIds(records, intake) {
-  return deriveAlerts({ ...records, startAt: intake.at, now: intake.at })
-    .filter((alert) => isDanger(alert) && alert.drugIds.includes(intake.drugId))
+/**
+ * Returns the ids of the danger alerts that a newly marked occurrence raises or repeats. A finding
+ * that comes with every dose of a plan keeps one id. Any other intake gets none, and so always warns.
+ */
+function getRepeatableAlertIds(records, intake) {
+  const isEdit = intake.updatedAt !== undefined;
+  if (isEdit || intake.plannedAt === null) return [];
+  return deriveAlerts({ ...records, startAt: intake.at, endAt: intake.at + DAY_MS })
+    .filter(({ severity, drugIds }) => severity === 'danger' && drugIds.includes(intake.drugId))
     .map((alert) => alert.id);
 }
 
-/**
- * Returns `{ intake, findings, alertIds, needsWarning }`. A finding that comes with every dose of
- * a plan keeps one alert id, so it warns once.
- */
-function checkIntake({ records, intake, shownAlertIds }) {
-  const { verdict, findings } = evaluateDose({ ...records, dose: intake });
-  if (verdict !== 'danger') return { intake, findings, alertIds: [], needsWarning: false };
-
-  const alertIds = getAlertIds(records, intake);
-  const isEdit = intake.updatedAt !== undefined;
-  const isRepeat =
-    !isEdit && alertIds.length > 0 && alertIds.every((id) => shownAlertIds.includes(id));
-  return { intake, findings, alertIds, needsWarning: !isRepeat };
+/** Selects the danger results that the user has not seen, and adds their alerts to `shownAlertIds`. */
+function selectWarnings({ records, results, shownAlertIds }) {
+  const knownIds = new Set(shownAlertIds);
+  const warnings = [];
+  for (const { intake, verdict, findings } of results) {
+    if (verdict !== 'danger') continue;
+    const alertIds = getRepeatableAlertIds(records, intake);
+    const isRepeat = alertIds.length > 0 && alertIds.every((id) => knownIds.has(id));
+    if (!isRepeat) warnings.push({ intake, findings });
+    alertIds.forEach((id) => knownIds.add(id));
+  }
+  return { warnings, shownAlertIds: [...knownIds].slice(-MAX_SHOWN_ALERT_COUNT) };
 }
 
-/** Names a caution only for an unplanned dose: those of a plan were shown when it was saved. */
+/** The findings of a plan were shown when it was saved; only an overdose is worth repeating. */
+function isNoteworthy({ kind, severity }, intake) {
+  if (intake.planId !== null) return kind === 'overdose' && severity === 'danger';
+  return severity === 'caution' && kind !== 'unchecked';
+}
+
 function getConfirmation(catalog, results) {
-  if (results.length > 1) return { message: `${results.length} doses recorded` };
-  const [{ intake, findings }] = results;
-  const message = `${formatDrugDose({ ...intake, drug: catalog.getDrug(intake.drugId) })} recorded`;
-  const finding = findings.find(
-    ({ severity, kind }) => severity === 'caution' && kind !== 'unchecked',
+  const [{ intake }] = results;
+  const subject =
+    results.length === 1
+      ? formatDrugDose({ ...intake, drug: catalog.getDrug(intake.drugId) })
+      : `${results.length} doses`;
+  const [finding] = results.flatMap((result) =>
+    result.findings.filter((item) => isNoteworthy(item, result.intake)),
   );
-  if (!finding || intake.planId !== null) return { message };
+  if (!finding) return { message: `${subject} recorded` };
   const { title } = describeFinding({ catalog, finding, isTaken: true });
-  return { tone: 'caution', message: `${message}. Caution: ${title}` };
+  return { tone: finding.severity, message: `${subject} recorded. ${title}.` };
 }
 
 /**
@@ -92,21 +102,25 @@ export function useRecordIntake() {
     if (!isSaved) return false;
 
     const records = { ...client.patientSource.store.getState(), catalog, now: clock.getNow() };
-    const { shownAlertIds = [], intakeWarnings = [] } = client.preferencesStore.getState();
-    const results = intakes.map((intake) => checkIntake({ records, intake, shownAlertIds }));
-    const warnings = results.filter((result) => result.needsWarning);
+    const results = intakes.map((intake) => ({
+      intake,
+      ...evaluateDose({ ...records, dose: intake }),
+    }));
+    const preferences = client.preferencesStore.getState();
+    const { warnings, shownAlertIds } = selectWarnings({
+      records,
+      results,
+      shownAlertIds: preferences.shownAlertIds,
+    });
 
     if (warnings.length === 0) {
       playSuccessHaptic();
       showToast({ ...getConfirmation(catalog, results), action: undoAction });
-      return true;
+    } else {
+      playWarningHaptic();
+      const intakeWarnings = [...(preferences.intakeWarnings ?? []), ...warnings];
+      await client.setPreferences({ intakeWarnings, shownAlertIds });
     }
-    playWarningHaptic();
-    const newAlertIds = warnings.flatMap((warning) => warning.alertIds);
-    await client.setPreferences({
-      intakeWarnings: [...intakeWarnings, ...warnings],
-      shownAlertIds: [...shownAlertIds, ...newAlertIds].slice(-MAX_SHOWN_ALERT_COUNT),
-    });
     return true;
   };
 }

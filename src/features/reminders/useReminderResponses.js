@@ -39,11 +39,13 @@ export function useReminderResponses() {
     }
     if (refusalMessage) showToast({ tone: 'caution', message: refusalMessage });
     const date = getLocalDate(response.plannedAt, clock.getTimeZone());
-    router.navigate({ pathname: '/agenda', params: { date } });
+    const isToday = date === getLocalDate(records.now, clock.getTimeZone());
+    router.navigate({ pathname: '/agenda', params: isToday ? {} : { date } });
   });
 
   useEffect(
     () => notifications.watchResponses((response) => handleResponse(response)),
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- an Effect Event is not a dependency
     [notifications],
   );
 }

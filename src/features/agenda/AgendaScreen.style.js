@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+
+export const SWIPE_ACTION_WIDTH = 92;
+
+export const createStyles = ({ colors, spacing, radius }) =>
+  StyleSheet.create({
+    weekCard: { paddingHorizontal: spacing.xs, paddingTop: 0, paddingBottom: spacing.sm },
+    weekTitle: { flex: 1, paddingLeft: spacing.md, fontWeight: '600' },
+    day: {
+      flex: 1,
+      alignItems: 'center',
+      gap: 2,
+      paddingVertical: spacing.sm,
+      borderRadius: radius.button,
+    },
+    today: { backgroundColor: colors.brandSurface },
+    selectedDay: { backgroundColor: colors.brand },
+    dayMarker: { height: 14 },
+
+    periodCard: { padding: 0, overflow: 'hidden' },
+    duePeriodCard: { borderColor: colors.brand },
+    divider: { marginHorizontal: spacing.lg },
+    slotButtons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    slotButton: { paddingHorizontal: spacing.sm },
+    swipeableRow: { backgroundColor: colors.surface },
+    swipeAction: { width: SWIPE_ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
+
+    gridRow: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
+    gridTitle: { paddingHorizontal: spacing.md },
+    gridCell: {
+      flex: 1,
+      minHeight: 44,
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      alignContent: 'center',
+      justifyContent: 'center',
+      borderRadius: radius.field,
+    },
+    todayGridCell: { backgroundColor: colors.canvas },
+  });

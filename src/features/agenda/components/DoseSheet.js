@@ -1,0 +1,76 @@
+import { getLocalDate, isAnswered } from '@dosewave/domain';
+import { useRouter } from 'expo-router';
+import { Banner, BottomSheet, Button } from '../../../components/ui/index.js';
+import { useDoseActions } from '../../../hooks/useDoseActions.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { DOSE_STATUSES } from '../doseStatus.js';
+import { DoseAnswers } from './DoseAnswers.js';
+import { DoseSummary } from './DoseSummary.js';
+
+function RecordedAnswer({ dose, onAnswer }) {
+  const router = useRouter();
+  const { unmarkDose } = useDoseActions();
+  const { formatDayTime } = useTimeFormat();
+  const { label, icon, tone } = DOSE_STATUSES[dose.status];
+  const isTaken = dose.status === 'taken';
+  const editIntake = () => router.push({ pathname: '/intake', params: { intakeId: dose.id } });
+
+  return (
+    <>
+      <Banner
+        tone={tone}
+        icon={icon}
+        title={isTaken ? `${label}: ${formatDayTime(dose.intake.at)}` : label}
+        message={dose.name}
+      />
+      {isTaken && (
+        <Button
+          variant="secondary"
+          label="Change the time or amount"
+          onPress={() => onAnswer(editIntake)}
+        />
+      )}
+      <Button
+        variant="secondary"
+        label={isTaken ? 'Mark as not taken' : 'Undo skip'}
+        onPress={() => onAnswer(() => unmarkDose(dose))}
+      />
+    </>
+  );
+}
+
+/** The details and actions of the doses that `controls` (see `useDoseControls`) has opened. */
+export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
+  const router = useRouter();
+  const { timeZone, formatDay, formatTime } = useTimeFormat();
+  if (selectedDoses.length === 0) return null;
+
+  const [{ at, seriesId }] = selectedDoses;
+  const openDoses = selectedDoses.filter((dose) => !isAnswered(dose));
+  const editPlan = () => router.push({ pathname: '/plan', params: { seriesId } });
+
+  // The sheet closes first: on iOS, a danger warning cannot open beside it.
+  function runAction(action) {
+    closeDoses();
+    action();
+  }
+
+  return (
+    <BottomSheet
+      title={`${formatDay(getLocalDate(at, timeZone))} at ${formatTime(at)}`}
+      onClose={closeDoses}
+    >
+      {openDoses.map(({ id, name, drug, plan }) => (
+        <DoseSummary key={id} name={name} drug={drug} plan={plan} />
+      ))}
+      {openDoses.length > 0 ? (
+        <DoseAnswers doses={openDoses} now={now} onAnswer={runAction} />
+      ) : (
+        <RecordedAnswer dose={selectedDoses[0]} onAnswer={runAction} />
+      )}
+      {selectedDoses.length === 1 && (
+        <Button variant="text" label="Edit plan" onPress={() => runAction(editPlan)} />
+      )}
+    </BottomSheet>
+  );
+}

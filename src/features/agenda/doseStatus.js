@@ -1,0 +1,31 @@
+import { groupBy, MAX_EARLY_MS } from '@dosewave/domain';
+
+/** How each status of an agenda dose is named and drawn. */
+export const DOSE_STATUSES = {
+  planned: { label: 'Planned', icon: 'ellipse-outline', tone: 'neutral', color: 'textMuted' },
+  due: { label: 'Due', icon: 'time', tone: 'caution', color: 'caution' },
+  snoozed: { label: 'Snoozed', icon: 'alarm', tone: 'info', color: 'info' },
+  taken: { label: 'Taken', icon: 'checkmark-circle', tone: 'brand', color: 'brand' },
+  skipped: { label: 'Skipped', icon: 'remove-circle', tone: 'neutral', color: 'textMuted' },
+  missed: { label: 'No record', icon: 'help-circle', tone: 'caution', color: 'caution' },
+};
+
+const SUMMARY_ORDER = ['missed', 'due', 'snoozed', 'planned', 'skipped', 'taken'];
+
+/** Returns the status among `doses` that most needs attention, or undefined if there are none. */
+export function getSummaryStatus(doses) {
+  return SUMMARY_ORDER.find((status) => doses.some((dose) => dose.status === status));
+}
+
+/** True for a dose whose time has come and that is not yet answered or missed. */
+export function isAwaitingAnswer(dose, now) {
+  return dose.status === 'due' || (dose.status === 'snoozed' && dose.at <= now);
+}
+
+export const isEarly = (dose, now) => dose.at - now > MAX_EARLY_MS;
+export const isLate = (dose, now) => now > dose.missedAt;
+
+/** Groups doses by planned time, in their order. */
+export function groupBySlot(doses) {
+  return [...groupBy(doses, (dose) => dose.at).values()];
+}

@@ -1,0 +1,3 @@
+export { DueDoses } from './components/DueDoses.js';
+export { IntakeWarningSheet } from './components/IntakeWarningSheet.js';
+export { NextDoses } from './components/NextDoses.js';

@@ -1,0 +1,74 @@
+import {
+  formatDrugDose,
+  formatRelativeDate,
+  formatSchedule,
+  formatTimeZone,
+  getLocalDate,
+} from '@dosewave/domain';
+import { useRouter } from 'expo-router';
+import { DrugTile } from '../../../components/dose/index.js';
+import { IconButton, ListRow, PendingMark, Text } from '../../../components/ui/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { capitalize } from '../../../utils/capitalize.js';
+import { formatPlanDates } from '../formatPlanDates.js';
+
+/** Returns the last date of a plan that was stopped or has run out. */
+export function getLastDate(plan) {
+  if (plan.validUntil === null && plan.endDate) return plan.endDate;
+  return getLocalDate(plan.validUntil ?? plan.createdAt, plan.timeZone);
+}
+
+function describeCurrentPlan([plan, ...laterSteps], { timeZone, todayDate }) {
+  return [
+    capitalize(formatPlanDates(plan, todayDate)),
+    laterSteps.length > 0 &&
+      `then ${laterSteps.length} more ${laterSteps.length === 1 ? 'step' : 'steps'}`,
+    plan.timesOfDay.length > 0 &&
+      plan.timeZone !== timeZone &&
+      `${formatTimeZone(plan.timeZone)} time`,
+    plan.prescribedBy && `prescribed by ${plan.prescriberName}`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** A plan, or the `steps` of a taper. A current one opens the editor; a past one can start again. */
+export function PlanRow({ steps, isPast, todayDate }) {
+  const [plan] = steps;
+  const { seriesId, drugId, doseMg, unitCount } = plan;
+  const router = useRouter();
+  const drug = useCatalog().getDrug(drugId);
+  const { timeZone, uses24HourClock } = useTimeFormat();
+  const isPending = usePatient((patient) => patient.pendingIds.has(plan.id));
+  const title = formatDrugDose({ ...plan, drug });
+  const openEditor = (params) => router.push({ pathname: '/plan', params });
+
+  const restartButton = (
+    <IconButton
+      variant="plain"
+      color="brand"
+      icon="refresh"
+      label={`Plan ${title} again`}
+      onPress={() => openEditor(doseMg === null ? { drugId, unitCount } : { drugId, doseMg })}
+    />
+  );
+
+  return (
+    <ListRow
+      leading={<DrugTile drug={drug} />}
+      title={title}
+      subtitle={formatSchedule(plan, { uses24HourClock })}
+      action={isPast ? restartButton : null}
+      onPress={isPast ? undefined : () => openEditor({ seriesId })}
+    >
+      <Text variant="caption">
+        {isPast
+          ? `Ended ${formatRelativeDate(getLastDate(steps.at(-1)), todayDate)}`
+          : describeCurrentPlan(steps, { timeZone, todayDate })}
+      </Text>
+      {isPending && <PendingMark />}
+    </ListRow>
+  );
+}

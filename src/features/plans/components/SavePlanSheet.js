@@ -1,0 +1,48 @@
+import { formatDose, formatDrugDose, formatSchedule, getLocalDate } from '@dosewave/domain';
+import { Banner, Column, ConfirmSheet, FieldError, Text } from '../../../components/ui/index.js';
+import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
+import { formatPlanDates } from '../formatPlanDates.js';
+
+/** Shows what will be saved, its next dose and its verdict. `save` is a `useAsyncAction`. */
+export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
+  const drug = useCatalog().getDrug(steps[0].drugId);
+  const { timeZone, uses24HourClock, formatDay, formatTime } = useTimeFormat();
+  const { verdict, findings, nextDose } = preview;
+  const isDanger = verdict === 'danger';
+
+  return (
+    <ConfirmSheet
+      title={isDanger ? 'This plan could be harmful' : 'Check your plan'}
+      confirmLabel={isDanger ? 'I understand, save anyway' : 'Save plan'}
+      cancelLabel="Change it"
+      isDestructive={isDanger}
+      isLoading={save.isRunning}
+      onConfirm={() => save.run(steps)}
+      onCancel={onCancel}
+    >
+      <FieldError message={save.error && STORAGE_ERROR_MESSAGE} />
+      {isDanger && <VerdictCard verdict={verdict} findings={findings} />}
+      {steps.map((step) => (
+        <Column key={step.startDate} gap="none">
+          <Text variant="label">{formatDrugDose({ ...step, drug })}</Text>
+          <Text variant="caption">
+            {formatSchedule(step, { uses24HourClock })} · {formatPlanDates(step, todayDate)}
+          </Text>
+        </Column>
+      ))}
+      {nextDose && (
+        <Banner
+          tone="neutral"
+          icon="time-outline"
+          title="Next dose"
+          message={`${formatDay(getLocalDate(nextDose.at, timeZone))} at ${formatTime(nextDose.at)}, ${formatDose({ ...nextDose, drug })}`}
+        />
+      )}
+      <ExpiryBanner />
+      {!isDanger && <VerdictCard verdict={verdict} findings={findings} />}
+    </ConfirmSheet>
+  );
+}

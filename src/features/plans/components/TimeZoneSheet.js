@@ -1,0 +1,97 @@
+import {
+  formatDrugDose,
+  formatDuration,
+  formatTimeZone,
+  movePlanToTimeZone,
+} from '@dosewave/domain';
+import { DrugTile } from '../../../components/dose/index.js';
+import {
+  BottomSheet,
+  Button,
+  Column,
+  FieldError,
+  Row,
+  Text,
+} from '../../../components/ui/index.js';
+import { useClient, useServices } from '../../../contexts/ClientContext.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
+import { showToast } from '../../../utils/toast.js';
+import { moveToTimeZone } from '../plans.api.js';
+
+function MovedPlan({ plan }) {
+  const drug = useCatalog().getDrug(plan.drugId);
+  const plans = usePatient((patient) => patient.plans);
+  const intakes = usePatient((patient) => patient.intakes);
+  const now = useNow();
+  const { timeZone, formatDayTime } = useTimeFormat();
+  const { seriesId } = plan;
+  const { firstLocalDose, gapMs } = movePlanToTimeZone({
+    plans,
+    seriesId,
+    id: 'preview',
+    timeZone,
+    intakes,
+    now,
+  });
+
+  return (
+    <Row align="flex-start">
+      <DrugTile drug={drug} />
+      <Column gap="none" isFlexible>
+        <Text variant="label">{formatDrugDose({ ...plan, drug })}</Text>
+        <Text variant="caption">
+          {firstLocalDose
+            ? `First dose on local time: ${formatDayTime(firstLocalDose.at)}`
+            : 'No dose is left on local time'}
+        </Text>
+        {gapMs !== null && (
+          <Text variant="caption">{formatDuration(gapMs)} after the dose before it</Text>
+        )}
+      </Column>
+    </Row>
+  );
+}
+
+/** Shows the gap that moving each of `movedPlans` to local time gives, and asks which time to use. */
+export function TimeZoneSheet({ movedPlans, onKeepHomeTime, onClose }) {
+  const client = useClient();
+  const { clock } = useServices();
+  const { timeZone } = useTimeFormat();
+  const localName = formatTimeZone(timeZone);
+  const homeName = formatTimeZone(movedPlans[0].timeZone);
+
+  const move = useAsyncAction(async () => {
+    await moveToTimeZone(client, { movedPlans, timeZone, now: clock.getNow() });
+    showToast({ message: `Your plans now follow ${localName} time` });
+    onClose();
+  });
+
+  const footer = (
+    <>
+      <FieldError message={move.error && STORAGE_ERROR_MESSAGE} />
+      <Button label={`Move to ${localName} time`} isLoading={move.isRunning} onPress={move.run} />
+      <Button variant="secondary" label={`Keep ${homeName} time`} onPress={onKeepHomeTime} />
+    </>
+  );
+
+  return (
+    <BottomSheet title="Which time should your plans follow?" footer={footer} onClose={onClose}>
+      <Text>
+        On {homeName} time, the gaps between doses stay the same. Moving to {localName} time changes
+        one gap:
+      </Text>
+      {movedPlans.map((plan) => (
+        <MovedPlan key={plan.id} plan={plan} />
+      ))}
+      <Text variant="caption">
+        If the timing of a medicine matters, as for insulin or contraception, ask a pharmacist
+        first.
+      </Text>
+    </BottomSheet>
+  );
+}
