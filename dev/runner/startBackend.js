@@ -1,7 +1,6 @@
 import { PORTS } from '../emulatorConfig.js';
 import { startPanel } from '../panel/startPanel.js';
 import { startSmtpServer } from '../startSmtpServer.js';
-import { EMULATOR_ENVIRONMENT } from './emulatorEnvironment.js';
 import { checkPorts, checkPrograms } from './prerequisites.js';
 import { runCommand } from './processes.js';
 import { startEmulators } from './startEmulators.js';
@@ -19,9 +18,6 @@ export async function startBackend({ host, signal }) {
 }
 
 /** Builds the catalog, publishes it to the emulators and creates the demo accounts. */
-export async function loadDemoData({ signal }) {
-  const options = { signal, env: EMULATOR_ENVIRONMENT };
-  await runCommand(['npm', 'run', '--silent', 'catalog:build'], options);
-  await runCommand(['npm', 'run', '--silent', 'catalog:publish'], options);
-  await runCommand(['node', 'dev/seed/seed.js'], options);
+export function loadDemoData({ signal }) {
+  return runCommand(['node', 'dev/seed/seed.js'], { signal });
 }

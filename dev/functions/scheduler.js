@@ -1,0 +1,10 @@
+// The Functions emulator does not run scheduled functions, so this process calls their handlers.
+import { setInterval } from 'node:timers/promises';
+import { MINUTE_MS } from '@dosewave/domain';
+import { resumeErasures } from '../../functions/src/accounts/resumeErasures.js';
+import { logFailures } from '../../functions/src/support/errors.js';
+import { createDevContext } from './createDevContext.js';
+
+for await (const context of setInterval(MINUTE_MS, createDevContext())) {
+  await logFailures(context, [resumeErasures(context)]);
+}
