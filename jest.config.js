@@ -35,6 +35,8 @@ function createPhoneProject({ platform, displayName, testMatch }) {
 
 export default {
   testTimeout: 60_000,
+  // Closing Firestore's WebChannel leaves a 45 s timer that cannot be cancelled.
+  forceExit: true,
   projects: [
     {
       ...nodeProject,

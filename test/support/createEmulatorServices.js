@@ -2,12 +2,16 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp, getApp } from 'firebase/app';
 import { inMemoryPersistence } from 'firebase/auth';
+import XMLHttpRequest from 'xhr2';
 
 import { FIREBASE_CONFIG, LOOPBACK_HOST, PORTS, REGION } from '../../dev/emulatorConfig.js';
 import { createFirebaseServices } from '../../src/services/firebase/createFirebaseServices.js';
 import { TIME_ZONE } from '../factories/records.js';
 import { createFakePhoneServices } from './createTestServices.js';
 import { routeThroughNetwork } from './fakes/fakeNetwork.js';
+
+// Firestore's WebChannel transport, which phones use, sends transactions with XMLHttpRequest.
+globalThis.XMLHttpRequest = XMLHttpRequest;
 
 /**
  * Returns the services of one signed-out phone: the real Firebase adapters on the emulators, and
