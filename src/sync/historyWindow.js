@@ -66,33 +66,25 @@ export function isInWindow(window, version) {
   return time === null || time >= getDrugStartAt(window, version.record?.drugId);
 }
 
-/** Returns the queries that together select a user's documents in `window`. */
-export function getWindowQueries({ userId, collections, window }) {
-  const ownerFilter = ['userId', '==', userId];
-  const createQuery = (collection, startAt, ...filters) => {
+/** Returns the queries that together select a user's documents in `window`, before any `endAt`. */
+export function getWindowQueries({ userId, collections, window, endAt }) {
+  function createQuery(collection, range, ...filters) {
+    const where = [['userId', '==', userId], ...filters];
     const timeField = TIME_FIELDS[collection];
-    if (!timeField) return { collection, where: [ownerFilter] };
-    return {
-      collection,
-      where: [ownerFilter, [timeField, '>=', startAt], ...filters],
-      // History pages in this order, so one index serves both.
-      ...(timeField === 'at' && { descendingBy: 'at' }),
-    };
-  };
+    if (timeField) where.push([timeField, '>=', range.startAt]);
+    if (timeField && range.endAt) where.push([timeField, '<', range.endAt]);
+    // History pages in this order, so one index serves both.
+    return { collection, where, ...(timeField === 'at' && { descendingBy: 'at' }) };
+  }
 
-  const queries = collections.map((collection) => createQuery(collection, window.startAt));
+  const queries = collections.map((name) => createQuery(name, { startAt: window.startAt, endAt }));
 
   const { drugStartAts } = window;
   const drugIds = Object.keys(drugStartAts).sort((a, b) => drugStartAts[a] - drugStartAts[b]);
   for (let index = 0; index < drugIds.length; index += MAX_IN_OPERAND_COUNT) {
-    queries.push(
-      createQuery(
-        'intakes',
-        drugStartAts[drugIds[index]],
-        ['at', '<', window.startAt],
-        ['drugId', 'in', drugIds.slice(index, index + MAX_IN_OPERAND_COUNT)],
-      ),
-    );
+    const batchIds = drugIds.slice(index, index + MAX_IN_OPERAND_COUNT);
+    const range = { startAt: drugStartAts[batchIds[0]], endAt: window.startAt };
+    queries.push(createQuery('intakes', range, ['drugId', 'in', batchIds]));
   }
   return queries;
 }

@@ -1,3 +1,5 @@
+import { getHistoryWindow, getLongLookBacks, getWindowQueries } from './historyWindow.js';
+import { groupVersions } from './patientState.js';
 import { createVersion } from './versions.js';
 
 const DEFAULT_PAGE_SIZE = 500;
@@ -31,4 +33,20 @@ export async function loadRecords(
     records: documents.map((document) => createVersion(collection, document).record),
     cursor: documents.length === limit ? [lastDocument[timeField], lastDocument.id] : null,
   };
+}
+
+/** Runs `queries` on the server, and resolves to the versions of all their documents. */
+export async function loadVersions(database, queries) {
+  const results = await Promise.all(queries.map((query) => database.getDocuments(query)));
+  return results.flatMap((documents, index) =>
+    documents.map((document) => createVersion(queries[index].collection, document)),
+  );
+}
+
+/** Loads the intakes and symptoms in `[startAt, endAt)`, with every earlier dose that affects them. */
+export async function loadRecordsWithLookBack({ database, userId }, { catalog, startAt, endAt }) {
+  const window = getHistoryWindow({ longLookBacks: getLongLookBacks(catalog), now: startAt });
+  const queries = getWindowQueries({ userId, collections: ['intakes', 'symptoms'], window, endAt });
+  const { intakes, symptoms } = groupVersions(await loadVersions(database, queries));
+  return { intakes, symptoms };
 }

@@ -7,6 +7,7 @@ import {
   getWindowQueries,
   isInWindow,
 } from './historyWindow.js';
+import { loadVersions } from './loadRecords.js';
 import { RECORD_COLLECTIONS } from './patientState.js';
 import { createRetryingTask, watchWithRetry } from './retryingTask.js';
 import { createVersion } from './versions.js';
@@ -49,12 +50,9 @@ export function pruneCache(cache, now) {
 async function loadWindow({ database, userId, cache, window }) {
   const previousVersions = cache.getVersions();
 
-  const [profile, ...queryResults] = await Promise.all([
+  const [profile, versions] = await Promise.all([
     database.getDocument({ collection: 'profiles', id: userId }),
-    ...getWindowQueries({ userId, collections: SYNCED_COLLECTIONS, window }).map(async (query) => {
-      const documents = await database.getDocuments(query);
-      return documents.map((document) => createVersion(query.collection, document));
-    }),
+    loadVersions(database, getWindowQueries({ userId, collections: SYNCED_COLLECTIONS, window })),
   ]);
 
   // The queries ran at different instants; only a server time known before them is safe for all.
@@ -63,7 +61,7 @@ async function loadWindow({ database, userId, cache, window }) {
     removedVersions: previousVersions.filter(
       (version) => version.collection !== 'users' && cache.getVersion(version) === version,
     ),
-    versions: queryResults.flat().concat(profile ? createVersion('profiles', profile) : []),
+    versions: versions.concat(profile ? createVersion('profiles', profile) : []),
     checkpoint: {
       window,
       cursors: Object.fromEntries(SYNCED_COLLECTIONS.map((collection) => [collection, cursor])),

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { buildIntake, USER_ID } from '../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../test/support/createTestServices.js';

@@ -1,0 +1,1 @@
+export { IntakeScreen as default } from '../../src/features/history/IntakeScreen.js';

@@ -1,0 +1,13 @@
+import { StyleSheet } from 'react-native';
+
+export const createStyles = ({ spacing }) =>
+  StyleSheet.create({
+    filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
+    dayButton: {
+      minHeight: 44,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      paddingHorizontal: spacing.xs,
+    },
+  });

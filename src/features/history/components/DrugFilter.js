@@ -1,0 +1,61 @@
+import { formatDrugName, getDrugName } from '@dosewave/domain';
+import { useState } from 'react';
+
+import { BottomSheet, Chip, ChipGroup, Field } from '../../../components/ui/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { DrugField } from '../../drugs/index.js';
+
+const ALL_DRUGS_OPTION = { value: null, label: 'All medicines' };
+
+export function DrugFilter({ drugId, onChange }) {
+  const catalog = useCatalog();
+  const [isOpen, setIsOpen] = useState(false);
+  const label = drugId ? getDrugName(catalog, drugId) : ALL_DRUGS_OPTION.label;
+
+  function selectDrug(selectedId) {
+    setIsOpen(false);
+    onChange({ drugId: selectedId });
+  }
+
+  return (
+    <>
+      <Chip
+        icon="medical-outline"
+        label={label}
+        aria-label={`Filter by medicine, ${label}`}
+        isSelected={drugId !== null}
+        onPress={() => setIsOpen(true)}
+      />
+      <BottomSheet title="Filter by medicine" isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        <DrugOptions drugId={drugId} onSelect={selectDrug} />
+      </BottomSheet>
+    </>
+  );
+}
+
+function DrugOptions({ drugId, onSelect }) {
+  const catalog = useCatalog();
+  const intakes = usePatient((patient) => patient.intakes);
+  const plans = usePatient((patient) => patient.plans);
+  const drugIds = new Set([...intakes, ...plans].map((record) => record.drugId));
+  const options = [...drugIds]
+    .map((id) => catalog.getDrug(id))
+    .filter(Boolean)
+    .map((drug) => ({ value: drug.id, label: `${formatDrugName(drug)} ${drug.form}` }))
+    .sort((a, b) => a.label.localeCompare(b.label));
+
+  return (
+    <>
+      <ChipGroup
+        label="Medicine"
+        options={[ALL_DRUGS_OPTION, ...options]}
+        value={drugId}
+        onChange={onSelect}
+      />
+      <Field label="Taken longer ago?">
+        <DrugField drug={null} onChange={(drug) => onSelect(drug.id)} />
+      </Field>
+    </>
+  );
+}

@@ -1,0 +1,38 @@
+import { formatDrugDose } from '@dosewave/domain';
+import { useRouter } from 'expo-router';
+import { memo } from 'react';
+
+import { DrugTile } from '../../../components/dose/index.js';
+import { Badge, ListRow, PendingMark } from '../../../components/ui/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+
+function describeTiming({ status, at, plannedAt }, formatTime) {
+  if (status === 'skipped') return `Planned for ${formatTime(at)}`;
+  const takenText = `Taken at ${formatTime(at)}`;
+  const isAsPlanned = plannedAt === null || formatTime(plannedAt) === formatTime(at);
+  return isAsPlanned ? takenText : `${takenText} · planned ${formatTime(plannedAt)}`;
+}
+
+export const IntakeRow = memo(function IntakeRow({ intake }) {
+  const router = useRouter();
+  const { isReadOnly } = usePatientSource();
+  const { formatTime } = useTimeFormat();
+  const drug = useCatalog().getDrug(intake.drugId);
+  const isPending = usePatient((patient) => patient.pendingIds.has(intake.id));
+  const openEditor = () => router.push({ pathname: '/intake', params: { intakeId: intake.id } });
+
+  return (
+    <ListRow
+      leading={<DrugTile drug={drug} />}
+      title={formatDrugDose({ ...intake, drug })}
+      subtitle={describeTiming(intake, formatTime)}
+      trailing={intake.status === 'skipped' && <Badge icon="close" label="Skipped" />}
+      onPress={isReadOnly ? undefined : openEditor}
+    >
+      {isPending && <PendingMark />}
+    </ListRow>
+  );
+});

@@ -1,0 +1,55 @@
+import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showToast } from '../../utils/toast.js';
+
+export const PAGE_SIZE = 50;
+
+async function loadAllSymptoms(source, range) {
+  const symptoms = [];
+  let cursor = null;
+  do {
+    const page = await source.loadRecords({ collection: 'symptoms', ...range, cursor });
+    symptoms.push(...page.records);
+    cursor = page.cursor;
+  } while (cursor);
+  return symptoms;
+}
+
+/**
+ * Loads one page of intakes, and the symptoms of the period that it spans. With the earlier pages,
+ * the result covers the time from its `startAt` on. `endAt` is the previous page's `startAt`.
+ */
+export async function loadHistoryPage(source, { drugId, startAt, endAt, cursor }) {
+  const page = await source.loadRecords({
+    collection: 'intakes',
+    drugId,
+    startAt,
+    // A cursor also continues among intakes that share the instant `endAt`.
+    ...(cursor ? { cursor } : { endAt }),
+    limit: PAGE_SIZE,
+  });
+  const pageStartAt = page.cursor ? page.records.at(-1).at : startAt;
+  const symptoms = drugId ? [] : await loadAllSymptoms(source, { startAt: pageStartAt, endAt });
+  return { intakes: page.records, symptoms, cursor: page.cursor, startAt: pageStartAt };
+}
+
+/** Deletes an intake or a symptom and offers undo. Resolves to false if that could not be stored. */
+export async function deleteRecord(client, { collection, record, name }) {
+  async function enqueueWrite(type) {
+    try {
+      await client.enqueueWrite([{ type, collection, id: record.id, data: record }]);
+      return true;
+    } catch {
+      showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
+      return false;
+    }
+  }
+
+  const isDeleted = await enqueueWrite('delete');
+  if (isDeleted) {
+    showToast({
+      message: `${name} deleted`,
+      action: { label: 'Undo', onPress: () => enqueueWrite('set') },
+    });
+  }
+  return isDeleted;
+}

@@ -1,0 +1,2 @@
+export { SignOutButton } from './components/SignOutButton.js';
+export { useSignOut } from './useSignOut.js';
