@@ -2,4 +2,21 @@ import { createFunctions } from '../../functions/src/createFunctions.js';
 import { REGION } from '../emulatorConfig.js';
 import { createDevAdapters } from './createDevAdapters.js';
 
-export const { setUserRole } = createFunctions({ region: REGION, ...createDevAdapters() });
+export const {
+  setUserRole,
+  resubmitCredentials,
+  reviewHcp,
+  deleteAccount,
+  inviteHcp,
+  revokeCareLink,
+  markAlertsViewed,
+  proposePlan,
+  withdrawProposal,
+  respondToProposal,
+  reconcileAlerts,
+  fanOutAlert,
+  sendPushMessage,
+  copyUserToCareLinks,
+  checkMissedDoses,
+  resumeErasures,
+} = createFunctions({ region: REGION, ...createDevAdapters() });

@@ -2,9 +2,10 @@
 import { setInterval } from 'node:timers/promises';
 import { MINUTE_MS } from '@dosewave/domain';
 import { resumeErasures } from '../../functions/src/accounts/resumeErasures.js';
+import { checkMissedDoses } from '../../functions/src/alerts/checkMissedDoses.js';
 import { logFailures } from '../../functions/src/support/errors.js';
 import { createDevContext } from './createDevContext.js';
 
 for await (const context of setInterval(MINUTE_MS, createDevContext())) {
-  await logFailures(context, [resumeErasures(context)]);
+  await logFailures(context, [checkMissedDoses(context), resumeErasures(context)]);
 }

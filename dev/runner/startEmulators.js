@@ -8,6 +8,15 @@ const CONFIG_PATH = 'firebase.dev.json';
 const LAN_CONFIG_PATH = 'firebase.lan.json';
 const LOG_PATH = 'emulators.log';
 
+const CLI_ENVIRONMENT = {
+  // Seconds. The default of 10 is too short while a busy machine loads the functions.
+  FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+  // Each concurrent event gets a Node process of its own; the default allows 50.
+  FUNCTIONS_EMULATOR_PARALLEL: '4',
+  METADATA_SERVER_DETECTION: 'none',
+  NO_UPDATE_NOTIFIER: '1',
+};
+
 /** The CLI reads listen addresses from its configuration file only, so another host needs a copy. */
 function prepareConfigFile({ host, signal }) {
   if (host === LOOPBACK_HOST) return CONFIG_PATH;
@@ -48,7 +57,7 @@ export async function startEmulators({ host, signal }) {
   const child = spawn('firebase', args, {
     detached: true,
     stdio: ['ignore', 'pipe', 'pipe'],
-    env: { ...process.env, FUNCTIONS_DISCOVERY_TIMEOUT: '120', NO_UPDATE_NOTIFIER: '1' },
+    env: { ...process.env, ...CLI_ENVIRONMENT },
     signal,
     killSignal: 'SIGINT',
   });

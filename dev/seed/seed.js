@@ -9,6 +9,7 @@ import { createDevContext } from '../functions/createDevContext.js';
 import { createDemoRecords } from './createDemoRecords.js';
 import { DEMO_ACCOUNTS } from './demoAccounts.js';
 import { DEMO_PATIENTS } from './demoPatients.js';
+import { seedCare } from './seedCare.js';
 
 /** A file with an error is reported but does not stop the app, so that it can be edited meanwhile. */
 async function seedCatalog({ db }) {
@@ -54,4 +55,5 @@ await callEmulatorHub('disableBackgroundTriggers');
 await seedCatalog(context);
 await Promise.all(Object.values(DEMO_ACCOUNTS).map((account) => seedAccount(context, account)));
 await Promise.all(DEMO_PATIENTS.map((patient) => seedHistory(context, patient)));
+await seedCare(context);
 await callEmulatorHub('enableBackgroundTriggers');

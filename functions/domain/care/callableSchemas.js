@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema, nameSchema, noteSchema } from '../input/index.js';
 import { planFieldsSchema } from '../plans/index.js';
+import { MAX_TRACKED_ALERT_COUNT } from './linkSummary.js';
 
 const MAX_CREDENTIAL_LENGTH = 100;
 
@@ -42,7 +43,7 @@ export const inviteSchema = z.object({ hcpEmail: emailSchema });
 /** Input of `markAlertsViewed`. */
 export const viewedAlertsSchema = z.object({
   patientId: uidSchema,
-  alertIds: z.array(documentIdSchema).max(100),
+  alertIds: z.array(documentIdSchema).max(MAX_TRACKED_ALERT_COUNT),
 });
 
 /** `requestId` is random and chosen by the app, so that a retry creates no second proposal. */
