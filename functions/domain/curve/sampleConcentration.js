@@ -23,6 +23,16 @@ function createUnitResponse(model, profile) {
   };
 }
 
+/** Returns the doses from `oldestAt` on, latest first. */
+function selectDoses(doses, oldestAt) {
+  // The negated comparison keeps an `at` of NaN, so that it is rejected and not ignored.
+  const selectedDoses = doses.filter((dose) => !(dose.at < oldestAt));
+  if (!selectedDoses.every(({ at }) => Number.isFinite(at))) {
+    throw new RangeError('doses must each have a finite at');
+  }
+  return selectedDoses.sort((first, second) => second.at - first.at);
+}
+
 /**
  * Samples the summed concentration of `doses` (`[{ at, doseMg }]`, in any order) every 10 min from
  * `startAt` to `endAt`, both included.
@@ -39,7 +49,7 @@ export function sampleConcentration({ model, profile, doses, startAt, endAt }) {
 
   const oldestAt =
     startAt - NEGLIGIBLE_HALF_LIFE_COUNT * getTerminalHalfLifeH(model, profile) * HOUR_MS;
-  const remainingDoses = doses.filter((dose) => dose.at >= oldestAt).sort((a, b) => b.at - a.at);
+  const remainingDoses = selectDoses(doses, oldestAt);
   const getNextDoseAt = () => remainingDoses.at(-1)?.at ?? Infinity;
 
   const samples = [];

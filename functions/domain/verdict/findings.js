@@ -37,7 +37,9 @@ export function rankFindings(findings) {
   const sortedFindings = [...findings].sort(
     (first, second) =>
       compareSeverity(first, second) ||
-      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind),
+      KIND_ORDER.indexOf(first.kind) - KIND_ORDER.indexOf(second.kind) ||
+      // A product's own limit has milder advice than any other overdose.
+      Number(first.scope === 'product') - Number(second.scope === 'product'),
   );
   const findingsByKey = new Map();
   for (const finding of sortedFindings) {

@@ -2,7 +2,13 @@ import { getSystemicIngredients } from '../curve/doses.js';
 import { getTerminalHalfLifeH } from '../curve/eliminationRate.js';
 import { createCurve } from '../curve/getCurves.js';
 import { findModel } from '../curve/lookBack.js';
-import { createPlan, expandPlans, findNextOccurrence, revisePlan } from '../plans/index.js';
+import {
+  createPlan,
+  expandPlans,
+  findNextOccurrence,
+  getCurrentPlans,
+  revisePlan,
+} from '../plans/index.js';
 import { getSeriesVersions } from '../plans/versions.js';
 import { DAY_MS, getDayRange, getLocalDate, HOUR_MS } from '../time/index.js';
 import { checkDuplicatePlan } from './checks/duplicatePlan.js';
@@ -14,6 +20,9 @@ import { getFindings } from './getFindings.js';
 const DRAFT_ID = 'draft';
 const MAX_SIMULATION_MS = 60 * DAY_MS;
 const MAX_PERIOD_DAYS = 30;
+
+/** A week is the longest period that a dose limit covers. */
+const MIN_SIMULATION_MS = 7 * DAY_MS;
 
 /** After 7 half-lives a level is within 1% of its steady state. */
 const STEADY_STATE_HALF_LIFE_COUNT = 7;
@@ -43,16 +52,20 @@ function getAccumulationMs({ catalog, profile, drug }) {
   return STEADY_STATE_HALF_LIFE_COUNT * Math.max(0, ...halfLivesH) * HOUR_MS;
 }
 
+function getStartAt({ startDate, timeZone }) {
+  return getDayRange(startDate, timeZone).startAt;
+}
+
 /** An as-needed plan, or one with no dose left, is checked as a single dose. */
 function getSingleDoseCourse(draft, now) {
-  const { drugId, doseMg, unitCount, startDate, timeZone } = draft;
-  const at = Math.max(now, getDayRange(startDate, timeZone).startAt);
+  const { drugId, doseMg, unitCount } = draft;
+  const at = Math.max(now, getStartAt(draft));
   const doses = [{ drugId, doseMg, unitCount, at, planId: draft.id }];
   return { doses, startAt: at, endAt: at + DAY_MS, isSteadyState: false };
 }
 
 /** Returns the draft's doses up to steady state, and the range of its last simulated period. */
-function getCourse({ catalog, profile, draft, now }) {
+function getCourse({ catalog, profile, plans, draft, now }) {
   const firstAt = findNextOccurrence({ plans: [draft], at: draft.validFrom })?.at;
   if (firstAt === undefined) return getSingleDoseCourse(draft, now);
 
@@ -62,8 +75,11 @@ function getCourse({ catalog, profile, draft, now }) {
     profile,
     drug: catalog.getDrug(draft.drugId),
   });
-  // A week is the longest period that a dose limit covers.
-  const durationMs = Math.min(Math.max(accumulationMs, 7 * DAY_MS) + periodMs, MAX_SIMULATION_MS);
+  const otherStartDelaysMs = getCurrentPlans({ plans, now }).map(
+    (plan) => getStartAt(plan) - firstAt,
+  );
+  const settlingMs = Math.max(MIN_SIMULATION_MS, accumulationMs, ...otherStartDelaysMs);
+  const durationMs = Math.min(settlingMs + periodMs, MAX_SIMULATION_MS);
   const doses = expandPlans({ plans: [draft], startAt: firstAt, endAt: firstAt + durationMs }).map(
     (occurrence) => ({ ...occurrence, plannedAt: occurrence.at }),
   );

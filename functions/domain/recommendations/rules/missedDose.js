@@ -1,6 +1,7 @@
 import { groupBy } from '../../collections.js';
 import { getAgendaDoses } from '../../plans/index.js';
 import { DAY_MS, getLocalDate } from '../../time/index.js';
+import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
 import { formatInSentence } from '../../verdict/text/names.js';
 
 const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
@@ -9,6 +10,14 @@ const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
 function getLabelAdvice(catalog, { ingredients }) {
   if (ingredients.length !== 1) return null;
   return catalog.getIngredient(ingredients[0].ingredientId)?.missedDose ?? null;
+}
+
+/** Advice to take a missed dose would double one that was recorded outside the plan. */
+function isTakenUnplanned(intakes, dose) {
+  return intakes.some(
+    ({ drugId, status, at }) =>
+      at >= dose.at - ON_TIME_TOLERANCE_MS && drugId === dose.drugId && status === 'taken',
+  );
 }
 
 /** Gives the label's advice for each plan whose latest dose in the last 24 h is missed. */
@@ -27,7 +36,7 @@ export function recommendAfterMissedDose({
   return currentPlans.flatMap(({ seriesId }) => {
     const dose = dosesBySeriesId.get(seriesId)?.at(-1);
     const drug = dose?.status === 'missed' && catalog.getDrug(dose.drugId);
-    if (!drug?.isReviewed) return [];
+    if (!drug?.isReviewed || isTakenUnplanned(intakes, dose)) return [];
     return {
       idParts: [dose.id],
       rule: 'missedDose',

@@ -24,7 +24,10 @@ export function recommendNextDose(records) {
   return getLatestAsNeededIntakes(records).flatMap((intake) => {
     const { drugId, doseMg, unitCount, planId } = intake;
     const dose = { drugId, doseMg, unitCount, planId, at: Math.max(now, intake.at) };
-    const earliestAt = findEarliestDoseTime({ ...records, dose });
+    const finding = evaluateDose({ ...records, dose }).findings.find(
+      ({ kind, rule }) => kind === 'overdose' || rule === 'minInterval',
+    );
+    const earliestAt = finding && findEarliestDoseTime({ ...records, dose });
     if (!earliestAt || evaluateDose({ ...records, dose: intake }).verdict === 'danger') return [];
 
     const drug = catalog.getDrug(drugId);
@@ -33,7 +36,7 @@ export function recommendNextDose(records) {
       rule: 'nextDose',
       text: `No more ${formatInSentence(drug.name)} before ${formatDayTime(earliestAt)}`,
       reason: `You took ${formatDrugDose({ drug, doseMg, unitCount })} (${formatDayTime(intake.at)}). The same again any sooner would be outside the label’s limits.`,
-      sourceRefs: [drug.sourceRef],
+      sourceRefs: finding.sourceRefs,
       action: { type: 'simulate', drugId },
     };
   });

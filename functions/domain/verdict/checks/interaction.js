@@ -1,25 +1,40 @@
 import { findInteractions } from '../../catalog/index.js';
-import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { HOUR_MS } from '../../time/index.js';
 import { findConcurrentUse, getOtherUse } from '../concurrentUse.js';
 import { findDailyExcess } from '../dailyExcess.js';
 import { createFinding, getDrugIds } from '../findings.js';
 
 const FINDING_SEVERITIES = { major: 'danger', moderate: 'caution', minor: 'info' };
 
-/** The other ingredient's daily amount is taken around its doses just before and after this one. */
-function exceedsDoseThreshold({ context, exposure, otherUse, interaction }) {
-  if (!interaction.aboveDailyMg) return true;
-  const { ingredientId, amountMg } = interaction.aboveDailyMg;
-  const isAbove = (dose, takenDoses) =>
-    dose.amountMg === null || findDailyExcess(context, { dose, takenDoses }, amountMg) !== null;
+/** An unknown amount may be above any threshold. */
+function isAboveThreshold(context, { dose, takenDoses }, thresholdMg) {
+  return (
+    dose.amountMg === null || findDailyExcess(context, { dose, takenDoses }, thresholdMg) !== null
+  );
+}
 
-  if (ingredientId === exposure.ingredient.id) return isAbove(exposure.dose, exposure.takenDoses);
-  const doses = otherUse.getDoses();
-  const adjacentDoses = [
-    doses.filter(({ at }) => at <= exposure.dose.at).at(-1),
-    doses.find(({ at }) => at > exposure.dose.at),
-  ];
-  return adjacentDoses.some((dose) => dose && isAbove(dose, doses));
+/** Restricts another ingredient's use to the doses and plans above a daily amount. */
+function getUseAboveThreshold(context, { ingredient, getDoses, planPeriods }, thresholdMg) {
+  const takenDoses = getDoses();
+  const highDoses = takenDoses.filter((dose) =>
+    isAboveThreshold(context, { dose, takenDoses }, thresholdMg),
+  );
+  const highPlanPeriods = planPeriods.filter(({ plan, drug, unitCount }) => {
+    const { amountMg } = drug.ingredients.find(
+      ({ ingredientId }) => ingredientId === ingredient.id,
+    );
+    return exceedsLimit(unitCount * plan.timesOfDay.length * (amountMg ?? Infinity), thresholdMg);
+  });
+  return { ingredient, getDoses: () => highDoses, planPeriods: highPlanPeriods };
+}
+
+/** Returns the use of the other ingredient that a rule applies to, or null if it applies to none. */
+function getAffectedUse({ context, exposure, ingredient, interaction }) {
+  const otherUse = getOtherUse(context, exposure, ingredient);
+  if (!interaction.aboveDailyMg) return otherUse;
+  const { ingredientId, amountMg } = interaction.aboveDailyMg;
+  if (ingredientId === ingredient.id) return getUseAboveThreshold(context, otherUse, amountMg);
+  return isAboveThreshold(context, exposure, amountMg) ? otherUse : null;
 }
 
 /** Returns the nearest dose that is closer than the rule's gap. `drugA` is the other ingredient. */
@@ -49,7 +64,7 @@ function checkInteraction(pair) {
   const shortGap = findShortGap(pair);
   if (interaction.spacingOnly && !shortGap) return [];
   const concurrentUse = findConcurrentUse(context, exposure, otherUse);
-  if ((!concurrentUse && !shortGap) || !exceedsDoseThreshold(pair)) return [];
+  if (!concurrentUse && !shortGap) return [];
 
   const severity = FINDING_SEVERITIES[interaction.severity];
   const { summary, mechanism, advice, sourceRefs } = interaction;
@@ -75,8 +90,8 @@ export function checkInteractions(context, exposure) {
   return getOtherIngredients(context, exposure).flatMap((ingredient) => {
     const ingredientIds = [ingredient.id, exposure.ingredient.id];
     return findInteractions({ catalog: context.catalog, ingredientIds }).flatMap((interaction) => {
-      const otherUse = getOtherUse(context, exposure, ingredient);
-      return checkInteraction({ context, exposure, otherUse, interaction });
+      const otherUse = getAffectedUse({ context, exposure, ingredient, interaction });
+      return otherUse ? checkInteraction({ context, exposure, otherUse, interaction }) : [];
     });
   });
 }

@@ -1,0 +1,250 @@
+import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
+import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
+import {
+  buildDoseArguments,
+  buildEarlierIntake,
+  buildFixtureCatalog,
+  buildPlanIntakes,
+  DRUG_D,
+  getSeveritiesByRule,
+  NOW,
+} from '../../../../test/factories/simulation.js';
+import { simulateDose } from '../../index.js';
+
+function buildCatalogWithLimits(limits, drugFields) {
+  return buildFixtureCatalog({
+    ingredients: [buildIngredient({ limits })],
+    drugs: [buildDrug({ covered: false, ...drugFields })],
+  });
+}
+
+describe('the 24 h total', () => {
+  it.each([
+    [399, {}],
+    [400, {}],
+    [401, { dailyLimit: 'danger' }],
+  ])('of 800 + %s mg against a maxDailyMg of 1200 gives %j', (doseMg, expected) => {
+    const intakes = [buildEarlierIntake(8, { doseMg: 800 })];
+    expect(getSeveritiesByRule({ intakes, dose: { doseMg } })).toEqual(expected);
+  });
+
+  it.each([
+    [23.99, { dailyLimit: 'danger' }],
+    [24, {}],
+    [24.01, {}],
+    [-23.99, { dailyLimit: 'danger' }],
+    [-24, {}],
+  ])('with 1000 mg %s h earlier gives %j', (elapsedH, expected) => {
+    const intakes = [buildEarlierIntake(elapsedH, { doseMg: 1000 })];
+    expect(getSeveritiesByRule({ intakes })).toEqual(expected);
+  });
+
+  it('counts doses on both sides of a backdated dose', () => {
+    const intakes = [10, -10].map((elapsedH) => buildEarlierIntake(elapsedH, { doseMg: 500 }));
+    expect(getSeveritiesByRule({ intakes })).toEqual({ dailyLimit: 'danger' });
+  });
+
+  it('does not count an edited intake twice', () => {
+    const intake = buildEarlierIntake(1, { doseMg: 800 });
+    expect(getSeveritiesByRule({ intakes: [intake], dose: { ...intake, doseMg: 1000 } })).toEqual(
+      {},
+    );
+  });
+
+  it('counts doses that are given as a unitCount', () => {
+    const amount = { doseMg: null, unitCount: 2 };
+    const intakes = [buildEarlierIntake(8, amount)];
+    expect(getSeveritiesByRule({ intakes, dose: amount })).toEqual({ dailyLimit: 'danger' });
+  });
+
+  it('does not exceed a limit through binary rounding', () => {
+    const catalog = buildCatalogWithLimits({ maxDailyMg: 0.3 });
+    const intakes = [8, 16].map((elapsedH) => buildEarlierIntake(elapsedH, { doseMg: 0.1 }));
+    expect(getSeveritiesByRule({ catalog, intakes, dose: { doseMg: 0.1 } })).toEqual({});
+  });
+
+  it('counts a release that has no model', () => {
+    const extended = buildDrug({ strengthMg: 1000, release: 'extended' });
+    const catalog = buildFixtureCatalog({ drugs: [extended] });
+    const intakes = [buildEarlierIntake(8, { drugId: extended.id, doseMg: 1000 })];
+    expect(getSeveritiesByRule({ catalog, intakes }).dailyLimit).toBe('danger');
+  });
+
+  it.each([
+    [399, {}],
+    [400, {}],
+    [401, { usualLimit: 'caution' }],
+    [799, { usualLimit: 'caution' }],
+    [800, { usualLimit: 'caution' }],
+    [801, { usualLimit: 'danger' }],
+  ])('of %s mg against only a usualMaxDailyMg of 400 gives %j', (doseMg, expected) => {
+    const catalog = buildCatalogWithLimits({ usualMaxDailyMg: 400 });
+    expect(getSeveritiesByRule({ catalog, dose: { doseMg } })).toEqual(expected);
+  });
+
+  it('stays a caution above twice usualMaxDailyMg while maxDailyMg allows it', () => {
+    const catalog = buildCatalogWithLimits({ usualMaxDailyMg: 400, maxDailyMg: 1200 });
+    expect(getSeveritiesByRule({ catalog, dose: { doseMg: 1000 } })).toEqual({
+      usualLimit: 'caution',
+    });
+  });
+});
+
+describe('the peak', () => {
+  const peakMgL = simulateDose(buildDoseArguments()).curves[0].peak.concentrationMgL;
+
+  it.each([
+    ['below', peakMgL + 0.01, {}],
+    ['at', peakMgL, {}],
+    ['above', peakMgL - 0.01, { toxicPeak: 'danger' }],
+  ])('is compared when %s mtcMgL', (_, mtcMgL, expected) => {
+    const catalog = buildFixtureCatalog({ drugModels: [buildModel({ mtcMgL })] });
+    expect(getSeveritiesByRule({ catalog })).toEqual(expected);
+  });
+
+  it('includes doses assumed from takenSinceDate', () => {
+    const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.005 })] });
+    const plans = [buildPlan({ takenSinceDate: '2026-12-01', validFrom: NOW })];
+    expect(getSeveritiesByRule({ catalog, plans }).toxicPeak).toBe('danger');
+  });
+});
+
+describe('a single dose', () => {
+  const catalog = buildCatalogWithLimits({ maxSingleMg: 400, maxDailyMg: 1200 });
+
+  it.each([
+    [399, {}],
+    [400, {}],
+    [401, { singleLimit: 'danger' }],
+  ])('of %s mg against a maxSingleMg of 400 gives %j', (doseMg, expected) => {
+    expect(getSeveritiesByRule({ catalog, dose: { doseMg } })).toEqual(expected);
+  });
+
+  it.each([
+    [14, { singleLimit: 'danger' }],
+    [15, {}],
+    [16, {}],
+  ])('with a second entry %s min earlier gives %j', (elapsedMin, expected) => {
+    const intakes = [buildEarlierIntake(elapsedMin / 60)];
+    expect(getSeveritiesByRule({ catalog, intakes })).toEqual(expected);
+  });
+});
+
+describe('a product’s own limit', () => {
+  const catalog = buildCatalogWithLimits({ maxDailyMg: 1200 }, { limits: { maxDailyMg: 400 } });
+  const asNeededPlan = buildPlan({ doseMg: 800, recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+
+  it.each([
+    [{}, { dailyLimit: 'danger' }],
+    [{ isPrescribed: true }, {}],
+    [{ prescribedBy: 'hcp1' }, {}],
+  ])('on a plan with %j gives %j', (fields, expected) => {
+    const plans = [{ ...asNeededPlan, ...fields }];
+    expect(getSeveritiesByRule({ catalog, plans, dose: { doseMg: 800 } })).toEqual(expected);
+  });
+
+  it('is lifted by a prescription, but the ingredient’s limit is not', () => {
+    const plans = [{ ...asNeededPlan, doseMg: 1600, isPrescribed: true }];
+    expect(getSeveritiesByRule({ catalog, plans, dose: { doseMg: 1600 } })).toEqual({
+      dailyLimit: 'danger',
+    });
+  });
+
+  it('is not lifted by the prescription of another drug', () => {
+    const plans = [{ ...asNeededPlan, drugId: DRUG_D, isPrescribed: true }];
+    const dose = { doseMg: 800, planId: asNeededPlan.id };
+    expect(getSeveritiesByRule({ catalog, plans, dose })).toEqual({ dailyLimit: 'danger' });
+  });
+
+  it('leaves a prescribed dose unchecked when it was the only limit', () => {
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits({}, { limits: { maxDailyMg: 400 } }),
+        plans: [{ ...asNeededPlan, isPrescribed: true }],
+        dose: { doseMg: 800 },
+      }),
+    ).toEqual({ noDoseLimit: 'caution' });
+  });
+});
+
+describe('a child’s dose', () => {
+  const band = {
+    minAgeYears: 2,
+    belowAgeYears: 12,
+    maxSingleMgPerKg: 10,
+    maxDailyMgPerKg: 40,
+    maxSingleMg: 300,
+  };
+  const catalog = buildCatalogWithLimits({
+    maxDailyMg: 1200,
+    adultAgeYears: 12,
+    paediatric: [band],
+  });
+
+  it.each([
+    [14, 139, {}],
+    [14, 140, {}],
+    [14, 141, { singleLimit: 'danger' }],
+    [40, 301, { singleLimit: 'danger' }],
+  ])('at %s kg of %s mg, against 10 mg/kg up to 300 mg, gives %j', (weightKg, doseMg, expected) => {
+    const profile = buildProfile({ birthDate: '2022-01-01', weightKg });
+    expect(getSeveritiesByRule({ catalog, profile, dose: { doseMg } })).toEqual(expected);
+  });
+
+  it('is limited per kg over 24 h', () => {
+    const profile = buildProfile({ birthDate: '2022-01-01', weightKg: 14 });
+    const intakes = [4, 8, 12, 16].map((elapsedH) => buildEarlierIntake(elapsedH, { doseMg: 140 }));
+    expect(getSeveritiesByRule({ catalog, profile, intakes, dose: { doseMg: 1 } })).toEqual({
+      dailyLimit: 'danger',
+    });
+  });
+
+  it.each([
+    ['2025-01-13', { noChildLimit: 'caution' }],
+    ['2025-01-12', { singleLimit: 'danger' }],
+    ['2015-01-13', { singleLimit: 'danger' }],
+    ['2015-01-12', {}],
+  ])('of 400 mg for a birth date of %s gives %j', (birthDate, expected) => {
+    const profile = buildProfile({ birthDate, weightKg: 14 });
+    expect(getSeveritiesByRule({ catalog, profile })).toEqual(expected);
+  });
+});
+
+describe('a weekly product', () => {
+  const catalog = buildCatalogWithLimits({ maxWeeklyMg: 1200 }, { frequency: 'weekly' });
+
+  it.each([
+    [47.9, {}],
+    [48, { weeklyRepeat: 'danger' }],
+    [119.9, { weeklyRepeat: 'danger' }],
+    [120, {}],
+    [-72, { weeklyRepeat: 'danger' }],
+  ])('repeated after %s h gives %j', (elapsedH, expected) => {
+    expect(getSeveritiesByRule({ catalog, intakes: [buildEarlierIntake(elapsedH)] })).toEqual(
+      expected,
+    );
+  });
+
+  it.each([
+    [799, {}],
+    [800, {}],
+    [801, { weeklyLimit: 'danger' }],
+  ])('at 400 + %s mg against a maxWeeklyMg of 1200 gives %j', (doseMg, expected) => {
+    const intakes = [buildEarlierIntake(30)];
+    expect(getSeveritiesByRule({ catalog, intakes, dose: { doseMg } })).toEqual(expected);
+  });
+
+  const mondayPlan = buildPlan({ recurrence: { type: 'weekly', weekdays: [1] } });
+
+  it('is limited to the plan’s weekly amount', () => {
+    const plans = [mondayPlan];
+    expect(getSeveritiesByRule({ catalog, plans, intakes: buildPlanIntakes(plans) })).toEqual({
+      weeklyPlanAmount: 'danger',
+    });
+  });
+
+  it('is not ok on the day after an assumed dose', () => {
+    const plans = [{ ...mondayPlan, takenSinceDate: '2027-01-01', validFrom: NOW }];
+    expect(getSeveritiesByRule({ catalog, plans })).toEqual({ plannedOverLimit: 'caution' });
+  });
+});

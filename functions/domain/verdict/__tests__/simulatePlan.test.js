@@ -1,0 +1,106 @@
+import { buildModel } from '../../../../test/factories/catalog.js';
+import { getParisAt } from '../../../../test/factories/instants.js';
+import { buildPlan } from '../../../../test/factories/records.js';
+import {
+  buildExpiredCatalog,
+  buildFixtureCatalog,
+  buildPatientRecords,
+  buildPlanIntakes,
+  DRUG_B,
+  DRUG_C,
+} from '../../../../test/factories/simulation.js';
+import { simulatePlan } from '../../index.js';
+
+const THREE_TIMES = ['06:00', '14:00', '22:00'];
+
+function simulate({ plan, ...overrides } = {}) {
+  return simulatePlan({
+    ...buildPatientRecords(overrides),
+    plan: buildPlan({ id: 'new', ...plan }),
+  });
+}
+
+const getRules = ({ findings }) => findings.map(({ rule }) => rule);
+
+it('finds no problem in a plan at the daily limit', () => {
+  expect(simulate({ plan: { timesOfDay: THREE_TIMES } })).toMatchObject({
+    verdict: 'ok',
+    findings: [],
+  });
+});
+
+it('finds no problem in a plan at the daily limit across a clock change', () => {
+  const now = getParisAt('03-27 05:00');
+  expect(simulate({ now, plan: { timesOfDay: THREE_TIMES } }).verdict).toBe('ok');
+});
+
+it('reports a plan over the daily limit once', () => {
+  const { findings } = simulate({ plan: { doseMg: 600, timesOfDay: THREE_TIMES } });
+  expect(findings).toMatchObject([{ rule: 'dailyLimit', severity: 'danger', totalMg: 1800 }]);
+});
+
+it('finds a toxic level that only accumulation reaches', () => {
+  // One dose peaks near 8 mg/L, and the steady state near 37 mg/L.
+  const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.01, mtcMgL: 36 })] });
+  expect(getRules(simulate({ catalog }))).toEqual(['toxicPeak']);
+});
+
+it('does not accumulate beyond the end of a short course', () => {
+  const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.01 })] });
+  expect(simulate({ catalog, plan: { endDate: '2027-01-15' } })).toMatchObject({
+    verdict: 'ok',
+    isSteadyState: false,
+  });
+});
+
+it('stops after 60 days', () => {
+  const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.0005 })] });
+  expect(simulate({ catalog })).toMatchObject({
+    startAt: getParisAt('03-13 00:00'),
+    isSteadyState: false,
+  });
+});
+
+it('gives the share of the day in the band', () => {
+  // One dose is effective for 453 of 1,440 min.
+  expect(simulate().curves[0].timeInBandRatio).toBeCloseTo(0.315, 1);
+});
+
+it('replaces the stored version of its series', () => {
+  const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
+  const plan = { ...plans[0], timesOfDay: ['07:00', '15:00', '23:00'] };
+  expect(simulate({ plans, intakes: buildPlanIntakes(plans), plan }).verdict).toBe('ok');
+});
+
+it('adds to another plan for the same drug', () => {
+  const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
+  expect(getRules(simulate({ plans }))).toEqual(['dailyLimit', 'duplicatePlan']);
+});
+
+it('finds an interaction with a plan that starts weeks later', () => {
+  const plans = [buildPlan({ drugId: DRUG_B, startDate: '2027-02-10' })];
+  expect(simulate({ plans }).verdict).toBe('danger');
+});
+
+it('finds a short gap to a drug that is planned once a week', () => {
+  const plans = [buildPlan({ drugId: DRUG_C, recurrence: { type: 'weekly', weekdays: [6] } })];
+  expect(getRules(simulate({ plans }))).toEqual(['spacing']);
+});
+
+it('checks a proposal, which has no validFrom', () => {
+  const plan = { doseMg: 1600, status: 'proposed', validFrom: null };
+  expect(simulate({ plan }).verdict).toBe('danger');
+});
+
+it('checks an as-needed plan as one dose', () => {
+  const plan = { doseMg: 1600, recurrence: { type: 'asNeeded' }, timesOfDay: [] };
+  expect(getRules(simulate({ plan }))).toEqual(['dailyLimit']);
+});
+
+it('is never ok with an incomplete history', () => {
+  expect(simulate({ isHistoryComplete: false }).verdict).toBe('caution');
+});
+
+it('gives no verdict on an expired device', () => {
+  expect(simulate({ catalog: buildExpiredCatalog() }).verdict).toBeNull();
+});
