@@ -1,8 +1,12 @@
-/** Returns `{userId}_{parts…}`. Document ids among the parts lose their own `userId` prefix. */
-export function createCauseId(userId, parts) {
-  const prefix = `${userId}_`;
-  const shortParts = parts.map((part) =>
-    part.startsWith(prefix) ? part.slice(prefix.length) : part,
-  );
-  return prefix + shortParts.join('_');
+import { sha256 } from '@noble/hashes/sha2.js';
+import { bytesToHex } from '@noble/hashes/utils.js';
+
+const HASH_LENGTH = 24;
+
+/**
+ * Returns the document id for a cause. The key is hashed because it names drugs and findings, and
+ * ids appear in push payloads and in the platform's logs.
+ */
+export function createCauseId(userId, causeKey) {
+  return `${userId}_${bytesToHex(sha256(`${userId} ${causeKey}`)).slice(0, HASH_LENGTH)}`;
 }

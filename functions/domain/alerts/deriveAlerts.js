@@ -36,10 +36,10 @@ function getOmittedDoses({ plans, intakes, now }, { startAt, endAt }) {
 }
 
 /** The latest cause gives the content; all of them give the count. */
-function createAlert({ id, userId, causes }) {
+function createAlert({ causeKey, userId, causes }) {
   const latestCause = causes.at(-1);
   return {
-    id,
+    id: createCauseId(userId, causeKey),
     userId,
     kind: latestCause.kind,
     severity: latestCause.severity,
@@ -86,7 +86,7 @@ export function deriveAlerts({ userId, symptoms = [], startAt, endAt = Infinity,
   }
 
   const sortedCauses = causes.filter(isInRange).sort((first, second) => first.at - second.at);
-  return [...groupBy(sortedCauses, ({ idParts }) => createCauseId(userId, idParts))].map(
-    ([id, alertCauses]) => createAlert({ id, userId, causes: alertCauses }),
+  return [...groupBy(sortedCauses, ({ idParts }) => idParts.join(' '))].map(
+    ([causeKey, alertCauses]) => createAlert({ causeKey, userId, causes: alertCauses }),
   );
 }

@@ -38,7 +38,7 @@ export function getRecommendations({ userId, ...records }) {
   return RULES.flatMap((recommend) => recommend({ ...records, currentPlans })).map(
     ({ idParts, sourceRefs, ...recommendation }) => ({
       ...recommendation,
-      id: createCauseId(userId, [recommendation.rule, ...idParts]),
+      id: createCauseId(userId, [recommendation.rule, ...idParts].join(' ')),
       sources: getSources(catalog, sourceRefs),
     }),
   );

@@ -87,6 +87,13 @@ export function getProductScope(exposure) {
   return { ...exposure, name: 'product', limits: drug.limits, dose, takenDoses };
 }
 
+/** A prescription lifts an over-the-counter product's limits, and softens those of any other. */
+function getApplicableProductScope(context, exposure) {
+  const scope = getProductScope(exposure);
+  if (!scope || !isPrescribed(context, exposure)) return scope;
+  return exposure.dose.drug.isOverTheCounter ? null : { ...scope, isPrescribed: true };
+}
+
 /**
  * Returns the sets of limits that apply to an exposure, each as the exposure with a `name`
  * (`child`, `ingredient` or `product`), its `limits`, and the doses that count towards them.
@@ -97,6 +104,6 @@ export function getLimitScopes(context, exposure) {
   return [
     getChildScope(context, exposure),
     getIngredientScope(exposure),
-    isFirstIngredient && !isPrescribed(context, exposure) ? getProductScope(exposure) : null,
+    isFirstIngredient ? getApplicableProductScope(context, exposure) : null,
   ].filter((scope) => scope !== null);
 }

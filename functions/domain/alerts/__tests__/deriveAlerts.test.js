@@ -28,7 +28,7 @@ describe('verdict alerts', () => {
     const intakes = [9, 6, 3, 0].map((elapsedH) => buildEarlierIntake(elapsedH));
     expect(derive({ intakes })).toMatchObject([
       {
-        id: expect.stringMatching(/^patient1_/),
+        id: expect.stringMatching(/^patient1_[0-9a-f]{24}$/),
         kind: 'overdose',
         severity: 'danger',
         createdAt: NOW,

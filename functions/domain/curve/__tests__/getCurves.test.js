@@ -12,7 +12,6 @@ import {
 import {
   DAY_MS,
   describeCurve,
-  formatTime,
   getCurves,
   getLocalTime,
   getLookBackMs,

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildModel } from '../../../../test/factories/catalog.js';
 import { buildProfile } from '../../../../test/factories/records.js';
 import { sumDirectly } from '../../../../test/support/sumDirectly.js';

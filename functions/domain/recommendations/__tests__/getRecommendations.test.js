@@ -10,13 +10,7 @@ import {
   DRUG_C,
   NOW,
 } from '../../../../test/factories/simulation.js';
-import {
-  DAY_MS,
-  formatTimeOfDay,
-  getLocalTime,
-  getRecommendations,
-  MINUTE_MS,
-} from '../../index.js';
+import { DAY_MS, getLocalTime, getRecommendations, MINUTE_MS } from '../../index.js';
 
 function recommend(overrides) {
   return getRecommendations({

@@ -8,12 +8,7 @@ import {
   DRUG_C,
   DRUG_D,
 } from '../../../../test/factories/simulation.js';
-import {
-  applyScheduleChanges,
-  formatTimeOfDay,
-  getRecommendations,
-  simulateScheduleChanges,
-} from '../../index.js';
+import { applyScheduleChanges, getRecommendations, simulateScheduleChanges } from '../../index.js';
 
 function findSpacingRecommendation(overrides) {
   const records = {

@@ -130,8 +130,28 @@ describe('a single dose', () => {
   });
 });
 
+describe('a usualMaxSingleMg of 400', () => {
+  const limits = { usualMaxSingleMg: 400, maxDailyMg: 1200 };
+
+  it.each([
+    [399, {}],
+    [400, {}],
+    [401, { usualSingleLimit: 'caution' }],
+  ])('for %s mg gives %j', (doseMg, expected) => {
+    expect(
+      getSeveritiesByRule({ catalog: buildCatalogWithLimits(limits), dose: { doseMg } }),
+    ).toEqual(expected);
+  });
+
+  it('is replaced by the product’s own', () => {
+    const catalog = buildCatalogWithLimits(limits, { limits: { usualMaxSingleMg: 800 } });
+    expect(getSeveritiesByRule({ catalog, dose: { doseMg: 800 } })).toEqual({});
+  });
+});
+
 describe('a product’s own limit', () => {
-  const catalog = buildCatalogWithLimits({ maxDailyMg: 1200 }, { limits: { maxDailyMg: 400 } });
+  const product = { isOverTheCounter: true, limits: { maxDailyMg: 400 } };
+  const catalog = buildCatalogWithLimits({ maxDailyMg: 1200 }, product);
   const asNeededPlan = buildPlan({ doseMg: 800, recurrence: { type: 'asNeeded' }, timesOfDay: [] });
 
   it.each([
@@ -150,6 +170,19 @@ describe('a product’s own limit', () => {
     });
   });
 
+  it('is a caution on prescription for a prescription-only product', () => {
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits(
+          { maxDailyMg: 1200 },
+          { ...product, isOverTheCounter: false },
+        ),
+        plans: [{ ...asNeededPlan, isPrescribed: true }],
+        dose: { doseMg: 800 },
+      }),
+    ).toEqual({ dailyLimit: 'caution' });
+  });
+
   it('is not lifted by the prescription of another drug', () => {
     const plans = [{ ...asNeededPlan, drugId: DRUG_D, isPrescribed: true }];
     const dose = { doseMg: 800, planId: asNeededPlan.id };
@@ -159,7 +192,7 @@ describe('a product’s own limit', () => {
   it('leaves a prescribed dose unchecked when it was the only limit', () => {
     expect(
       getSeveritiesByRule({
-        catalog: buildCatalogWithLimits({}, { limits: { maxDailyMg: 400 } }),
+        catalog: buildCatalogWithLimits({}, product),
         plans: [{ ...asNeededPlan, isPrescribed: true }],
         dose: { doseMg: 800 },
       }),
@@ -232,6 +265,21 @@ describe('a weekly product', () => {
   ])('at 400 + %s mg against a maxWeeklyMg of 1200 gives %j', (doseMg, expected) => {
     const intakes = [buildEarlierIntake(30)];
     expect(getSeveritiesByRule({ catalog, intakes, dose: { doseMg } })).toEqual(expected);
+  });
+
+  it.each([
+    [71.9, 'danger'],
+    [72, 'ok'],
+    [72.1, 'ok'],
+  ])('whose label allows 72 h between doses, after %s h, is %s', (elapsedH, expectedVerdict) => {
+    const input = buildDoseArguments({
+      catalog: buildCatalogWithLimits(
+        { maxWeeklyMg: 400, minIntervalH: 72 },
+        { frequency: 'weekly' },
+      ),
+      intakes: [buildEarlierIntake(elapsedH)],
+    });
+    expect(simulateDose(input).verdict).toBe(expectedVerdict);
   });
 
   const mondayPlan = buildPlan({ recurrence: { type: 'weekly', weekdays: [1] } });

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
 import { buildIntake, buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import {

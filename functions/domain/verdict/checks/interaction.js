@@ -3,6 +3,7 @@ import { HOUR_MS } from '../../time/index.js';
 import { findConcurrentUse, getOtherUse } from '../concurrentUse.js';
 import { findDailyExcess } from '../dailyExcess.js';
 import { createFinding, getDrugIds } from '../findings.js';
+import { exceedsLimit } from '../totals.js';
 
 const FINDING_SEVERITIES = { major: 'danger', moderate: 'caution', minor: 'info' };
 

@@ -21,7 +21,7 @@ function createLimitFinding(scope, { rule, limitName, window, severity = 'danger
   return createFinding(scope, {
     kind: 'overdose',
     rule,
-    severity,
+    severity: scope.isPrescribed ? 'caution' : severity,
     scope: scope.name,
     totalMg: window.totalMg,
     limitMg: scope.limits[limitName],
@@ -41,6 +41,17 @@ function checkSingleDose(context, scope) {
   const window = findExcess(scope, { durationMs: SINGLE_DOSE_WINDOW_MS, limitMg });
   if (!window || isAllowedCatchUp(context, scope)) return null;
   return createLimitFinding(scope, { rule: 'singleLimit', limitName: 'maxSingleMg', window });
+}
+
+/** A product's own usual dose replaces the ingredient's; its scope is the last one. */
+function checkUsualSingleDose(context, scopes) {
+  const scope = scopes.filter(({ limits }) => limits.usualMaxSingleMg).at(-1);
+  if (!scope) return [];
+  const limitMg = scope.limits.usualMaxSingleMg;
+  const window = findExcess(scope, { durationMs: SINGLE_DOSE_WINDOW_MS, limitMg });
+  if (!window || isAllowedCatchUp(context, scope)) return [];
+  const fields = { rule: 'usualSingleLimit', limitName: 'usualMaxSingleMg', severity: 'caution' };
+  return [createLimitFinding(scope, { ...fields, window })];
 }
 
 function checkDailyTotal(context, scope) {
@@ -64,9 +75,18 @@ function checkUsualTotal(context, scope) {
   });
 }
 
+/** Returns the shortest time between two weekly doses: the label's if it gives days, else 5 days. */
+function getWeeklyWindowMs({ ingredient, dose }) {
+  const intervalMs =
+    (dose.drug.limits?.minIntervalH ?? ingredient.limits.minIntervalH ?? 0) * HOUR_MS;
+  return intervalMs >= DIVIDED_WEEKLY_DOSE_MS
+    ? Math.min(intervalMs, WEEKLY_WINDOW_MS)
+    : WEEKLY_WINDOW_MS;
+}
+
 function checkWeeklyTotal(scope) {
   const limitMg = scope.limits.maxWeeklyMg;
-  const window = findExcess(scope, { durationMs: WEEKLY_WINDOW_MS, limitMg });
+  const window = findExcess(scope, { durationMs: getWeeklyWindowMs(scope), limitMg });
   if (!window) return null;
   return createLimitFinding(scope, { rule: 'weeklyLimit', limitName: 'maxWeeklyMg', window });
 }
@@ -74,7 +94,7 @@ function checkWeeklyTotal(scope) {
 function checkWeeklyRepeat(exposure) {
   const { dose, takenDoses } = exposure;
   if (dose.drug.frequency !== 'weekly') return null;
-  const repeatedDose = getDosesNear(takenDoses, dose.at, WEEKLY_WINDOW_MS).find(
+  const repeatedDose = getDosesNear(takenDoses, dose.at, getWeeklyWindowMs(exposure)).find(
     ({ at }) => Math.abs(at - dose.at) >= DIVIDED_WEEKLY_DOSE_MS,
   );
   if (!repeatedDose) return null;
@@ -97,7 +117,10 @@ function checkWeeklyPlanAmount({ timeline }, exposure) {
   const takenDoses = exposure.takenDoses.filter(
     (other) => other.drug === dose.drug || other.planId === null,
   );
-  const window = findExcess({ dose, takenDoses }, { durationMs: WEEKLY_WINDOW_MS, limitMg });
+  const window = findExcess(
+    { dose, takenDoses },
+    { durationMs: getWeeklyWindowMs(exposure), limitMg },
+  );
   if (!window) return null;
   return createFinding(exposure, {
     kind: 'overdose',
@@ -111,15 +134,17 @@ function checkWeeklyPlanAmount({ timeline }, exposure) {
 
 /** Returns the findings for every dose limit of one ingredient. */
 export function checkDoseLimits(context, exposure) {
-  return [
+  const scopes = getLimitScopes(context, exposure);
+  const findings = [
     checkWeeklyRepeat(exposure),
-    ...getLimitScopes(context, exposure).flatMap((scope) => [
+    ...scopes.flatMap((scope) => [
       checkDailyTotal(context, scope) ?? checkUsualTotal(context, scope),
       checkSingleDose(context, scope),
       checkWeeklyTotal(scope),
     ]),
     checkWeeklyPlanAmount(context, exposure),
   ].filter((finding) => finding !== null);
+  return findings.length > 0 ? findings : checkUsualSingleDose(context, scopes);
 }
 
 /** Compares the highest level in the 48 h after the dose with the toxic level. */

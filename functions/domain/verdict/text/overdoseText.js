@@ -10,7 +10,11 @@ function isOverTheCounterLimit({ finding, drug }) {
 
 function getAdvice(subject) {
   const { finding, isTaken } = subject;
-  if (finding.severity !== 'danger') return 'Check this amount with your prescriber or pharmacist.';
+  if (finding.severity !== 'danger') {
+    return isTaken
+      ? 'If this amount was not prescribed, call your pharmacist or poison centre now.'
+      : 'Check this amount with your prescriber or pharmacist.';
+  }
   if (finding.isPlan) {
     return 'Check the dose and schedule with your prescriber or pharmacist before you start.';
   }
@@ -72,6 +76,11 @@ export const OVERDOSE_DESCRIBERS = {
   usualLimit: (subject) => ({
     title: `${subject.finding.severity === 'danger' ? 'Far above' : 'Above'} the usual dose`,
     message: `${describeTotal(subject, 'in 24 hours')} The highest usual amount is ${formatLimitAmount(subject, subject.finding.limitMg)}.`,
+    advice: getAdvice(subject),
+  }),
+  usualSingleLimit: (subject) => ({
+    title: 'More than usual at once',
+    message: `${describeTotal(subject, 'at once')} The highest usual single dose is ${formatLimitAmount(subject, subject.finding.limitMg)}.`,
     advice: getAdvice(subject),
   }),
   weeklyPlanAmount: (subject) => ({
