@@ -1,3 +1,4 @@
+import { assertAppQueryIndexed } from '../assertIndexed.js';
 import { createError } from './createError.js';
 
 const MAX_IN_OPERAND_COUNT = 30;
@@ -14,6 +15,7 @@ const OPERATORS = {
 };
 
 function runQuery(server, { collection, where = [], descendingBy, startAfter, limit }) {
+  assertAppQueryIndexed({ collection, where, descendingBy });
   let documents = server
     .listDocuments(collection)
     .filter((document) =>

@@ -1,0 +1,170 @@
+import { MINUTE_MS } from '@dosewave/domain';
+import { WriteBatch } from 'firebase-admin/firestore';
+import { buildClientDocuments, buildProposal } from '../../../../test/factories/care.js';
+import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
+import {
+  expectRefusal,
+  HCP,
+  NOW,
+  OTHER_PATIENT,
+  PATIENT,
+  setUpBackend,
+} from '../../../../test/support/emulatorBackend.js';
+import { fanOutAlert } from '../../alerts/fanOutAlert.js';
+import { reconcileAlerts, reconcileAlertsSince } from '../../alerts/reconcileAlerts.js';
+import { deleteAccount } from '../deleteAccount.js';
+import { findAuthUser } from '../findAuthUser.js';
+import { resumeErasures } from '../resumeErasures.js';
+
+const { context, read, list, write, addAccount, addLinkedAccounts, call, sync } = setUpBackend();
+
+const OVERDOSE = buildIntake({ at: NOW, doseMg: 1600 });
+
+async function fillEveryCollection() {
+  await addLinkedAccounts();
+  await Promise.all([
+    ...Object.entries(buildClientDocuments()).map((entry) => write(...entry)),
+    write('plans', buildProposal()),
+    write(
+      'plans',
+      buildPlan({
+        id: 'patient1_prescribed',
+        prescribedBy: HCP.uid,
+        prescriberName: HCP.displayName,
+      }),
+    ),
+  ]);
+  await sync('intakes', OVERDOSE);
+  const alert = (await list('alerts')).find(({ severity }) => severity === 'danger');
+  await fanOutAlert(context, await write('alerts', { ...alert, sharedWith: [HCP.uid] }));
+}
+
+/** Scans the whole database, and returns the collections that mention the account. */
+async function findTraces({ uid, email, displayName }) {
+  const collections = await context.db.listCollections();
+  const results = await Promise.all(collections.map((collection) => collection.get()));
+  return collections
+    .filter((collection, index) => {
+      const text = JSON.stringify(results[index].docs.map((doc) => [doc.id, doc.data()]));
+      return [uid, email, displayName].some((value) => text.includes(value));
+    })
+    .map(({ id }) => id);
+}
+
+/** Runs `deleteAccount` with a database that fails after `commitCount` commits. */
+async function interruptErasure(account, commitCount) {
+  const { commit } = WriteBatch.prototype;
+  const spy = jest
+    .spyOn(WriteBatch.prototype, 'commit')
+    .mockRejectedValue(new Error('unavailable'));
+  for (let index = 0; index < commitCount; index += 1) spy.mockImplementationOnce(commit);
+  await expect(call(deleteAccount, account)).rejects.toThrow('unavailable');
+  spy.mockRestore();
+}
+
+it('erases a patient from every collection and from Auth', async () => {
+  await fillEveryCollection();
+  const serverCollections = [
+    'users',
+    'careLinks',
+    'inviteQuotas',
+    'missedDoseTimers',
+    'pushMessages',
+  ];
+  expect(await findTraces(PATIENT)).toEqual(
+    [...Object.keys(buildClientDocuments()), ...serverCollections].sort(),
+  );
+
+  await call(deleteAccount, PATIENT);
+
+  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
+});
+
+it('erases a professional, also from the documents of their patients', async () => {
+  await fillEveryCollection();
+
+  await call(deleteAccount, HCP);
+
+  expect(await findTraces(HCP)).toEqual([]);
+});
+
+it('keeps the accepted plan of an erased professional, and withdraws the open proposal', async () => {
+  await fillEveryCollection();
+
+  await call(deleteAccount, HCP);
+
+  expect(await read('plans/patient1_prescribed')).toMatchObject({
+    status: 'active',
+    isPrescribed: true,
+  });
+  expect(await read('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
+});
+
+it("keeps another patient's documents", async () => {
+  await Promise.all([addAccount(PATIENT), addAccount(OTHER_PATIENT)]);
+
+  await call(deleteAccount, PATIENT);
+
+  expect(await findTraces(OTHER_PATIENT)).toEqual(['profiles', 'users']);
+});
+
+it('erases more documents than one batch holds', async () => {
+  await addAccount(PATIENT);
+  const batch = context.db.batch();
+  for (let at = 0; at < 401; at += 1)
+    batch.set(context.db.doc(`intakes/patient1_${at}`), buildIntake({ at }));
+  await batch.commit();
+
+  await call(deleteAccount, PATIENT);
+
+  expect(await list('intakes')).toEqual([]);
+});
+
+it('erases an account that never chose a role', async () => {
+  await addAccount({ uid: PATIENT.uid, email: PATIENT.email });
+
+  await call(deleteAccount, PATIENT);
+
+  expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
+  expect(await findTraces(PATIENT)).toEqual([]);
+});
+
+it.each([1, 6, 13])('finishes an erasure that failed after %i commits', async (commitCount) => {
+  await fillEveryCollection();
+  await interruptErasure(PATIENT, commitCount);
+
+  await resumeErasures(context);
+
+  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
+});
+
+it('stores no alert for an account that is being erased', async () => {
+  await addAccount(PATIENT);
+  await write('intakes', OVERDOSE);
+  await interruptErasure(PATIENT, 1);
+
+  await reconcileAlertsSince(context, PATIENT.uid, NOW);
+
+  expect(await list('alerts')).toEqual([]);
+});
+
+it('recreates nothing when an event arrives after the erasure', async () => {
+  await addAccount(PATIENT);
+  const change = await write('intakes', OVERDOSE);
+  await call(deleteAccount, PATIENT);
+
+  await reconcileAlerts(context, change);
+
+  expect(await findTraces(PATIENT)).toEqual([]);
+});
+
+it('refuses a sign-in that is more than 5 minutes old', async () => {
+  const token = { auth_time: (NOW - 5 * MINUTE_MS) / 1000 - 1 };
+
+  await expectRefusal(
+    deleteAccount(context, { auth: { uid: PATIENT.uid, token } }),
+    'requiresRecentLogin',
+  );
+});

@@ -1,0 +1,203 @@
+import { HOUR_MS } from '@dosewave/domain';
+import { buildInvite } from '../../../../test/factories/care.js';
+import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
+import {
+  expectRefusal,
+  HCP,
+  NOW,
+  OTHER_HCP,
+  PATIENT,
+  setUpBackend,
+} from '../../../../test/support/emulatorBackend.js';
+import { markAlertsViewed } from '../../careLinks/markAlertsViewed.js';
+import { revokeCareLink } from '../../careLinks/revokeCareLink.js';
+import { updateSummaries } from '../../careLinks/updateSummaries.js';
+import { fanOutAlert } from '../fanOutAlert.js';
+
+const { context, read, list, write, addAccount, addLinkedAccounts, call, runFanOut, sync } =
+  setUpBackend();
+
+const OVERDOSE = buildIntake({ id: 'patient1_intake', at: NOW, doseMg: 1600 });
+
+const getRecipientIds = () => context.pushGateway.sentMessages.map(({ userId }) => userId).sort();
+const readSummary = async () => (await read('careLinks/patient1_hcp@example.com')).summary;
+const markViewed = (alertIds, hcp = HCP) =>
+  call(markAlertsViewed, hcp, { patientId: PATIENT.uid, alertIds });
+
+async function raiseDanger() {
+  await sync('intakes', OVERDOSE);
+  await runFanOut();
+  return (await list('alerts')).find(({ severity }) => severity === 'danger');
+}
+
+/** Stores plans whose only past dose, at `time` today, is unanswered. */
+async function missDoses({ time = '10:30', drugIds = ['drug-d-400mg-tablet'] } = {}) {
+  for (const [index, drugId] of drugIds.entries()) {
+    const validFrom = NOW - 6 * HOUR_MS;
+    await sync(
+      'plans',
+      buildPlan({ id: `patient1_plan${index}`, drugId, timesOfDay: [time], validFrom }),
+    );
+  }
+  await runFanOut();
+  return (await list('alerts')).find(({ kind }) => kind === 'missed');
+}
+
+async function editAlert(alert, changes) {
+  await write('alerts', { ...alert, ...changes });
+  await runFanOut();
+}
+
+beforeEach(addLinkedAccounts);
+
+describe('pushes', () => {
+  it('pushes a danger alert to the patient and the active professional only', async () => {
+    await addAccount({ ...OTHER_HCP, hcpStatus: 'pending' });
+    await write('careLinks', buildInvite({ hcpEmail: OTHER_HCP.email }));
+
+    await raiseDanger();
+
+    expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
+  });
+
+  it('gives a revoked professional neither a push nor a summary', async () => {
+    await call(revokeCareLink, PATIENT, { hcpEmail: HCP.email });
+
+    await raiseDanger();
+
+    expect(getRecipientIds()).toEqual([PATIENT.uid]);
+    expect(await readSummary()).toBeNull();
+  });
+
+  it('pushes once when the event is delivered three times at once', async () => {
+    await sync('intakes', OVERDOSE);
+    const [alert] = await list('alerts');
+
+    await Promise.all([1, 2, 3].map(() => fanOutAlert(context, { id: alert.id, after: alert })));
+    await runFanOut();
+
+    expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
+  });
+
+  it('sends a push on the retry after the gateway failed', async () => {
+    jest.spyOn(context.pushGateway, 'send').mockRejectedValueOnce(new Error('unavailable'));
+    await expect(raiseDanger()).rejects.toThrow('unavailable');
+
+    await runFanOut();
+
+    expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
+  });
+
+  it('puts no drug, amount, finding or name in a payload', async () => {
+    await raiseDanger();
+    await editAlert(await missDoses(), { sharedWith: [HCP.uid] });
+
+    expect(context.pushGateway.sentMessages).toHaveLength(4);
+    expect(JSON.stringify(context.pushGateway.sentMessages)).not.toMatch(
+      /drug| mg|overdose|missed|Patient A\b/i,
+    );
+  });
+
+  it('pushes once to the patient for doses that are missed together', async () => {
+    await missDoses({ drugIds: ['drug-a-400mg-tablet', 'drug-d-400mg-tablet'] });
+
+    expect(getRecipientIds()).toEqual([PATIENT.uid]);
+  });
+
+  it('does not push a dose that was missed hours ago', async () => {
+    await missDoses({ time: '07:00' });
+
+    expect(getRecipientIds()).toEqual([]);
+  });
+
+  it('does not push a missed dose when reminders are off', async () => {
+    await context.db.doc('users/patient1').update({ 'settings.remindersEnabled': false });
+
+    await missDoses();
+
+    expect(getRecipientIds()).toEqual([]);
+  });
+
+  it('pushes an alert that the patient sends to the professional once', async () => {
+    const alert = await missDoses({ time: '07:00' });
+
+    await editAlert(alert, { sharedWith: [HCP.uid] });
+    await runFanOut();
+
+    expect(getRecipientIds()).toEqual([HCP.uid]);
+  });
+});
+
+describe('link summary', () => {
+  it('lists the worst alert first and counts all open ones', async () => {
+    await raiseDanger();
+    await missDoses();
+
+    expect(await readSummary()).toMatchObject({
+      openAlertCount: 2,
+      alerts: [
+        { severity: 'danger', isUnviewed: true },
+        { severity: 'caution', isUnviewed: false },
+      ],
+    });
+  });
+
+  it('keeps an acknowledged danger alert open until the professional has viewed it', async () => {
+    const alert = await raiseDanger();
+
+    await editAlert(alert, { acknowledged: true });
+    expect(await readSummary()).toMatchObject({ openAlertCount: 1 });
+
+    await markViewed([alert.id]);
+    expect(await readSummary()).toMatchObject({ openAlertCount: 0 });
+  });
+
+  it('leaves unviewed an alert that the professional did not have on screen', async () => {
+    await raiseDanger();
+
+    await markViewed([]);
+
+    expect(await readSummary()).toMatchObject({ alerts: [{ isUnviewed: true }] });
+  });
+
+  it('drops a danger alert whose intake was corrected', async () => {
+    await raiseDanger();
+
+    await sync('intakes', { ...OVERDOSE, doseMg: 400 });
+    await runFanOut();
+
+    expect(await readSummary()).toMatchObject({ openAlertCount: 0 });
+  });
+
+  it('lists an acknowledged alert that the patient sent', async () => {
+    await editAlert(await missDoses(), { acknowledged: true, sharedWith: [HCP.uid] });
+
+    expect(await readSummary()).toMatchObject({ alerts: [{ isShared: true, isUnviewed: true }] });
+  });
+
+  it('keeps a viewed danger alert first behind 40 newer missed doses', async () => {
+    const alert = await raiseDanger();
+    await markViewed([alert.id]);
+    const batch = context.db.batch();
+    for (let index = 1; index <= 40; index += 1) {
+      const id = `patient1_missed${index}`;
+      batch.set(context.db.doc(`alerts/${id}`), {
+        ...alert,
+        id,
+        severity: 'caution',
+        lastOccurredAt: NOW + index,
+      });
+    }
+    await batch.commit();
+
+    await updateSummaries(context, PATIENT.uid);
+
+    expect((await readSummary()).alerts[0].id).toBe(alert.id);
+  });
+
+  it('does not let an unlinked professional mark alerts viewed', async () => {
+    await addAccount(OTHER_HCP);
+
+    await expectRefusal(markViewed([], OTHER_HCP), 'notLinked');
+  });
+});

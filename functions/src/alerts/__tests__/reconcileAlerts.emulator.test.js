@@ -1,0 +1,235 @@
+import { DAY_MS, expandPlan, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
+import { getParisAt } from '../../../../test/factories/instants.js';
+import {
+  buildIntake,
+  buildOccurrenceIntake,
+  buildPlan,
+  buildProfile,
+} from '../../../../test/factories/records.js';
+import {
+  NOW,
+  OTHER_PATIENT,
+  PATIENT,
+  setUpBackend,
+} from '../../../../test/support/emulatorBackend.js';
+import { countReads } from '../../../../test/support/emulatorReads.js';
+import { checkMissedDoses } from '../checkMissedDoses.js';
+import { reconcileAlerts } from '../reconcileAlerts.js';
+
+const { context, read, list, write, remove, addAccount, runFanOut, sync } = setUpBackend();
+
+const DRUG_B = 'drug-b-400mg-tablet';
+const FIRST_HALF = buildIntake({ at: NOW - 6 * HOUR_MS, doseMg: 800 });
+const SECOND_HALF = buildIntake({ at: NOW, doseMg: 800 });
+const OPEN_OVERDOSE = { kind: 'overdose', severity: 'danger', resolvedAt: null };
+
+const listAlerts = async (kind) => (await list('alerts')).filter((alert) => alert.kind === kind);
+
+beforeEach(() => addAccount(PATIENT));
+
+describe('reconcileAlerts', () => {
+  it('alerts once two phones have each synced half of an overdose, the later half first', async () => {
+    await sync('intakes', SECOND_HALF);
+    expect(await list('alerts')).toEqual([]);
+
+    await sync('intakes', FIRST_HALF);
+
+    expect(await list('alerts')).toMatchObject([OPEN_OVERDOSE]);
+  });
+
+  it('gives one alert and one push for events that arrive twice, reversed and concurrently', async () => {
+    const first = await write('intakes', FIRST_HALF);
+    const second = await write('intakes', SECOND_HALF);
+
+    await Promise.all(
+      [second, first, second, first].map((change) => reconcileAlerts(context, change)),
+    );
+    await runFanOut();
+
+    expect(await list('alerts')).toMatchObject([{ ...OPEN_OVERDOSE, repeatCount: 1 }]);
+    expect(context.pushGateway.sentMessages).toHaveLength(1);
+  });
+
+  it('ignores the stale event of an intake that has since been corrected', async () => {
+    const staleChange = await write('intakes', { ...SECOND_HALF, doseMg: 4000 });
+    await sync('intakes', SECOND_HALF);
+
+    await reconcileAlerts(context, staleChange);
+
+    expect(await list('alerts')).toEqual([]);
+  });
+
+  it('resolves an alert when an earlier dose is deleted, and reopens it on undo', async () => {
+    await write('intakes', FIRST_HALF);
+    await sync('intakes', SECOND_HALF);
+
+    await reconcileAlerts(context, await remove('intakes', FIRST_HALF));
+    expect(await list('alerts')).toMatchObject([{ resolvedAt: NOW }]);
+
+    await sync('intakes', FIRST_HALF);
+    expect(await list('alerts')).toMatchObject([OPEN_OVERDOSE]);
+  });
+
+  it('resolves a year-old alert when one of its doses is moved to today', async () => {
+    const oldAt = NOW - 365 * DAY_MS;
+    await write('intakes', { ...FIRST_HALF, at: oldAt });
+    await sync('intakes', { ...SECOND_HALF, at: oldAt + HOUR_MS });
+
+    await sync('intakes', FIRST_HALF);
+
+    expect(await list('alerts')).toMatchObject([{ kind: 'overdose', resolvedAt: NOW }]);
+  });
+
+  it('alerts on a dose that is recorded 30 minutes ahead', async () => {
+    await sync('intakes', buildIntake({ at: NOW + 30 * MINUTE_MS, doseMg: 1600 }));
+
+    expect(await list('alerts')).toMatchObject([OPEN_OVERDOSE]);
+  });
+
+  it('keeps an acknowledgement that arrived before the content', async () => {
+    await write('intakes', FIRST_HALF);
+    await sync('intakes', SECOND_HALF);
+    const [{ id, userId }] = await list('alerts');
+    await write('alerts', { id, userId, acknowledged: true, updatedAt: NOW });
+
+    await sync('intakes', SECOND_HALF);
+
+    expect(await list('alerts')).toMatchObject([{ ...OPEN_OVERDOSE, acknowledged: true }]);
+  });
+
+  it('counts a standing interaction in one alert, with one push', async () => {
+    const plans = [
+      buildPlan({ validFrom: NOW }),
+      buildPlan({ validFrom: NOW, drugId: DRUG_B, timesOfDay: ['08:30'] }),
+    ];
+    await Promise.all(plans.map((plan) => write('plans', plan)));
+    const occurrences = plans
+      .flatMap((plan) => expandPlan({ plan, startAt: NOW, endAt: NOW + 3 * DAY_MS }))
+      .sort((first, second) => first.at - second.at);
+
+    for (const occurrence of occurrences) {
+      context.clock.setNow(occurrence.at);
+      await sync('intakes', buildOccurrenceIntake(occurrence));
+      await runFanOut();
+    }
+
+    expect(await listAlerts('interaction')).toMatchObject([{ severity: 'danger', repeatCount: 6 }]);
+    expect(context.pushGateway.sentMessages).toHaveLength(1);
+  });
+
+  it('alerts on a symptom that an active drug lists', async () => {
+    await write('intakes', buildIntake({ at: NOW - HOUR_MS }));
+
+    await sync('symptoms', { id: 'patient1_symptom', userId: PATIENT.uid, term: 'Rash', at: NOW });
+
+    expect(await list('alerts')).toMatchObject([{ kind: 'sideEffect' }]);
+  });
+
+  it("alerts when a new allergy applies to today's dose", async () => {
+    await write('intakes', buildIntake({ at: NOW - HOUR_MS }));
+
+    await sync('profiles', buildProfile({ allergyIds: ['drug-a'] }));
+
+    expect(await list('alerts')).toMatchObject([{ kind: 'contraindication', severity: 'danger' }]);
+  });
+
+  it('stores no verdict alert once the device has expired', async () => {
+    await write('deviceInfo', {
+      ...(await read('deviceInfo/current')),
+      lastContentUpdate: '2025-01-01',
+    });
+
+    await sync('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
+
+    expect(await list('alerts')).toEqual([]);
+  });
+
+  it('reads no more documents with a year of history than with a month', async () => {
+    async function countReadsWithHistory(dayCount) {
+      const batch = context.db.batch();
+      for (let dayIndex = 1; dayIndex <= dayCount; dayIndex += 1) {
+        const intake = buildIntake({ at: NOW - dayIndex * DAY_MS });
+        batch.set(context.db.doc(`intakes/${intake.id}`), intake);
+      }
+      await batch.commit();
+      return countReads(() => sync('intakes', buildIntake({ at: NOW })));
+    }
+
+    const monthReadCount = await countReadsWithHistory(30);
+
+    expect(await countReadsWithHistory(365)).toBe(monthReadCount);
+  });
+});
+
+describe('checkMissedDoses', () => {
+  const PLAN = buildPlan({ validFrom: NOW, updatedAt: NOW });
+  const [OCCURRENCE] = expandPlan({ plan: PLAN, startAt: NOW, endAt: NOW + DAY_MS });
+
+  async function checkAt(at) {
+    context.clock.setNow(at);
+    await checkMissedDoses(context);
+    expect(context.logger.error).not.toHaveBeenCalled();
+    return listAlerts('missed');
+  }
+
+  async function syncAt(localText, collection, record) {
+    context.clock.setNow(getParisAt(localText));
+    await sync(collection, record);
+  }
+
+  beforeEach(() => sync('plans', PLAN));
+
+  it('declares an 08:00 dose missed after 09:00, not at it', async () => {
+    expect(await checkAt(getParisAt('02-02 09:00'))).toEqual([]);
+    expect(await checkAt(getParisAt('02-02 09:01'))).toMatchObject([{ plannedAt: OCCURRENCE.at }]);
+  });
+
+  it('gives one alert when two runs overlap', async () => {
+    await Promise.all([checkAt(getParisAt('02-02 09:01')), checkAt(getParisAt('02-02 09:01'))]);
+
+    expect(await listAlerts('missed')).toHaveLength(1);
+  });
+
+  it('moves the timer to the next dose when a dose is taken', async () => {
+    await syncAt('02-02 08:00', 'intakes', buildOccurrenceIntake(OCCURRENCE));
+
+    expect(await read('missedDoseTimers/patient1')).toMatchObject({
+      nextCheckAt: getParisAt('02-03 09:00'),
+    });
+  });
+
+  it('waits until 10 minutes after a snooze ends', async () => {
+    const snooze = { status: 'snoozed', snoozedUntil: getParisAt('02-02 09:05') };
+    await syncAt('02-02 08:55', 'intakes', buildOccurrenceIntake(OCCURRENCE, snooze));
+
+    expect(await checkAt(getParisAt('02-02 09:15'))).toEqual([]);
+    expect(await checkAt(getParisAt('02-02 09:16'))).toHaveLength(1);
+  });
+
+  it('resolves the alert when a dose that was marked offline syncs', async () => {
+    await checkAt(getParisAt('02-02 09:01'));
+
+    await syncAt('02-02 11:00', 'intakes', buildOccurrenceIntake(OCCURRENCE));
+
+    expect(await listAlerts('missed')).toMatchObject([{ resolvedAt: getParisAt('02-02 11:00') }]);
+  });
+
+  it('catches up on every dose after the scheduler was down, even if a trigger ran meanwhile', async () => {
+    await syncAt('02-05 12:00', 'intakes', buildIntake({ at: getParisAt('02-05 12:00') }));
+
+    expect(await checkAt(getParisAt('02-05 12:01'))).toHaveLength(4);
+  });
+
+  it('clears the timer when the plan ends', async () => {
+    await sync('plans', { ...PLAN, status: 'ended', endReason: 'stopped', validUntil: NOW });
+
+    expect(await read('missedDoseTimers/patient1')).toMatchObject({ nextCheckAt: null });
+  });
+
+  it('reads no patient whose timer is not due', async () => {
+    await addAccount(OTHER_PATIENT);
+    await sync('plans', buildPlan({ userId: OTHER_PATIENT.uid, validFrom: NOW }));
+
+    expect(await countReads(() => checkMissedDoses(context))).toBe(1);
+  });
+});
