@@ -1,5 +1,5 @@
 import { createCatalog, evaluateDose, expandPlans, HOUR_MS } from '@dosewave/domain';
-import { buildFixtureSnapshot } from './catalog.js';
+import { buildDrug, buildFixtureSnapshot, buildIngredient } from './catalog.js';
 import { getParisAt } from './instants.js';
 import { buildIntake, buildOccurrenceIntake, buildProfile, USER_ID } from './records.js';
 
@@ -25,6 +25,14 @@ export function buildFixtureCatalog(recordsByCollection = {}) {
     snapshot[collection] = [...new Map(entries).values()];
   }
   return createCatalog(snapshot);
+}
+
+/** The fixture catalog with other `limits` for Drug A, which is uncovered so that they alone decide. */
+export function buildCatalogWithLimits(limits, drugFields) {
+  return buildFixtureCatalog({
+    ingredients: [buildIngredient({ limits })],
+    drugs: [buildDrug({ covered: false, ...drugFields })],
+  });
 }
 
 /** The fixture catalog, last updated 25 months before NOW. */

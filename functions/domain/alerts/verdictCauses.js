@@ -1,7 +1,7 @@
 import { getUniqueValues, groupBy } from '../collections.js';
 import { containsInstant } from '../curve/planPeriods.js';
 import { DAY_MS } from '../time/index.js';
-import { WEEKLY_WINDOW_MS } from '../verdict/checks/overdose.js';
+import { WEEKLY_WINDOW_MS } from '../verdict/checks/weekly.js';
 import { describeFinding } from '../verdict/describeFinding.js';
 import { getFindings } from '../verdict/getFindings.js';
 import { isOnSchedule, isPlannedAmount } from '../verdict/schedule.js';

@@ -29,5 +29,6 @@ export function getLookBackMs({ catalog, profile, drugId }) {
       : getUnmodelledDurationH(ingredient?.halfLifeH);
     return [eliminationH, ingredient?.washoutH ?? 0];
   });
-  return Math.ceil(Math.max(MIN_LOOK_BACK_H, ...durationsH) * HOUR_MS);
+  const courseH = drug?.isOverTheCounter ? 0 : 2 * (drug?.limits?.maxUseDays ?? 0) * 24;
+  return Math.ceil(Math.max(MIN_LOOK_BACK_H, courseH, ...durationsH) * HOUR_MS);
 }

@@ -1,6 +1,12 @@
 import { groupBy } from '../collections.js';
 import { DAY_MS, HOUR_MS } from '../time/index.js';
-import { getScheduledDoses, isOnSchedule, ON_TIME_TOLERANCE_MS } from './schedule.js';
+import {
+  findPlan,
+  getScheduledDoses,
+  isOnSchedule,
+  isPlannedAmount,
+  ON_TIME_TOLERANCE_MS,
+} from './schedule.js';
 import {
   exceedsLimit,
   getDosesNear,
@@ -31,8 +37,13 @@ function followsPlansWithinLimit({ plans, timeline }, doses, limitMg) {
   );
 }
 
-function isOnceDailyOnTwoDays(doses, limitMg) {
-  if (!doses.every((dose) => dose.drug.frequency === 'onceDaily')) return false;
+function isOnceDaily(plans, dose) {
+  if (dose.drug.frequency) return dose.drug.frequency === 'onceDaily';
+  return isPlannedAmount(plans, dose) && findPlan(plans, dose).timesOfDay.length === 1;
+}
+
+function isOnceDailyOnTwoDays({ plans }, doses, limitMg) {
+  if (!doses.every((dose) => isOnceDaily(plans, dose))) return false;
   const secondDayIndex = doses.findIndex(
     (dose, index) => index > 0 && dose.at - doses[index - 1].at >= ONCE_DAILY_GAP_MS,
   );
@@ -63,7 +74,7 @@ export function findDailyExcess(context, exposure, limitMg) {
   const window = getRollingWindows({ doses, at: exposure.dose.at, durationMs: DAY_MS }).find(
     (candidate) =>
       exceedsLimit(candidate.totalMg, limitMg) &&
-      !isOnceDailyOnTwoDays(candidate.doses, limitMg) &&
+      !isOnceDailyOnTwoDays(context, candidate.doses, limitMg) &&
       !followsPlansWithinLimit(context, candidate.doses, limitMg),
   );
   return window && !isAllowedCatchUp(context, exposure) ? window : null;

@@ -1,7 +1,7 @@
 import { getExpiryStatus } from '../catalog/index.js';
 import { createTimeline } from '../curve/createTimeline.js';
 import { HORIZON_MS } from '../curve/samples.js';
-import { WEEKLY_WINDOW_MS } from './checks/overdose.js';
+import { WEEKLY_WINDOW_MS } from './checks/weekly.js';
 import { describeChecks } from './describeChecks.js';
 import { createDoseContext } from './doseContext.js';
 import { getVerdict } from './findings.js';

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/index.js';
-import { WEEKLY_WINDOW_MS } from './checks/overdose.js';
+import { WEEKLY_WINDOW_MS } from './checks/weekly.js';
 import { ONCE_DAILY_GAP_MS } from './dailyExcess.js';
 import { createDoseContext } from './doseContext.js';
 import { indexPatient } from './evaluateDose.js';
@@ -22,6 +22,7 @@ const RESOLVING_DELAYS_MS = {
   minInterval: ({ minIntervalH }) => [minIntervalH * HOUR_MS],
   spacing: ({ waitAfterH }) => [Math.max(MINUTE_MS, waitAfterH * HOUR_MS)],
   singleLimit: () => [],
+  usualSingleLimit: () => [],
   toxicPeak: () => [],
 };
 
@@ -32,7 +33,9 @@ function isTimingFinding({ rule }) {
 /** A time is never suggested for a dose that would still be dangerous or unchecked then. */
 function preventsSuggestion(finding) {
   const isUnchecked = finding.kind === 'unchecked' && finding.severity !== 'info';
-  return isDanger(finding) || isUnchecked || finding.rule === 'plannedOverLimit';
+  return (
+    isDanger(finding) || isUnchecked || ['plannedOverLimit', 'courseLength'].includes(finding.rule)
+  );
 }
 
 /** Returns the first instant after the dose at which `finding` can end. */

@@ -1,4 +1,5 @@
 import { checkAllergies, checkConditions } from './checks/contraindication.js';
+import { checkCourseLength } from './checks/courseLength.js';
 import { checkDuplicateTherapy, checkInteractions } from './checks/interaction.js';
 import { checkDoseLimits, checkPeak } from './checks/overdose.js';
 import { checkDoubledDose, checkMinInterval, checkSharedIngredient } from './checks/overlap.js';
@@ -18,6 +19,7 @@ const DOSE_CHECKS = [checkAllergies, checkInputs, checkOtherDrugs];
 const INGREDIENT_CHECKS = [
   checkDoseLimits,
   checkPeak,
+  checkCourseLength,
   checkConditions,
   checkInteractions,
   checkMinInterval,

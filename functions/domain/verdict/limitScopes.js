@@ -4,6 +4,9 @@ import { exceedsLimit } from './totals.js';
 
 const DEFAULT_ADULT_AGE_YEARS = 18;
 
+/** Prescribers round a child's dose to a measurable amount. */
+const PRESCRIBER_ROUNDING_FACTOR = 1.1;
+
 /** Returns the age from which the label gives the adult dose. */
 export function getAdultAgeYears({ ingredient, dose }) {
   return (
@@ -46,7 +49,8 @@ function getChildScope(context, exposure) {
     }),
     sourceRefs: { maxSingleMg: band.sourceRef, maxDailyMg: band.sourceRef },
   };
-  return { ...exposure, name: 'child', limits };
+  const cautionFactor = isPrescribed(context, exposure) ? PRESCRIBER_ROUNDING_FACTOR : 1;
+  return { ...exposure, name: 'child', limits, cautionFactor };
 }
 
 /** One unit of an unreviewed strength above a limit shows that the limit is for another use. */
@@ -91,12 +95,13 @@ export function getProductScope(exposure) {
 function getApplicableProductScope(context, exposure) {
   const scope = getProductScope(exposure);
   if (!scope || !isPrescribed(context, exposure)) return scope;
-  return exposure.dose.drug.isOverTheCounter ? null : { ...scope, isPrescribed: true };
+  return exposure.dose.drug.isOverTheCounter ? null : { ...scope, cautionFactor: Infinity };
 }
 
 /**
  * Returns the sets of limits that apply to an exposure, each as the exposure with a `name`
  * (`child`, `ingredient` or `product`), its `limits`, and the doses that count towards them.
+ * An excess up to `cautionFactor` times a limit is a caution and not a danger.
  */
 export function getLimitScopes(context, exposure) {
   const { ingredient, dose } = exposure;

@@ -70,15 +70,18 @@ function getCourse({ catalog, profile, plans, draft, now }) {
   if (firstAt === undefined) return getSingleDoseCourse(draft, now);
 
   const periodMs = getPeriodMs(draft);
-  const accumulationMs = getAccumulationMs({
-    catalog,
-    profile,
-    drug: catalog.getDrug(draft.drugId),
-  });
+  const drug = catalog.getDrug(draft.drugId);
+  const accumulationMs = getAccumulationMs({ catalog, profile, drug });
+  const maxCourseMs = (drug?.limits?.maxUseDays ?? 0) * DAY_MS + periodMs;
   const otherStartDelaysMs = getCurrentPlans({ plans, now }).map(
     (plan) => getStartAt(plan) - firstAt,
   );
-  const settlingMs = Math.max(MIN_SIMULATION_MS, accumulationMs, ...otherStartDelaysMs);
+  const settlingMs = Math.max(
+    MIN_SIMULATION_MS,
+    accumulationMs,
+    maxCourseMs,
+    ...otherStartDelaysMs,
+  );
   const durationMs = Math.min(settlingMs + periodMs, MAX_SIMULATION_MS);
   const doses = expandPlans({ plans: [draft], startAt: firstAt, endAt: firstAt + durationMs }).map(
     (occurrence) => ({ ...occurrence, plannedAt: occurrence.at }),

@@ -1,22 +1,15 @@
-import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
-import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
+import { buildDrug, buildModel } from '../../../../test/factories/catalog.js';
+import { buildPlan } from '../../../../test/factories/records.js';
 import {
+  buildCatalogWithLimits,
   buildDoseArguments,
   buildEarlierIntake,
   buildFixtureCatalog,
-  buildPlanIntakes,
   DRUG_D,
   getSeveritiesByRule,
   NOW,
 } from '../../../../test/factories/simulation.js';
 import { simulateDose } from '../../index.js';
-
-function buildCatalogWithLimits(limits, drugFields) {
-  return buildFixtureCatalog({
-    ingredients: [buildIngredient({ limits })],
-    drugs: [buildDrug({ covered: false, ...drugFields })],
-  });
-}
 
 describe('the 24 h total', () => {
   it.each([
@@ -143,6 +136,11 @@ describe('a usualMaxSingleMg of 400', () => {
     ).toEqual(expected);
   });
 
+  it('does not sum a repeat that the label allows after 5 min', () => {
+    const catalog = buildCatalogWithLimits({ ...limits, minIntervalH: 5 / 60 });
+    expect(getSeveritiesByRule({ catalog, intakes: [buildEarlierIntake(5 / 60)] })).toEqual({});
+  });
+
   it('is replaced by the product’s own', () => {
     const catalog = buildCatalogWithLimits(limits, { limits: { usualMaxSingleMg: 800 } });
     expect(getSeveritiesByRule({ catalog, dose: { doseMg: 800 } })).toEqual({});
@@ -197,102 +195,5 @@ describe('a product’s own limit', () => {
         dose: { doseMg: 800 },
       }),
     ).toEqual({ noDoseLimit: 'caution' });
-  });
-});
-
-describe('a child’s dose', () => {
-  const band = {
-    minAgeYears: 2,
-    belowAgeYears: 12,
-    maxSingleMgPerKg: 10,
-    maxDailyMgPerKg: 40,
-    maxSingleMg: 300,
-  };
-  const catalog = buildCatalogWithLimits({
-    maxDailyMg: 1200,
-    adultAgeYears: 12,
-    paediatric: [band],
-  });
-
-  it.each([
-    [14, 139, {}],
-    [14, 140, {}],
-    [14, 141, { singleLimit: 'danger' }],
-    [40, 301, { singleLimit: 'danger' }],
-  ])('at %s kg of %s mg, against 10 mg/kg up to 300 mg, gives %j', (weightKg, doseMg, expected) => {
-    const profile = buildProfile({ birthDate: '2022-01-01', weightKg });
-    expect(getSeveritiesByRule({ catalog, profile, dose: { doseMg } })).toEqual(expected);
-  });
-
-  it('is limited per kg over 24 h', () => {
-    const profile = buildProfile({ birthDate: '2022-01-01', weightKg: 14 });
-    const intakes = [4, 8, 12, 16].map((elapsedH) => buildEarlierIntake(elapsedH, { doseMg: 140 }));
-    expect(getSeveritiesByRule({ catalog, profile, intakes, dose: { doseMg: 1 } })).toEqual({
-      dailyLimit: 'danger',
-    });
-  });
-
-  it.each([
-    ['2025-01-13', { noChildLimit: 'caution' }],
-    ['2025-01-12', { singleLimit: 'danger' }],
-    ['2015-01-13', { singleLimit: 'danger' }],
-    ['2015-01-12', {}],
-  ])('of 400 mg for a birth date of %s gives %j', (birthDate, expected) => {
-    const profile = buildProfile({ birthDate, weightKg: 14 });
-    expect(getSeveritiesByRule({ catalog, profile })).toEqual(expected);
-  });
-});
-
-describe('a weekly product', () => {
-  const catalog = buildCatalogWithLimits({ maxWeeklyMg: 1200 }, { frequency: 'weekly' });
-
-  it.each([
-    [47.9, {}],
-    [48, { weeklyRepeat: 'danger' }],
-    [119.9, { weeklyRepeat: 'danger' }],
-    [120, {}],
-    [-72, { weeklyRepeat: 'danger' }],
-  ])('repeated after %s h gives %j', (elapsedH, expected) => {
-    expect(getSeveritiesByRule({ catalog, intakes: [buildEarlierIntake(elapsedH)] })).toEqual(
-      expected,
-    );
-  });
-
-  it.each([
-    [799, {}],
-    [800, {}],
-    [801, { weeklyLimit: 'danger' }],
-  ])('at 400 + %s mg against a maxWeeklyMg of 1200 gives %j', (doseMg, expected) => {
-    const intakes = [buildEarlierIntake(30)];
-    expect(getSeveritiesByRule({ catalog, intakes, dose: { doseMg } })).toEqual(expected);
-  });
-
-  it.each([
-    [71.9, 'danger'],
-    [72, 'ok'],
-    [72.1, 'ok'],
-  ])('whose label allows 72 h between doses, after %s h, is %s', (elapsedH, expectedVerdict) => {
-    const input = buildDoseArguments({
-      catalog: buildCatalogWithLimits(
-        { maxWeeklyMg: 400, minIntervalH: 72 },
-        { frequency: 'weekly' },
-      ),
-      intakes: [buildEarlierIntake(elapsedH)],
-    });
-    expect(simulateDose(input).verdict).toBe(expectedVerdict);
-  });
-
-  const mondayPlan = buildPlan({ recurrence: { type: 'weekly', weekdays: [1] } });
-
-  it('is limited to the plan’s weekly amount', () => {
-    const plans = [mondayPlan];
-    expect(getSeveritiesByRule({ catalog, plans, intakes: buildPlanIntakes(plans) })).toEqual({
-      weeklyPlanAmount: 'danger',
-    });
-  });
-
-  it('is not ok on the day after an assumed dose', () => {
-    const plans = [{ ...mondayPlan, takenSinceDate: '2027-01-01', validFrom: NOW }];
-    expect(getSeveritiesByRule({ catalog, plans })).toEqual({ plannedOverLimit: 'caution' });
   });
 });

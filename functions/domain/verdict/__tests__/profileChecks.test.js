@@ -1,6 +1,7 @@
 import { buildDrug, buildIngredient } from '../../../../test/factories/catalog.js';
 import { buildProfile } from '../../../../test/factories/records.js';
 import {
+  buildCatalogWithLimits,
   buildDoseArguments,
   buildEarlierIntake,
   buildFixtureCatalog,
@@ -94,8 +95,6 @@ describe('an allergy', () => {
 describe('an unchecked dose', () => {
   const buildCatalogWithDrug = (fields) =>
     buildFixtureCatalog({ drugs: [buildDrug({ id: DRUG_A, ...fields })] });
-  const buildCatalogWithLimits = (limits) =>
-    buildFixtureCatalog({ ingredients: [buildIngredient({ limits })] });
 
   it.each([
     ['no profile', { profile: null }, 'noProfile'],

@@ -1,4 +1,4 @@
-import { buildModel } from '../../../../test/factories/catalog.js';
+import { buildDrug, buildModel } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import { buildPlan } from '../../../../test/factories/records.js';
 import {
@@ -51,6 +51,15 @@ it('does not accumulate beyond the end of a short course', () => {
     verdict: 'ok',
     isSteadyState: false,
   });
+});
+
+it.each([
+  ['2027-02-02', []],
+  ['2027-02-03', ['courseLength']],
+  [null, ['courseLength']],
+])('checks a course from 13 January to %s against 21 days', (endDate, expectedRules) => {
+  const catalog = buildFixtureCatalog({ drugs: [buildDrug({ limits: { maxUseDays: 21 } })] });
+  expect(getRules(simulate({ catalog, plan: { endDate } }))).toEqual(expectedRules);
 });
 
 it('stops after 60 days', () => {

@@ -79,6 +79,29 @@ describe('a once-daily product at its limit', () => {
   });
 });
 
+it('exempts a once-a-day plan at the limit that was taken 3 h late the day before', () => {
+  const input = getEarlyDoseArguments({
+    plan: buildPlan({ doseMg: 1200, timesOfDay: ['12:00'] }),
+    earlyMin: 0,
+  });
+  input.intakes.at(-1).at = getParisAt('01-11 15:00');
+  expect(getSeveritiesByRule(input)).toEqual({});
+});
+
+describe('a prescription product for at most 5 days', () => {
+  const catalog = buildFixtureCatalog({ drugs: [buildDrug({ limits: { maxUseDays: 5 } })] });
+
+  it.each([
+    [[24, 48, 72, 96, 119.9], {}],
+    [[24, 48, 72, 96, 120], { courseLength: 'caution' }],
+    [[36, 72, 108, 144], { courseLength: 'caution' }],
+    [[36, 72.1, 108, 144], {}],
+  ])('with doses %j h earlier gives %j', (elapsedTimesH, expected) => {
+    const intakes = elapsedTimesH.map((elapsedH) => buildEarlierIntake(elapsedH));
+    expect(getSeveritiesByRule({ catalog, intakes })).toEqual(expected);
+  });
+});
+
 describe('a catch-up dose', () => {
   const limits = { maxDailyMg: 400, catchUpMaxMg: 800 };
   const catalog = buildFixtureCatalog({ ingredients: [buildIngredient({ limits })] });

@@ -1,7 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { createFinding, getDrugIds, isDanger } from '../findings.js';
 import { getDosesNear } from '../totals.js';
-import { checkDoseLimits, checkPeak, WEEKLY_WINDOW_MS } from './overdose.js';
+import { checkDoseLimits, checkPeak } from './overdose.js';
+import { WEEKLY_WINDOW_MS } from './weekly.js';
 
 function isOverdose(context, exposure) {
   return [checkDoseLimits, checkPeak].some((check) => check(context, exposure).some(isDanger));

@@ -69,13 +69,18 @@ export function checkLimitCoverage(context, exposure) {
   return [createFinding(exposure, { kind: 'unchecked', rule: 'noDoseLimit', severity: 'caution' })];
 }
 
-/** Reports a child with no paediatric limit. Those limits describe no extended-release product. */
+/**
+ * Reports a child with no paediatric limit. An ingredient's paediatric limits describe neither an
+ * extended-release product nor one whose own label starts at a higher age.
+ */
 export function checkChildCoverage(context, exposure) {
   if (!isChild(context, exposure)) return [];
   const { ingredient, dose } = exposure;
   const scope = getLimitScopes(context, exposure).find(({ name }) => name === 'child');
   const limits = { ...scope?.limits, minIntervalH: ingredient.limits.minIntervalH };
-  if (dose.drug.release !== 'extended' && limitsDailyTotal({ ...exposure, limits })) return [];
+  const isAdultProduct =
+    dose.drug.release === 'extended' || Boolean(dose.drug.limits?.adultAgeYears);
+  if (!isAdultProduct && limitsDailyTotal({ ...exposure, limits })) return [];
   return [
     createFinding(exposure, {
       kind: 'unchecked',

@@ -93,6 +93,11 @@ export const OVERDOSE_DESCRIBERS = {
     message: `${subject.name} is taken once a week. This puts two doses ${formatHours(subject.finding.gapH)} apart.`,
     advice: getAdvice(subject),
   }),
+  courseLength: ({ finding, drugNames }) => ({
+    title: 'Longer than the label allows',
+    message: `${drugNames[0]} is meant for ${finding.maxUseDays} days at most. This ${finding.isPlan ? 'plan' : 'dose'} goes beyond that.`,
+    advice: 'Ask your prescriber how long you should take it.',
+  }),
   toxicPeak: (subject) => ({
     title: 'Level high enough to cause harm',
     message: `${subject.name} is estimated to reach ${formatLevel(subject.finding.peakMgL)} in your blood. Harm is reported above ${formatLevel(subject.finding.mtcMgL)}.`,

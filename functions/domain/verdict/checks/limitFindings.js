@@ -1,0 +1,29 @@
+import { MINUTE_MS } from '../../time/index.js';
+import { createFinding, getDrugIds } from '../findings.js';
+import { exceedsLimit, getRollingWindows } from '../totals.js';
+
+/** Entries this close together are one dose, so that splitting an entry evades no limit. */
+export const SINGLE_DOSE_WINDOW_MS = 15 * MINUTE_MS;
+
+/** Returns the finding for a `window` of doses above the limit `limitName` of a scope. */
+export function createLimitFinding(scope, { rule, limitName, window, severity = 'danger' }) {
+  const limitMg = scope.limits[limitName];
+  const isTolerated = !exceedsLimit(window.totalMg, limitMg * (scope.cautionFactor ?? 1));
+  return createFinding(scope, {
+    kind: 'overdose',
+    rule,
+    severity: isTolerated ? 'caution' : severity,
+    scope: scope.name,
+    totalMg: window.totalMg,
+    limitMg,
+    drugIds: getDrugIds(window.doses),
+    sourceRefs: [scope.limits.sourceRefs[limitName]],
+  });
+}
+
+/** Returns the highest rolling window that contains the dose if it exceeds `limitMg`, else null. */
+export function findExcess({ dose, takenDoses }, { durationMs, limitMg }) {
+  if (!limitMg) return null;
+  const [window] = getRollingWindows({ doses: takenDoses, at: dose.at, durationMs });
+  return exceedsLimit(window.totalMg, limitMg) ? window : null;
+}
