@@ -9,6 +9,7 @@ const TRANSFORMED_PACKAGES = [
   '@?expo',
   'd3-',
   'internmap',
+  'memoize-one',
 ].join('|');
 
 const nodeProject = {
@@ -29,6 +30,7 @@ function createPhoneProject({ platform, displayName, testMatch }) {
     resolver: '<rootDir>/test/support/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
     testPathIgnorePatterns: ['/node_modules/', EMULATOR_TEST_PATTERN],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [`/node_modules/(?!${TRANSFORMED_PACKAGES})`],
   };
 }
