@@ -1,4 +1,6 @@
 export { PlanFields } from './components/PlanFields.js';
 export { PlanPreview } from './components/PlanPreview.js';
+export { PlanResult } from './components/PlanResult.js';
 export { TimeZonePrompt } from './components/TimeZonePrompt.js';
+export { formatPlanDates } from './formatPlanDates.js';
 export { usePlanForm } from './usePlanForm.js';

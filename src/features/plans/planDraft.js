@@ -39,18 +39,18 @@ export function createDraft(
  * Describes the patient's regimen as it would be once `steps` are saved: the `simulatePlan` result
  * of the step with the worst verdict, the plan's `nextDose`, and the number of current plans.
  */
-export function previewDraft({ catalog, ...options }, patient) {
+export function previewDraft(options, records) {
   const { now } = options;
   let idCount = 0;
   const { versions, documents } = createDraft(
     { ...options, createId: () => `preview${idCount++}` },
-    patient,
+    records,
   );
-  const keptPlans = patient.plans.filter(({ id }) => documents.every((plan) => plan.id !== id));
+  const keptPlans = records.plans.filter(({ id }) => documents.every((plan) => plan.id !== id));
   const plans = [...keptPlans, ...documents];
 
   const [simulation] = versions
-    .map((plan) => simulatePlan({ ...patient, catalog, plans, plan, now }))
+    .map((plan) => simulatePlan({ ...records, plans, plan, now }))
     .sort((first, second) => VERDICT_RANKS[second.verdict] - VERDICT_RANKS[first.verdict]);
   const draftPlans = plans.filter(({ seriesId }) =>
     versions.some((plan) => plan.seriesId === seriesId),

@@ -4,8 +4,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../contexts/ClientContext.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { usePatient } from '../../hooks/usePatient.js';
+import { usePatientRecords } from '../../hooks/usePatientRecords.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { previewDraft } from './planDraft.js';
 import { createPlanFormSchema } from './planFormSchema.js';
@@ -25,8 +24,8 @@ function getEditedPlans({ plan, laterSteps, isPrescribing }) {
  */
 export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount }) {
   const { clock } = useServices();
-  const catalog = useCatalog();
-  const patient = usePatient((state) => state);
+  const records = usePatientRecords();
+  const { catalog } = records;
   const isPrescribing = usePatientSource().isReadOnly;
   const localTimeZone = useTimeFormat().timeZone;
   const [editedPlans] = useState(() => getEditedPlans({ plan, laterSteps, isPrescribing }));
@@ -47,9 +46,8 @@ export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount }
     },
   });
   const getPreview = useCallback(
-    (steps) =>
-      previewDraft({ catalog, steps, editedPlans, timeZone, now: clock.getNow() }, patient),
-    [catalog, editedPlans, timeZone, clock, patient],
+    (steps) => previewDraft({ steps, editedPlans, timeZone, now: clock.getNow() }, records),
+    [editedPlans, timeZone, clock, records],
   );
 
   return {

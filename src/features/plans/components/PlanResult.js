@@ -1,0 +1,33 @@
+import { LevelsCard } from '../../../components/chart/index.js';
+import { MedicalNotice, SectionTitle } from '../../../components/ui/index.js';
+import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
+
+function describeTimeInBand({ timeInBandRatio, effectType }) {
+  const rangeName = effectType === 'cumulative' ? 'usual' : 'effective';
+  return `In the ${rangeName} range ${Math.round(timeInBandRatio * 100)}% of the time`;
+}
+
+/** The verdict and the curves of `simulation`, the result of `simulatePlan` for `plan`. */
+export function PlanResult({ plan, simulation }) {
+  const { verdict, findings, curves, startAt, endAt, isSteadyState } = simulation;
+  const unsteadyTitle =
+    plan.timesOfDay.length === 0 ? 'After one dose' : 'On the last simulated day';
+
+  return (
+    <>
+      <SectionTitle>If taken as planned</SectionTitle>
+      <ExpiryBanner />
+      <VerdictCard verdict={verdict} findings={findings} />
+      {curves.length > 0 && (
+        <LevelsCard
+          title={isSteadyState ? 'Once levels are steady' : unsteadyTitle}
+          curves={curves}
+          startAt={startAt}
+          endAt={endAt}
+          describe={describeTimeInBand}
+        />
+      )}
+      <MedicalNotice />
+    </>
+  );
+}
