@@ -10,6 +10,14 @@ function listPairs({ between, and }, classIds) {
     .filter(({ drugA, drugB }) => drugA <= drugB || !isListedInReverse(drugA, drugB));
 }
 
+/** Leaves out the labels of the rule's other ingredients. */
+function listPairCitations({ rule, drugA, drugB }) {
+  const otherIds = [...rule.between, ...rule.and].filter((id) => id !== drugA && id !== drugB);
+  const citations = rule.sources.filter((citation) => !otherIds.includes(citation.split('#')[0]));
+  if (citations.length > 0) return citations;
+  throw new TypeError(`Rule "${rule.id}" cites no source for ${drugA} with ${drugB}`);
+}
+
 function buildInteraction({ rule, drugA, drugB, labels, classIds }) {
   const isIngredientPair = !classIds.has(drugA) && !classIds.has(drugB);
   return {
@@ -28,7 +36,9 @@ function buildInteraction({ rule, drugA, drugB, labels, classIds }) {
       amountMg: getAmountMg(rule.aboveDaily, 'low'),
     },
     ...(isIngredientPair && !rule.overridesClassRules && { keepsClassRules: true }),
-    sourceRefs: rule.sources.map((citation) => getSourceRef(citation, labels)),
+    sourceRefs: listPairCitations({ rule, drugA, drugB }).map((citation) =>
+      getSourceRef(citation, labels),
+    ),
   };
 }
 

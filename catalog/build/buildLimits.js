@@ -6,6 +6,7 @@ const getMaximumMg = (figure, drug) => getAmountMg(figure, 'high', drug);
 /** Each figure of a file's `limits`, with its field in the snapshot and its conversion. */
 const LIMIT_FIELDS = [
   { figureName: 'maxSingle', fieldName: 'maxSingleMg', convert: getMaximumMg },
+  { figureName: 'usualMaxSingle', fieldName: 'usualMaxSingleMg', convert: getMaximumMg },
   { figureName: 'maxDaily', fieldName: 'maxDailyMg', convert: getMaximumMg },
   { figureName: 'usualMaxDaily', fieldName: 'usualMaxDailyMg', convert: getMaximumMg },
   { figureName: 'maxWeekly', fieldName: 'maxWeeklyMg', convert: getMaximumMg },

@@ -37,6 +37,8 @@ const paediatricLimitSchema = z.strictObject({
 
 const commonLimitFields = {
   maxSingle: amountSchema.optional(),
+  // The highest single dose that the label describes, where it states no single maximum.
+  usualMaxSingle: amountSchema.optional(),
   maxDaily: amountSchema.optional(),
   maxWeekly: amountSchema.optional(),
   minInterval: durationSchema.optional(),
@@ -217,6 +219,7 @@ const interactionRuleSchema = z.strictObject({
   between: z.array(idSchema).min(1),
   and: z.array(idSchema).min(1),
   severity: z.enum(['minor', 'moderate', 'major']),
+  // In the three texts, {a} and {b} stand for the ingredients that match `between` and `and`.
   summary: z.string().min(10).max(90),
   mechanism: sentenceSchema,
   advice: sentenceSchema,
@@ -228,7 +231,9 @@ const interactionRuleSchema = z.strictObject({
   aboveDaily: amountSchema.optional(),
   // For two ingredients: this rule replaces those on their classes instead of adding to them.
   overridesClassRules: z.literal(true).optional(),
+  // A label whose key is an id in `between` or `and` is cited only for that ingredient's pairs.
   sources: z.array(citationSchema).min(1),
+  // For maintainers: why the severity differs from a reference list's. Not published.
   note: z.string().optional(),
 });
 

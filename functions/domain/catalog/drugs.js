@@ -7,6 +7,11 @@ export function formatDrugName({ name, release, strengthText }) {
   return [name, release === 'extended' && 'ER', strengthText].filter(Boolean).join(' ');
 }
 
+/** Lower-cases a name for use inside a sentence. 'St John’s wort' and 'NSAIDs' keep their case. */
+export function formatInSentence(name) {
+  return /[A-Z]/.test(name.slice(1)) ? name : name.toLowerCase();
+}
+
 function getFormRank({ form, route }) {
   if (route !== 'oral') return 2;
   return form === 'tablet' || form === 'capsule' ? 0 : 1;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 /** `{key in the file's labels}#{section}` or `{table id}#{row name}`. */
-export const citationSchema = z.string().regex(/^[a-zA-Z0-9]+#.+$/);
+export const citationSchema = z.string().regex(/^[a-zA-Z0-9-]+#.+$/);
 
 const positiveNumber = z.number().positive();
 

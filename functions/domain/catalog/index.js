@@ -6,7 +6,7 @@ export {
   sourcesFileSchema,
 } from './catalogFileSchemas.js';
 export { addCustomDrugs, createCatalog } from './createCatalog.js';
-export { formatDrugName, groupDrugs } from './drugs.js';
+export { formatDrugName, formatInSentence, groupDrugs } from './drugs.js';
 export { getExpiryStatus } from './getExpiryStatus.js';
 export { findInteraction, findInteractions } from './interactions.js';
 export { searchDrugs } from './searchDrugs.js';

@@ -1,61 +1,90 @@
-import { compareText } from './drugs.js';
 import { groupBy } from '../collections.js';
+import { compareText, formatInSentence } from './drugs.js';
 
 const SEVERITY_RANKS = { minor: 0, moderate: 1, major: 2 };
 
-function reverseInteraction(interaction) {
+/** `{a}` or `{b}`, with the start of the text or the end of the previous sentence if it follows. */
+const PLACEHOLDER_PATTERN = /(^|\. )\{([ab])\}|\{([ab])\}/g;
+
+/** Indexes each rule under both of its sides, each an ingredient id or a class id. */
+export function createInteractionIndex(interactions) {
+  const entries = interactions.flatMap((rule) => [
+    { rule, sideId: rule.drugA, otherSideId: rule.drugB, isReversed: false },
+    { rule, sideId: rule.drugB, otherSideId: rule.drugA, isReversed: true },
+  ]);
+  return { entriesBySide: groupBy(entries, (entry) => entry.sideId), pairCache: new Map() };
+}
+
+function insertNames(text, names) {
+  return text.replace(PLACEHOLDER_PATTERN, (match, sentenceEnd, leadingSide, innerSide) =>
+    leadingSide ? sentenceEnd + names[leadingSide] : formatInSentence(names[innerSide]),
+  );
+}
+
+function reverseSides(interaction) {
   const { drugA, drugB, minGapH, reverseMinGapH } = interaction;
   const reversed = { ...interaction, drugA: drugB, drugB: drugA };
   if (reverseMinGapH === undefined) return reversed;
   return { ...reversed, minGapH: reverseMinGapH, reverseMinGapH: minGapH };
 }
 
-/** Indexes each rule under both of its sides, oriented so that the key is its `drugA`. */
-export function createInteractionIndex(interactions) {
-  const orientedRules = interactions.flatMap((rule) => [rule, reverseInteraction(rule)]);
-  return { rulesBySide: groupBy(orientedRules, (rule) => rule.drugA), pairCache: new Map() };
+function applyRule({ rule, isReversed }, [first, second]) {
+  const names = isReversed ? { a: second.name, b: first.name } : { a: first.name, b: second.name };
+  return {
+    ...(isReversed ? reverseSides(rule) : rule),
+    summary: insertNames(rule.summary, names),
+    mechanism: insertNames(rule.mechanism, names),
+    advice: insertNames(rule.advice, names),
+  };
 }
 
 /** A rule with a gap or dose threshold may give no finding, so it must not hide another rule. */
-function isOverriding(pairRule) {
-  return !pairRule.keepsClassRules && !pairRule.spacingOnly && !pairRule.aboveDailyMg;
+function isConditional({ rule }) {
+  return Boolean(rule.spacingOnly || rule.aboveDailyMg);
 }
 
-function getSideIds(catalog, ingredientId) {
-  return [ingredientId, ...(catalog.getIngredient(ingredientId)?.classIds ?? [])];
-}
+function matchInteractions(entriesBySide, ingredients) {
+  const [first, second] = ingredients;
+  const secondSideIds = new Set([second.id, ...second.classIds]);
+  const countNamedSides = ({ sideId, otherSideId }) =>
+    Number(sideId === first.id) + Number(otherSideId === second.id);
 
-function matchInteractions(catalog, [firstId, secondId]) {
-  const { rulesBySide } = catalog.getInteractionIndex();
-  const secondSideIds = new Set(getSideIds(catalog, secondId));
-  const countNamedSides = (rule) =>
-    Number(rule.drugA === firstId) + Number(rule.drugB === secondId);
-
-  const rules = getSideIds(catalog, firstId)
-    .flatMap((sideId) => rulesBySide.get(sideId) ?? [])
-    .filter((rule) => secondSideIds.has(rule.drugB))
-    .filter((rule, index, matches) => matches.findIndex(({ id }) => id === rule.id) === index);
-  const pairRules = rules.filter((rule) => countNamedSides(rule) === 2);
-
-  return (pairRules.some(isOverriding) ? pairRules : rules).sort(
-    (first, second) =>
-      SEVERITY_RANKS[second.severity] - SEVERITY_RANKS[first.severity] ||
-      countNamedSides(second) - countNamedSides(first) ||
-      compareText(first.id, second.id),
+  const entries = [first.id, ...first.classIds]
+    .flatMap((sideId) => entriesBySide.get(sideId) ?? [])
+    .filter(({ otherSideId }) => secondSideIds.has(otherSideId))
+    .filter(
+      ({ rule }, index, matches) => matches.findIndex((other) => other.rule === rule) === index,
+    );
+  const pairEntries = entries.filter((entry) => countNamedSides(entry) === 2);
+  const overridesClassRules = pairEntries.some(
+    (entry) => !entry.rule.keepsClassRules && !isConditional(entry),
   );
+
+  return (overridesClassRules ? pairEntries : entries)
+    .sort(
+      (left, right) =>
+        SEVERITY_RANKS[right.rule.severity] - SEVERITY_RANKS[left.rule.severity] ||
+        isConditional(left) - isConditional(right) ||
+        countNamedSides(right) - countNamedSides(left) ||
+        compareText(left.rule.id, right.rule.id),
+    )
+    .map((entry) => applyRule(entry, ingredients));
 }
 
 /**
- * Returns every rule that applies to two different ingredients, most severe first, each oriented
- * so that `drugA` matches `ingredientIds[0]`. An unconditional rule that names both ingredients
- * overrides the rules on their classes, unless it has `keepsClassRules`. The result is frozen.
+ * Returns every rule that applies to two different ingredients, most severe first. Each is
+ * oriented so that `drugA` matches `ingredientIds[0]`, and its texts name the two ingredients.
+ * An unconditional rule that names both ingredients overrides the rules on their classes, unless
+ * it has `keepsClassRules`.
  */
 export function findInteractions({ catalog, ingredientIds }) {
-  if (ingredientIds[0] === ingredientIds[1]) return [];
-  const { pairCache } = catalog.getInteractionIndex();
+  const { entriesBySide, pairCache } = catalog.getInteractionIndex();
   const cacheKey = ingredientIds.join('+');
   if (!pairCache.has(cacheKey)) {
-    pairCache.set(cacheKey, Object.freeze(matchInteractions(catalog, ingredientIds)));
+    const [first, second] = ingredientIds.map(catalog.getIngredient);
+    const isPair = first && second && first !== second;
+    const interactions = isPair ? matchInteractions(entriesBySide, [first, second]) : [];
+    pairCache.set(cacheKey, Object.freeze(interactions));
   }
   return pairCache.get(cacheKey);
 }
