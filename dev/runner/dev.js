@@ -24,8 +24,8 @@ Ctrl-C stops everything.
 }
 
 function runMetro({ isLan, signal }) {
-  const { DISPLAY, WAYLAND_DISPLAY } = process.env;
-  const isHeadless = process.platform === 'linux' && !DISPLAY && !WAYLAND_DISPLAY;
+  const isHeadless =
+    process.platform === 'linux' && !process.env.DISPLAY && !process.env.WAYLAND_DISPLAY;
   const hostFlag = isLan ? '--lan' : '--localhost';
   return runCommand(
     ['expo', 'start', 'dev', '--dev-client', hostFlag, '--port', String(PORTS.metro)],

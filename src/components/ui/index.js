@@ -1,3 +1,4 @@
+export { Avatar } from './Avatar.js';
 export { Badge, PendingMark, SEVERITY_LABELS, SeverityBadge } from './Badge.js';
 export { Banner } from './Banner.js';
 export { BottomSheet } from './BottomSheet.js';
@@ -7,6 +8,7 @@ export { Checkbox } from './Checkbox.js';
 export { Chip, ChipGroup } from './Chip.js';
 export { ConfirmSheet } from './ConfirmSheet.js';
 export { DateField, TimeField } from './DateTimeField.js';
+export { DetailList } from './DetailList.js';
 export { DiscardChangesGuard } from './DiscardChangesGuard.js';
 export { EmptyState, ErrorState } from './EmptyState.js';
 export { Field, FieldButton, FieldError } from './Field.js';

@@ -1,6 +1,11 @@
 import { MedicalNotice, ScrollContent } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
+import { DueDoses, NextDoses } from '../agenda/index.js';
+import { OpenAlerts } from '../alerts/index.js';
+import { TimeZonePrompt } from '../plans/index.js';
+import { PendingProposals } from '../proposals/index.js';
+import { TopRecommendation } from '../recommendations/index.js';
 import { Shortcuts } from './components/Shortcuts.js';
 import { TodayLevels } from './components/TodayLevels.js';
 
@@ -10,7 +15,13 @@ export function HomeView() {
   return (
     <ScrollContent>
       <ExpiryBanner />
+      <TimeZonePrompt />
+      <DueDoses />
+      <PendingProposals />
       <TodayLevels />
+      <OpenAlerts />
+      <NextDoses />
+      <TopRecommendation />
       {!isReadOnly && <Shortcuts />}
       <MedicalNotice />
     </ScrollContent>

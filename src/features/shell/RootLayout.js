@@ -3,6 +3,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { useEffect } from 'react';
 import { StackNavigator } from '../../components/navigation/StackNavigator.js';
 import { ToastHost } from '../../components/ui/index.js';
+import { PatientLinksProvider } from '../patients/index.js';
 import { AppTheme } from './AppTheme.js';
 import { DownloadScreen } from './DownloadScreen.js';
 import { SessionEffects } from './SessionEffects.js';
@@ -30,7 +31,7 @@ export function RootLayout() {
 function GuardedRoutes({ stage }) {
   const hasAccount = stage !== 'welcome' && stage !== 'role';
   return (
-    <>
+    <PatientLinksProvider>
       <StackNavigator>
         <Stack.Screen name="index" />
         <Stack.Protected guard={stage === 'welcome'}>
@@ -56,6 +57,6 @@ function GuardedRoutes({ stage }) {
         </Stack.Protected>
       </StackNavigator>
       <SessionEffects stage={stage} />
-    </>
+    </PatientLinksProvider>
   );
 }

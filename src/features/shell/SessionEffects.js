@@ -1,6 +1,16 @@
-/** Components that run, or show over any screen, for as long as a user is signed in. */
+import { IntakeWarningSheet } from '../agenda/index.js';
+import { PushEffects } from '../alerts/index.js';
+import { DangerBanner } from '../patients/index.js';
+import { ReminderEffects } from '../reminders/index.js';
+
+/** Components that run in the background or show over any screen. */
 export function SessionEffects({ stage }) {
-  if (stage === 'patient') return <></>;
-  if (stage === 'hcp') return <></>;
-  return null;
+  return (
+    <>
+      <ReminderEffects />
+      {stage === 'patient' && <IntakeWarningSheet />}
+      {(stage === 'patient' || stage === 'hcp') && <PushEffects />}
+      {stage === 'hcp' && <DangerBanner />}
+    </>
+  );
 }

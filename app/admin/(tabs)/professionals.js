@@ -1,0 +1,1 @@
+export { ProfessionalsScreen as default } from '../../../src/features/admin/ProfessionalsScreen.js';

@@ -1,0 +1,1 @@
+export { HcpStatusScreen as default } from '../src/features/hcpStatus/HcpStatusScreen.js';

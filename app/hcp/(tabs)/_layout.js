@@ -1,0 +1,1 @@
+export { HcpTabs as default } from '../../../src/features/patients/HcpTabs.js';

@@ -1,0 +1,1 @@
+export { PatientAlertsScreen as default } from '../../../src/features/patients/PatientAlertsScreen.js';

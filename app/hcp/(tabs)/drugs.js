@@ -1,0 +1,1 @@
+export { DrugSearchScreen as default } from '../../../src/features/drugs/DrugSearchScreen.js';

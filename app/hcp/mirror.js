@@ -1,0 +1,1 @@
+export { MirrorScreen as default } from '../../src/features/mirror/MirrorScreen.js';

@@ -1,0 +1,1 @@
+export { PrescribeScreen as default } from '../../src/features/prescribe/PrescribeScreen.js';

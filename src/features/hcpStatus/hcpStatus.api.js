@@ -1,0 +1,4 @@
+/** `credentials` is `{ licenceNumber, specialty }`. */
+export function resubmitCredentials(functions, credentials) {
+  return functions.call('resubmitCredentials', credentials);
+}

@@ -1,0 +1,20 @@
+import { useState } from 'react';
+import { BottomSheet, DetailList, IconButton, Text } from '../../../components/ui/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { useUnitSystem } from '../../../hooks/useUnitSystem.js';
+import { getProfileDetails } from '../describeProfile.js';
+
+export function ProfileButton({ profile }) {
+  const catalog = useCatalog();
+  const unitSystem = useUnitSystem();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="person-outline" label="Patient profile" onPress={() => setIsOpen(true)} />
+      <BottomSheet title="Profile" isVisible={isOpen} onClose={() => setIsOpen(false)}>
+        <DetailList details={getProfileDetails(profile, { catalog, unitSystem })} />
+        <Text variant="caption">The patient entered these values.</Text>
+      </BottomSheet>
+    </>
+  );
+}

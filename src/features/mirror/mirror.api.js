@@ -1,0 +1,3 @@
+export function markAlertViewed(functions, { patientId, alertId }) {
+  return functions.call('markAlertsViewed', { patientId, alertIds: [alertId] });
+}

@@ -1,0 +1,97 @@
+import { useMemo, useState } from 'react';
+import {
+  EmptyState,
+  GroupedList,
+  Row,
+  Screen,
+  SearchField,
+  StatTile,
+} from '../../components/ui/index.js';
+import { ExpiryBanner } from '../../components/verdict/index.js';
+import { useNow } from '../../hooks/useNow.js';
+import { useSession } from '../../hooks/useSession.js';
+import { PatientDataPlaceholder } from './components/PatientDataPlaceholder.js';
+import { PatientRow } from './components/PatientRow.js';
+import { getPatientSections, needsAttention } from './linkSummaries.js';
+import { usePatientLinks } from './PatientLinksContext.js';
+import { useOpenMirror } from './useOpenMirror.js';
+
+export function PatientsScreen() {
+  const links = usePatientLinks();
+  const now = useNow();
+  const openMirror = useOpenMirror();
+  const [query, setQuery] = useState('');
+  const sections = useMemo(() => getPatientSections(links ?? [], query), [links, query]);
+  const hasPatients = links?.length > 0;
+
+  const header = hasPatients && (
+    <>
+      <ExpiryBanner />
+      <SearchField label="Search by name" value={query} onChangeText={setQuery} />
+      {query === '' && <PatientCounts links={links} />}
+    </>
+  );
+
+  return (
+    <Screen
+      title="Patients"
+      overline={hasPatients && `${links.length} linked`}
+      isScrollable={false}
+    >
+      <GroupedList
+        sections={sections}
+        keyExtractor={({ id }) => id}
+        renderRow={({ patientId, summary }) => (
+          <PatientRow summary={summary} now={now} onPress={() => openMirror({ patientId })} />
+        )}
+        header={header}
+        empty={<EmptyList links={links} onClearSearch={() => setQuery('')} />}
+        keyboardDismissMode="on-drag"
+      />
+    </Screen>
+  );
+}
+
+function PatientCounts({ links }) {
+  const attentionCount = links.filter(needsAttention).length;
+  const proposalCount = links.reduce((count, { summary }) => count + summary.proposalCount, 0);
+  return (
+    <Row align="stretch">
+      <StatTile
+        icon={attentionCount > 0 ? 'alert-circle' : 'checkmark-circle'}
+        color={attentionCount > 0 ? 'danger' : 'brand'}
+        label="Need attention"
+        value={attentionCount}
+        valueVariant="title"
+      />
+      <StatTile
+        icon="document-text"
+        label="Plans proposed"
+        value={proposalCount}
+        valueVariant="title"
+      />
+    </Row>
+  );
+}
+
+function EmptyList({ links, onClearSearch }) {
+  const email = useSession((session) => session.email);
+  if (!links) return <PatientDataPlaceholder />;
+  if (links.length === 0) {
+    return (
+      <EmptyState
+        icon="people"
+        title="No patients yet"
+        message={`Ask a patient to open Sharing in Dosewave and invite ${email}.`}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      icon="search"
+      title="No patient has that name"
+      message="Patients choose the name that you see."
+      action={{ variant: 'secondary', label: 'Show all patients', onPress: onClearSearch }}
+    />
+  );
+}

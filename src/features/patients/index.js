@@ -1,0 +1,4 @@
+export { DangerBanner } from './DangerBanner.js';
+export { formatLastSync } from './formatLastSync.js';
+export { LinkedPatient } from './LinkedPatient.js';
+export { PatientLinksProvider } from './PatientLinksContext.js';

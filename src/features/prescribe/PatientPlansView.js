@@ -1,0 +1,92 @@
+import { DAY_MS, getCurrentPlans, getOpenProposals } from '@dosewave/domain';
+import { useState } from 'react';
+import { Badge, EmptyState, ListGroup, ScrollContent } from '../../components/ui/index.js';
+import { useNow } from '../../hooks/useNow.js';
+import { usePatient } from '../../hooks/usePatient.js';
+import { useSession } from '../../hooks/useSession.js';
+import { formatElapsedTime } from '../../utils/formatElapsedTime.js';
+import { PlanSummaryRow, PROPOSAL_LABELS } from '../proposals/index.js';
+import { PlanSheet } from './components/PlanSheet.js';
+import { WithdrawSheet } from './components/WithdrawSheet.js';
+
+const DECLINED_VISIBLE_MS = 30 * DAY_MS;
+
+const getPrescriberName = (plan, uid) => (plan.prescribedBy === uid ? 'you' : plan.prescriberName);
+
+function describeOrigin(plan, uid) {
+  if (plan.prescribedBy) return `prescribed by ${getPrescriberName(plan, uid)}`;
+  return plan.isPrescribed ? 'prescribed outside Dosewave' : 'added by the patient';
+}
+
+/** The mirrored patient's open proposals, current plans and recently declined proposals. */
+export function PatientPlansView() {
+  const uid = useSession((session) => session.uid);
+  const plans = usePatient((patient) => patient.plans);
+  const now = useNow();
+  const [selectedId, setSelectedId] = useState(null);
+  const closeSheet = () => setSelectedId(null);
+
+  const proposals = getOpenProposals(plans);
+  const currentPlans = getCurrentPlans({ plans, now });
+  const declinedProposals = plans.filter(
+    ({ endReason, updatedAt }) => endReason === 'declined' && now - updatedAt < DECLINED_VISIBLE_MS,
+  );
+  const selectedProposal = proposals.find(({ id }) => id === selectedId);
+  const selectedPlan = currentPlans.find(({ id }) => id === selectedId);
+
+  return (
+    <ScrollContent>
+      <PlanGroup
+        title="Waiting for the patient"
+        plans={proposals}
+        getRowProps={(proposal) => ({
+          detail: `proposed by ${getPrescriberName(proposal, uid)}`,
+          trailing: <Badge tone="info" label={PROPOSAL_LABELS[proposal.proposalKind]} />,
+          onPress: proposal.prescribedBy === uid ? () => setSelectedId(proposal.id) : undefined,
+        })}
+      />
+      <PlanGroup
+        title="Current plans"
+        plans={currentPlans}
+        getRowProps={(plan) => ({
+          detail: describeOrigin(plan, uid),
+          onPress: () => setSelectedId(plan.id),
+        })}
+      />
+      {currentPlans.length === 0 && (
+        <EmptyState
+          icon="calendar"
+          title="No current plan"
+          message="A plan that you prescribe starts once the patient accepts it."
+        />
+      )}
+      <PlanGroup
+        title="Declined"
+        plans={declinedProposals}
+        getRowProps={(proposal) => ({
+          detail: `declined ${formatElapsedTime(proposal.updatedAt, now)}`,
+          trailing: <Badge label={PROPOSAL_LABELS[proposal.proposalKind]} />,
+        })}
+      />
+      {selectedProposal && <WithdrawSheet proposal={selectedProposal} onClose={closeSheet} />}
+      {selectedPlan && (
+        <PlanSheet
+          plan={selectedPlan}
+          hasOpenProposal={proposals.some(({ seriesId }) => seriesId === selectedPlan.seriesId)}
+          onClose={closeSheet}
+        />
+      )}
+    </ScrollContent>
+  );
+}
+
+function PlanGroup({ title, plans, getRowProps }) {
+  if (plans.length === 0) return null;
+  return (
+    <ListGroup title={title}>
+      {plans.map((plan) => (
+        <PlanSummaryRow key={plan.id} plan={plan} {...getRowProps(plan)} />
+      ))}
+    </ListGroup>
+  );
+}

@@ -1,0 +1,128 @@
+import { screen } from '@testing-library/react-native';
+import { buildProposal } from '../../../../test/factories/care.js';
+import { buildPlan, USER_ID } from '../../../../test/factories/records.js';
+import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
+import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
+import {
+  enterText,
+  pickDrug,
+  pressButton,
+  selectOption,
+} from '../../../../test/support/screenActions.js';
+
+const PLAN = buildPlan();
+
+async function openPlans(plans) {
+  const { services } = await renderHcpApp({
+    url: `/hcp/mirror?patientId=${USER_ID}`,
+    records: { plans },
+  });
+  await selectOption('Plans');
+  const callables = Object.assign(services.server.callables, {
+    proposePlan: jest.fn(),
+    withdrawProposal: jest.fn(),
+  });
+  return { ...callables, services };
+}
+
+async function openChangeForm() {
+  await pressButton(/Drug A 400 mg/);
+  await pressButton('Propose a change');
+}
+
+const getInputs = (callable) => callable.mock.calls.map(([input]) => input);
+
+it("needs an explicit confirmation for a drug that is dangerous with the patient's plan", async () => {
+  const { proposePlan } = await openPlans([PLAN]);
+  await pressButton('Prescribe');
+  await pressButton(/Choose a medicine/);
+  await pickDrug('Drug B');
+
+  await pressButton('Review proposal');
+  expect(screen.getByRole('heading', { name: 'This could harm Patient A' })).toBeOnTheScreen();
+  await pressButton('I understand, send anyway');
+
+  expect(getInputs(proposePlan)).toMatchObject([
+    { kind: 'new', patientId: USER_ID, fields: { drugId: 'drug-b-400mg-tablet' } },
+  ]);
+});
+
+it("does not store the chosen medicine on the professional's phone", async () => {
+  const { services } = await openPlans([]);
+  const storedValues = new Map(services.storage.values);
+
+  await pressButton('Prescribe');
+  await pressButton(/Choose a medicine/);
+  await pickDrug('Drug B');
+
+  expect(services.storage.values).toEqual(storedValues);
+});
+
+it('compares the peak of a changed dose with that of the current plan', async () => {
+  await openPlans([PLAN]);
+  await openChangeForm();
+
+  await enterText('Dose', '800');
+
+  // 400 mg peaks at 5.99 mg/L, or 6.1 mg/L with the previous day's dose; the model is linear.
+  expect(
+    await screen.findByLabelText(/trough to peak: from .* to 6\.1 mg\/L to .* to 12 mg\/L/),
+  ).toBeOnTheScreen();
+});
+
+it('repeats the request id when a change is sent again after a failure', async () => {
+  const { proposePlan } = await openPlans([PLAN]);
+  proposePlan.mockRejectedValueOnce(new Error('deadline-exceeded'));
+  await openChangeForm();
+  await enterText('Dose', '200');
+  await pressButton('Review proposal');
+
+  await pressButton('Send proposal');
+  expect(screen.getByText(/Dosewave did not answer/)).toBeOnTheScreen();
+  await pressButton('Send proposal');
+
+  const [firstInput, secondInput] = getInputs(proposePlan);
+  expect(firstInput).toMatchObject({
+    kind: 'change',
+    seriesId: PLAN.seriesId,
+    fields: { doseMg: 200 },
+  });
+  expect(secondInput).toEqual(firstInput);
+});
+
+it('proposes a stop with a note', async () => {
+  const { proposePlan } = await openPlans([PLAN]);
+
+  await pressButton(/Drug A 400 mg/);
+  await pressButton('Propose to stop');
+  await enterText('Note for the patient (optional)', 'No longer needed');
+  await pressButton('Send proposal');
+
+  expect(getInputs(proposePlan)).toMatchObject([
+    { kind: 'stop', seriesId: PLAN.seriesId, note: 'No longer needed' },
+  ]);
+});
+
+it('withdraws an open proposal', async () => {
+  const { withdrawProposal } = await openPlans([buildProposal()]);
+
+  await pressButton(/proposed by you/);
+  await pressButton('Withdraw it');
+
+  expect(getInputs(withdrawProposal)).toEqual([{ proposalId: `${USER_ID}_proposal` }]);
+});
+
+it("offers no action on another professional's proposal", async () => {
+  await openPlans([buildProposal({ prescribedBy: 'hcp2', prescriberName: 'Professional B' })]);
+
+  expect(screen.getByText(/proposed by Professional B/)).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Drug A/ })).toBeNull();
+});
+
+it('shows that the patient declined', async () => {
+  await openPlans([
+    buildProposal({ status: 'ended', endReason: 'declined', updatedAt: DEFAULT_NOW }),
+  ]);
+
+  expect(screen.getByText(/declined just now/)).toBeOnTheScreen();
+});

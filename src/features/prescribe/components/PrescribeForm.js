@@ -1,0 +1,90 @@
+import { planFieldsSchema } from '@dosewave/domain';
+import { useState } from 'react';
+import { Keyboard } from 'react-native';
+import {
+  Button,
+  ConfirmSheet,
+  DiscardChangesGuard,
+  FieldError,
+  Screen,
+} from '../../../components/ui/index.js';
+import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
+import { PlanFields, PlanPreview, usePlanForm } from '../../plans/index.js';
+import { usePropose } from '../usePropose.js';
+import { ChangeResult } from './ChangeResult.js';
+import { PlanDetails } from './PlanDetails.js';
+
+/** Proposes a new plan, or a change to `plan`, after showing it on the patient's own model. */
+export function PrescribeForm({ patientName, plan }) {
+  const form = usePlanForm({ plan });
+  const { errors, isDirty } = form.formState;
+  const [review, setReview] = useState(null);
+  const [isSent, setIsSent] = useState(false);
+  const request = usePropose(() => {
+    setReview(null);
+    setIsSent(true);
+  });
+
+  const openReview = form.handleSubmit(([step], preview) => {
+    Keyboard.dismiss();
+    setReview({ fields: planFieldsSchema.parse(step), preview });
+  });
+
+  function sendProposal() {
+    const { fields } = review;
+    request.run(
+      plan ? { kind: 'change', seriesId: plan.seriesId, fields } : { kind: 'new', fields },
+    );
+  }
+
+  const footer = (
+    <>
+      <FieldError message={Object.keys(errors).length > 0 && 'Check the marked fields.'} />
+      <Button label="Review proposal" isDisabled={isSent} onPress={() => openReview()} />
+    </>
+  );
+
+  return (
+    <Screen title={plan ? 'Change a plan' : 'Prescribe'} overline={patientName} footer={footer}>
+      <PlanFields form={form} />
+      <PlanPreview form={form} Result={plan ? ChangeResult : undefined} />
+      {review && (
+        <ReviewSheet
+          {...review}
+          patientName={patientName}
+          request={request}
+          onConfirm={sendProposal}
+          onCancel={() => setReview(null)}
+        />
+      )}
+      <DiscardChangesGuard hasChanges={isDirty} isSaved={isSent} />
+    </Screen>
+  );
+}
+
+function ReviewSheet({
+  fields,
+  preview: { verdict, findings },
+  patientName,
+  request,
+  ...sheetProps
+}) {
+  const isDanger = verdict === 'danger';
+  const verdictCard = <VerdictCard verdict={verdict} findings={findings} />;
+  return (
+    <ConfirmSheet
+      title={isDanger ? `This could harm ${patientName}` : `Propose to ${patientName}`}
+      confirmLabel={isDanger ? 'I understand, send anyway' : 'Send proposal'}
+      cancelLabel="Change it"
+      isDestructive={isDanger}
+      isLoading={request.isRunning}
+      {...sheetProps}
+    >
+      <FieldError message={request.errorMessage} />
+      {isDanger && verdictCard}
+      <PlanDetails plan={fields} />
+      <ExpiryBanner />
+      {!isDanger && verdictCard}
+    </ConfirmSheet>
+  );
+}

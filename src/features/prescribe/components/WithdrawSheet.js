@@ -1,0 +1,31 @@
+import { ConfirmSheet, FieldError } from '../../../components/ui/index.js';
+import { useServices } from '../../../contexts/ClientContext.js';
+import { useServerAction } from '../../../hooks/useServerAction.js';
+import { showToast } from '../../../utils/toast.js';
+import { PROPOSAL_LABELS } from '../../proposals/index.js';
+import { withdrawProposal } from '../prescribe.api.js';
+import { PlanDetails } from './PlanDetails.js';
+
+/** One of the professional's own open proposals, which they can take back. */
+export function WithdrawSheet({ proposal, onClose }) {
+  const { functions } = useServices();
+  const withdrawal = useServerAction(async () => {
+    await withdrawProposal(functions, proposal.id);
+    showToast({ message: 'Proposal withdrawn' });
+    onClose();
+  });
+  return (
+    <ConfirmSheet
+      title={`Your proposal: ${PROPOSAL_LABELS[proposal.proposalKind].toLowerCase()}`}
+      confirmLabel="Withdraw it"
+      cancelLabel="Keep waiting"
+      isDestructive
+      isLoading={withdrawal.isRunning}
+      onConfirm={withdrawal.run}
+      onCancel={onClose}
+    >
+      <FieldError message={withdrawal.errorMessage} />
+      <PlanDetails plan={proposal} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,2 @@
+export { PrescribeButton } from './components/PrescribeButton.js';
+export { PatientPlansView } from './PatientPlansView.js';

@@ -1,0 +1,87 @@
+import { findCurrentPlan, formatDose, getLocalDate } from '@dosewave/domain';
+import { useMemo } from 'react';
+import {
+  Avatar,
+  Badge,
+  Banner,
+  ListGroup,
+  ListRow,
+  MedicalNotice,
+  Screen,
+} from '../../../components/ui/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePatientRecords } from '../../../hooks/usePatientRecords.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { formatElapsedTime } from '../../../utils/formatElapsedTime.js';
+import { PlanResult } from '../../plans/index.js';
+import { previewAcceptance } from '../previewAcceptance.js';
+import { PlanComparison } from './PlanComparison.js';
+import { PlanSummaryRow } from './PlanSummaryRow.js';
+import { ProposalActions } from './ProposalActions.js';
+
+const TITLES = { new: 'Start a medicine', change: 'Change a plan', stop: 'Stop a medicine' };
+
+/** Who proposes what, what would change, and the result on the patient's own model. */
+export function OpenProposal({ proposal }) {
+  const { proposalKind, prescriberName, seriesId, note } = proposal;
+  const records = usePatientRecords();
+  const now = useNow();
+  const currentPlan = findCurrentPlan({ plans: records.plans, seriesId, now });
+  const canAccept = proposalKind === 'new' || currentPlan !== null;
+  const hasPreview = canAccept && proposalKind !== 'stop';
+  const preview = useMemo(
+    () => (hasPreview ? previewAcceptance({ proposal, records, now }) : null),
+    [hasPreview, proposal, records, now],
+  );
+
+  return (
+    <Screen
+      title={TITLES[proposalKind]}
+      footer={<ProposalActions proposal={proposal} preview={preview} canAccept={canAccept} />}
+    >
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={prescriberName} />}
+          title={prescriberName}
+          subtitle={`Sent ${formatElapsedTime(proposal.createdAt, now)}`}
+          trailing={<Badge tone="info" label="Proposed" />}
+        />
+        {note && <ListRow icon="chatbubble-ellipses" title={note} />}
+      </ListGroup>
+      {!canAccept && (
+        <Banner
+          tone="caution"
+          title="This plan has already ended"
+          message="The proposal no longer applies. Decline it to remove it."
+        />
+      )}
+      {proposalKind === 'change' && currentPlan ? (
+        <PlanComparison currentPlan={currentPlan} proposedPlan={proposal} />
+      ) : (
+        <ListGroup
+          footnote={
+            proposalKind === 'stop' &&
+            'If you accept, its reminders stop now. The doses that you recorded stay in your history.'
+          }
+        >
+          <PlanSummaryRow plan={currentPlan ?? proposal} />
+        </ListGroup>
+      )}
+      {preview?.nextDose && <NextDoseBanner dose={preview.nextDose} />}
+      {preview ? <PlanResult plan={proposal} simulation={preview} /> : <MedicalNotice />}
+    </Screen>
+  );
+}
+
+function NextDoseBanner({ dose }) {
+  const drug = useCatalog().getDrug(dose.drugId);
+  const { timeZone, formatDay, formatTime } = useTimeFormat();
+  return (
+    <Banner
+      icon="time-outline"
+      title="Next dose if you accept"
+      message={`${formatDay(getLocalDate(dose.at, timeZone))} at ${formatTime(dose.at)}, ${formatDose({ ...dose, drug })}`}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+export function respondToProposal(functions, { proposalId, isAccepted }) {
+  return functions.call('respondToProposal', { proposalId, isAccepted });
+}
