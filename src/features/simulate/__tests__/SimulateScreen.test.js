@@ -1,0 +1,108 @@
+import { HOUR_MS } from '@dosewave/domain';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { buildIntake, buildPlan, buildProfile } from '../../../../test/factories/records.js';
+import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
+import { renderPatientApp } from '../../../../test/support/renderApp.js';
+import { enterText, pickDrug, pressButton } from '../../../../test/support/screenActions.js';
+
+function renderSimulation({ drugId = 'drug-a-400mg-tablet', ...records } = {}) {
+  return renderPatientApp({ url: `/simulate?drugId=${drugId}`, records });
+}
+
+describe('dose entry', () => {
+  it('simulates one tablet of the medicine that was picked', async () => {
+    await renderPatientApp({ url: '/simulate' });
+    await pressButton('Choose a medicine');
+    await pickDrug('Drug A');
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('400');
+    expect(screen.getByText('No problem found')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1,000', /can be read in two ways/],
+    ['0', /above 0/],
+    ['4001', /One entry can hold up to 4,000 mg/],
+  ])('keeps %p, explains it and removes the verdict', async (text, message) => {
+    await renderSimulation();
+    await enterText('Dose', text);
+
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue(text);
+    expect(screen.queryByText('No problem found')).toBeNull();
+  });
+
+  it('resets the amount when the medicine changes', async () => {
+    await renderSimulation();
+    await enterText('Dose', '800');
+    await pressButton('Change medicine');
+    await pickDrug('Drug D');
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('400');
+  });
+});
+
+describe('result', () => {
+  it('moves the dose to the earliest time within the limits in one press', async () => {
+    await renderSimulation({
+      intakes: [buildIntake({ doseMg: 1000, at: DEFAULT_NOW - 20 * HOUR_MS })],
+    });
+    await pressButton('Within the limits from 16:00');
+
+    expect(screen.getByRole('button', { name: 'When, 16:00' })).toBeOnTheScreen();
+    expect(screen.getByText('No problem found')).toBeOnTheScreen();
+  });
+
+  it('checks the limits of an uncovered drug without a curve', async () => {
+    await renderSimulation({ drugId: 'drug-e-400mg-tablet' });
+    await enterText('Dose', '1600');
+
+    expect(screen.getByText(/^Danger/)).toBeOnTheScreen();
+    expect(screen.queryByRole('img')).toBeNull();
+  });
+
+  it('says so when the dose does not reach the effective level', async () => {
+    await renderSimulation();
+    await enterText('Dose', '100');
+
+    expect(screen.getByText('This dose does not reach the effective level.')).toBeOnTheScreen();
+  });
+
+  it('explains how the profile changed the estimate', async () => {
+    await renderSimulation({ profiles: [buildProfile({ hepatic: 'moderate' })] });
+    await pressButton('What was checked');
+
+    expect(screen.getByText('Leaves your body 25% more slowly')).toBeOnTheScreen();
+  });
+});
+
+describe('recording', () => {
+  it('refuses a dose more than 1 h ahead', async () => {
+    await renderSimulation();
+    await pressButton('When, Now');
+    await pressButton('In 2 h');
+
+    expect(screen.getByRole('button', { name: 'Record as taken' })).toBeDisabled();
+  });
+
+  it('stores one intake for a double press', async () => {
+    const { services } = await renderSimulation();
+    const button = screen.getByRole('button', { name: 'Record as taken' });
+    await act(async () => {
+      fireEvent.press(button);
+      fireEvent.press(button);
+    });
+
+    expect(services.server.listDocuments('intakes')).toHaveLength(1);
+  });
+
+  it('answers the planned dose that is due', async () => {
+    const plan = buildPlan({ timesOfDay: ['12:00'], startDate: '2027-02-01' });
+    const { services } = await renderSimulation({ plans: [plan] });
+    await pressButton('Record as taken');
+
+    expect(services.server.listDocuments('intakes')).toMatchObject([
+      { planId: plan.id, plannedAt: DEFAULT_NOW },
+    ]);
+  });
+});
