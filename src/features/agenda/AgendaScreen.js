@@ -6,6 +6,7 @@ import { EmptyState, IconButton, Screen, SegmentedControl } from '../../componen
 import { useNow } from '../../hooks/useNow.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { TimeZonePrompt } from '../plans/index.js';
+import { PendingProposals } from '../proposals/index.js';
 import { ReminderWarning } from '../reminders/index.js';
 import { AgendaCalendar } from './components/AgendaCalendar.js';
 import { useAgendaCalendar } from './useAgendaCalendar.js';
@@ -37,6 +38,7 @@ export function AgendaScreen() {
     <Screen title="Agenda" overline={formatDate(calendar.date, 'MMMM')} actions={actions}>
       <ReminderWarning />
       <TimeZonePrompt isPersistent />
+      <PendingProposals />
       {!isHistoryComplete && <RecordsPlaceholder />}
       {hasPlans && (
         <AgendaCalendar calendar={calendar} mode={mode} now={now} onChangeMode={setMode} />

@@ -12,12 +12,14 @@ import { z } from 'zod';
 import { parseDoseInput } from '../../components/dose/index.js';
 import { isRepeatingSchedule } from './planFormValues.js';
 
+// After an error, a parser returns a valid value so that the other fields are still checked.
+
 function parseAmount(input, path, { catalog, drug, now, addError }) {
   const { error, ...amount } = parseDoseInput({ drug, input });
   const message =
     error ?? validateDose({ catalog, dose: { ...amount, drugId: drug.id }, now })?.message;
   if (message) addError(path, message);
-  return amount;
+  return error ? { doseMg: 1, unitCount: null } : amount;
 }
 
 function parseDayCount(text, path, { addError }) {

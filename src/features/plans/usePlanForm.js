@@ -1,6 +1,6 @@
 import { getLocalDate } from '@dosewave/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../contexts/ClientContext.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
@@ -45,6 +45,14 @@ export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount }
       ...(isPrescribing && { isPrescribed: true }),
     },
   });
+  const { isSubmitted } = form.formState;
+
+  // One field can cause or fix another's error, so after a submit each change validates them all.
+  useEffect(() => {
+    if (!isSubmitted) return undefined;
+    return form.watch(() => form.trigger()).unsubscribe;
+  }, [form, isSubmitted]);
+
   const getPreview = useCallback(
     (steps) => previewDraft({ steps, editedPlans, timeZone, now: clock.getNow() }, records),
     [editedPlans, timeZone, clock, records],

@@ -1,0 +1,242 @@
+import { findNextOccurrence } from '@dosewave/domain';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
+import { getParisAt } from '../../../../test/factories/instants.js';
+import {
+  buildIntake,
+  buildOccurrenceIntake,
+  buildPlan,
+} from '../../../../test/factories/records.js';
+import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
+import { resumeAppAt } from '../../../../test/support/resumeApp.js';
+import { pressButton, selectOption } from '../../../../test/support/screenActions.js';
+
+const startDate = '2027-02-01';
+const planA = buildPlan({ startDate });
+const planB = buildPlan({ startDate, drugId: 'drug-b-400mg-tablet' });
+const planD = buildPlan({ startDate, drugId: 'drug-d-400mg-tablet' });
+const asNeededPlan = buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+const morningDose = findNextOccurrence({ plans: [planA], at: getParisAt('02-01 00:00') });
+const ROW_NAME = /^Drug A 400 mg, 08:00/;
+
+/** Renders the app at `time` on Monday 1 February. */
+async function renderAt(time, { url = '/agenda', plans = [planA], intakes = [] } = {}) {
+  const { services } = await renderPatientApp({
+    url,
+    now: getParisAt(`02-01 ${time}`),
+    records: { plans, intakes },
+  });
+  return { services, getIntakes: () => services.server.listDocuments('intakes') };
+}
+
+const getRow = (name = ROW_NAME) => screen.getByRole('button', { name });
+
+describe('a due dose', () => {
+  it('is taken at the actual time by its button', async () => {
+    const { getIntakes } = await renderAt('08:20');
+    await pressButton('Take Drug A 400 mg');
+    expect(getIntakes()).toMatchObject([
+      { id: morningDose.id, status: 'taken', at: getParisAt('02-01 08:20'), source: 'agenda' },
+    ]);
+  });
+
+  it('is taken by a swipe to the right', async () => {
+    const { getIntakes } = await renderAt('08:20');
+    await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
+    expect(getIntakes()).toMatchObject([{ status: 'taken' }]);
+  });
+
+  it('is not answered by a swipe to the left alone', async () => {
+    const { getIntakes } = await renderAt('08:20');
+    await fireEventAsync(getRow(), 'swipeableWillOpen', 'left');
+    expect(getIntakes()).toEqual([]);
+  });
+
+  it.each([
+    ['Take', 'taken'],
+    ['Snooze', 'snoozed'],
+    ['Skip', 'skipped'],
+  ])('has the accessibility action %s', async (actionLabel, status) => {
+    const { getIntakes } = await renderAt('08:20');
+    const { name } = getRow().props.accessibilityActions.find(({ label }) => label === actionLabel);
+    await fireEventAsync(getRow(), 'accessibilityAction', { nativeEvent: { actionName: name } });
+    expect(getIntakes()).toMatchObject([{ status }]);
+  });
+
+  it('is snoozed for 10 min', async () => {
+    await renderAt('08:20');
+    await pressButton('Snooze Drug A 400 mg');
+    expect(screen.getByText('08:00 · until 08:30')).toBeOnTheScreen();
+  });
+
+  it('gives one intake when Take is tapped twice', async () => {
+    const { getIntakes } = await renderAt('08:20');
+    const button = screen.getByRole('button', { name: 'Take Drug A 400 mg' });
+    fireEvent.press(button);
+    await fireEventAsync.press(button);
+    expect(getIntakes()).toHaveLength(1);
+  });
+
+  it('has no intake after Undo', async () => {
+    const { getIntakes } = await renderAt('08:20');
+    await pressButton('Take Drug A 400 mg');
+    await pressButton('Undo');
+    expect(getIntakes()).toEqual([]);
+  });
+
+  it('shows as pending when taken offline', async () => {
+    const { services } = await renderAt('08:20');
+    await act(async () => services.network.setOnline(false));
+    await pressButton('Take Drug A 400 mg');
+    expect(getRow(/Taken, Pending$/)).toBeOnTheScreen();
+  });
+
+  it('reports that it was not saved when the storage is full', async () => {
+    const { services } = await renderAt('08:20');
+    services.storage.setQuota(0);
+    await pressButton('Take Drug A 400 mg');
+    expect(screen.getByText(/not saved/)).toBeOnTheScreen();
+  });
+
+  it('is one tap from Home', async () => {
+    const { getIntakes } = await renderAt('08:20', { url: '/home' });
+    await pressButton('Take Drug A 400 mg');
+    expect(getIntakes()).toMatchObject([{ status: 'taken' }]);
+  });
+
+  it('is still due on Home after a restart with no network', async () => {
+    const { services } = await renderAt('08:00');
+    await screen.unmountAsync();
+    services.network.setOnline(false);
+    services.clock.setNow(getParisAt('02-01 08:10'));
+    await renderApp({ services, url: '/home' });
+    expect(await screen.findByText('Due now · 08:00')).toBeOnTheScreen();
+  });
+});
+
+describe('Take all', () => {
+  it('takes every dose of the time slot', async () => {
+    const { getIntakes } = await renderAt('08:20', { plans: [planA, planD] });
+    await pressButton('Take all at 08:00');
+    expect(getIntakes().map(({ drugId }) => drugId)).toEqual([planA.drugId, planD.drugId]);
+  });
+});
+
+describe('a dose far from its planned time', () => {
+  it('is taken without a question 2 h early', async () => {
+    const { getIntakes } = await renderAt('06:00');
+    await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
+    expect(getIntakes()).toHaveLength(1);
+  });
+
+  it('waits for a confirmation more than 2 h early', async () => {
+    const { getIntakes } = await renderAt('05:59');
+    await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
+    expect(getIntakes()).toEqual([]);
+    await pressButton('Take early');
+    expect(getIntakes()).toHaveLength(1);
+  });
+
+  it('can be recorded at its planned time once it is missed', async () => {
+    const { getIntakes } = await renderAt('11:45');
+    await pressButton(ROW_NAME);
+    await pressButton('I took it at 08:00');
+    expect(getIntakes()).toMatchObject([{ at: morningDose.at }]);
+  });
+
+  it('cannot be taken now once the next dose is due', async () => {
+    const plans = [buildPlan({ startDate, timesOfDay: ['08:00', '13:00'] })];
+    await renderAt('13:00', { plans });
+    await pressButton(ROW_NAME);
+    expect(screen.queryByRole('button', { name: 'Take now' })).toBeNull();
+  });
+
+  it('can be unmarked later', async () => {
+    const { getIntakes } = await renderAt('18:00', {
+      intakes: [buildOccurrenceIntake(morningDose)],
+    });
+    await pressButton(ROW_NAME);
+    await pressButton('Mark as not taken');
+    expect(getIntakes()).toEqual([]);
+  });
+});
+
+describe('a recorded danger verdict', () => {
+  const intakes = [buildIntake({ doseMg: 1000, at: getParisAt('02-01 01:00') })];
+
+  it('shows emergency advice for an overdose', async () => {
+    await renderAt('08:00', { intakes });
+    await pressButton('Take Drug A 400 mg');
+    expect(screen.getByText(/emergency number/)).toBeOnTheScreen();
+  });
+
+  it('is shown again after a restart until it is read', async () => {
+    const { services } = await renderAt('08:00', { intakes });
+    await pressButton('Take Drug A 400 mg');
+    await screen.unmountAsync();
+    await renderApp({ services, url: '/home' });
+    expect(await screen.findByText('This dose could be harmful')).toBeOnTheScreen();
+  });
+
+  it('lets the user remove a record made by mistake', async () => {
+    const { getIntakes } = await renderAt('08:00', { intakes });
+    await pressButton('Take Drug A 400 mg');
+    await pressButton(/^I did not take it/);
+    expect(getIntakes()).toMatchObject([{ doseMg: 1000 }]);
+  });
+
+  it('is not repeated for a standing interaction between two plans', async () => {
+    const { services } = await renderAt('08:00', { plans: [planA, planB] });
+    await pressButton('Take all at 08:00');
+    await pressButton('I have read this');
+    await resumeAppAt(services, getParisAt('02-02 08:00'));
+    await pressButton('Take all at 08:00');
+    expect(screen.queryByText('This dose could be harmful')).toBeNull();
+  });
+});
+
+describe('an as-needed dose', () => {
+  it('is two taps from Home', async () => {
+    const { getIntakes } = await renderAt('10:00', { url: '/home', plans: [asNeededPlan] });
+    await pressButton(/Drug A 400 mg/);
+    await pressButton('Record as taken');
+    expect(getIntakes()).toMatchObject([{ planId: asNeededPlan.id, status: 'taken' }]);
+  });
+
+  it('shows its verdict before it is recorded', async () => {
+    const intakes = [buildIntake({ doseMg: 1000, at: getParisAt('02-01 01:00') })];
+    await renderAt('10:00', { plans: [asNeededPlan], intakes });
+    await pressButton(/Drug A 400 mg/);
+    expect(screen.getByText(/^Danger: /)).toBeOnTheScreen();
+  });
+});
+
+describe('the calendar', () => {
+  it('explains how to add the first plan', async () => {
+    await renderAt('10:00', { plans: [] });
+    expect(screen.getByRole('button', { name: 'Add your first plan' })).toBeOnTheScreen();
+  });
+
+  it('counts the days of a course on the chosen day', async () => {
+    await renderAt('10:00', { plans: [buildPlan({ startDate, endDate: '2027-02-07' })] });
+    await selectOption(/^Wednesday 3 February/);
+    expect(screen.getByText('08:00 · day 3 of 7')).toBeOnTheScreen();
+  });
+
+  it('returns to today from another week', async () => {
+    await renderAt('10:00');
+    await pressButton('Next week');
+    await pressButton('Today');
+    expect(screen.getByRole('radio', { name: /^Monday 1 February/ })).toBeChecked();
+  });
+
+  it('shows the status of each dose in the week view', async () => {
+    await renderAt('10:00', { intakes: [buildOccurrenceIntake(morningDose)] });
+    await selectOption('Week');
+    expect(screen.getByRole('button', { name: 'Drug A 400 mg, Monday: Taken' })).toBeOnTheScreen();
+  });
+
+  it('does not go back past the intakes that the phone holds', async () => {
+    await renderAt('10:00', { url: '/agenda?date=2020-01-01' });
+    expect(screen.getByRole('button', { name: 'Previous week' })).toBeDisabled();
+  });
+});

@@ -1,0 +1,249 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
+import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
+import { buildPlan } from '../../../../test/factories/records.js';
+import { renderPatientApp } from '../../../../test/support/renderApp.js';
+import {
+  enterText,
+  pickDateTime,
+  pressButton,
+  selectOption,
+} from '../../../../test/support/screenActions.js';
+
+// The app's clock is at 12:00 on Monday 1 February 2027.
+const NEW_PLAN_URL = '/plan?drugId=drug-a-400mg-tablet';
+const storedPlan = buildPlan({ startDate: '2027-02-01' });
+const EDIT_URL = `/plan?seriesId=${storedPlan.seriesId}`;
+
+async function renderScreen(url, { plans = [], ...options } = {}) {
+  const { services } = await renderPatientApp({ url, records: { plans }, ...options });
+  return { services, getPlans: () => services.server.listDocuments('plans') };
+}
+
+const toggleCheckbox = (name) => fireEventAsync.press(screen.getByRole('checkbox', { name }));
+
+async function savePlan() {
+  await pressButton('Review plan');
+  await pressButton('Save plan');
+}
+
+describe('a new plan', () => {
+  it('shows its doses on the agenda once saved', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    await selectOption('2');
+    await savePlan();
+    expect(await screen.findByRole('button', { name: /^Drug A 400 mg, 20:00/ })).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Days of the week', { type: 'weekly', weekdays: [1] }],
+    ['Every few days', { type: 'interval', intervalDays: 2 }],
+    ['In cycles', { type: 'cycle', activeDays: 21, inactiveDays: 7 }],
+    ['As needed', { type: 'asNeeded' }],
+  ])('stores the recurrence of "%s"', async (label, recurrence) => {
+    const { getPlans } = await renderScreen(NEW_PLAN_URL);
+    await selectOption(label);
+    await savePlan();
+    expect(getPlans()[0].recurrence).toEqual(recurrence);
+  });
+
+  it('reads a dose with a decimal comma', async () => {
+    const { getPlans } = await renderScreen(NEW_PLAN_URL);
+    await enterText('Dose', ' 2,5 ');
+    await savePlan();
+    expect(getPlans()[0].doseMg).toBe(2.5);
+  });
+
+  it('stores a taper as consecutive dated plans', async () => {
+    const { getPlans } = await renderScreen(NEW_PLAN_URL);
+    await selectOption('In steps (taper)');
+    await pickDateTime('First day', '2027-02-02');
+    await enterText('Days of step 1', '3');
+    await enterText('Dose of step 2', '200');
+    await savePlan();
+    expect(getPlans()).toMatchObject([
+      { doseMg: 400, startDate: '2027-02-02', endDate: '2027-02-04' },
+      { doseMg: 200, startDate: '2027-02-05', endDate: '2027-02-11' },
+    ]);
+  });
+
+  it('stores since when the medicine has been taken', async () => {
+    const { getPlans } = await renderScreen(NEW_PLAN_URL);
+    await toggleCheckbox('I am already taking it');
+    await pickDateTime('Taking it since', '2026-06-01');
+    await savePlan();
+    expect(getPlans()[0].takenSinceDate).toBe('2026-06-01');
+  });
+
+  it('starts as a weekly plan for a weekly product', async () => {
+    const snapshot = buildFixtureSnapshot({ drugs: [buildDrug({ frequency: 'weekly' })] });
+    await renderScreen(NEW_PLAN_URL, { snapshot });
+    expect(screen.getByRole('radio', { name: 'Days of the week' })).toBeChecked();
+  });
+
+  it('previews the time in the effective range', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    // One dose is effective from 11.5 to 464.9 min: 31% of a day, or 32% with the previous day's rest.
+    expect(screen.getByText(/^In the effective range 3[12]% of the time$/)).toBeOnTheScreen();
+  });
+
+  it('needs an explicit confirmation of a danger verdict', async () => {
+    const { getPlans } = await renderScreen(NEW_PLAN_URL);
+    await selectOption('4');
+    await pressButton('Review plan');
+    expect(screen.queryByRole('button', { name: 'Save plan' })).toBeNull();
+    await pressButton('I understand, save anyway');
+    expect(getPlans()).toHaveLength(1);
+  });
+
+  it('can be for a medicine that the catalog lacks', async () => {
+    const { services, getPlans } = await renderScreen('/plan');
+    await pressButton(/Choose a medicine/);
+    await enterText('Search by name or brand', 'Herbal mix');
+    await pressButton(/own medicine/);
+    await pressButton('Save medicine');
+    await savePlan();
+    const [customDrug] = services.server.listDocuments('customDrugs');
+    expect(getPlans()).toMatchObject([{ drugId: customDrug.id, doseMg: null, unitCount: 1 }]);
+  });
+});
+
+describe('validation', () => {
+  it('asks for a medicine', async () => {
+    await renderScreen('/plan');
+    await pressButton('Review plan');
+    expect(screen.getByText('Choose a medicine.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['1,000', /can be read in two ways/],
+    ['4001', /up to 4,000 mg/],
+  ])('refuses the dose "%s"', async (text, message) => {
+    await renderScreen(NEW_PLAN_URL);
+    await enterText('Dose', text);
+    await pressButton('Review plan');
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
+  it('refuses a week with no day', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    await selectOption('Days of the week');
+    await toggleCheckbox('Monday');
+    await pressButton('Review plan');
+    expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
+  });
+
+  it('refuses a one-off dose at a time that has passed', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    await selectOption('Once');
+    await pressButton('Review plan');
+    expect(screen.getByText(/No dose is left/)).toBeOnTheScreen();
+  });
+
+  it('accepts a corrected dose', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    await enterText('Dose', '');
+    await pressButton('Review plan');
+    await enterText('Dose', '400');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('refuses a 51st plan', async () => {
+    const fields = {
+      drugId: 'drug-d-400mg-tablet',
+      recurrence: { type: 'asNeeded' },
+      timesOfDay: [],
+    };
+    const plans = Array.from({ length: 50 }, (_, index) =>
+      buildPlan({ ...fields, id: `patient1_${index}` }),
+    );
+    await renderScreen(NEW_PLAN_URL, { plans });
+    await pressButton('Review plan');
+    expect(screen.getByText(/up to 50 plans/)).toBeOnTheScreen();
+  });
+});
+
+describe('a stored plan', () => {
+  it('confirms that a new time starts tomorrow after a dose was due today', async () => {
+    await renderScreen(EDIT_URL, { plans: [storedPlan] });
+    await pickDateTime('Time 1', '18:00');
+    await pressButton('Review plan');
+    expect(screen.getByText('Tomorrow at 18:00, 400 mg')).toBeOnTheScreen();
+  });
+
+  it('keeps its old version when the dose changes', async () => {
+    const { getPlans } = await renderScreen(EDIT_URL, { plans: [storedPlan] });
+    await enterText('Dose', '200');
+    await savePlan();
+    expect(getPlans()).toMatchObject([
+      { doseMg: 400, endReason: 'replaced' },
+      { doseMg: 200, seriesId: storedPlan.seriesId, status: 'active' },
+    ]);
+  });
+
+  it('asks before unsaved changes are lost', async () => {
+    await renderScreen('/plans', { plans: [storedPlan] });
+    await pressButton(/Drug A 400 mg/);
+    await enterText('Dose', '200');
+    await pressButton('Back');
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a stored taper', () => {
+  const taperId = 'patient1_taper';
+  const plans = [
+    buildPlan({ id: 'patient1_step1', taperId, startDate: '2027-01-30', endDate: '2027-02-01' }),
+    buildPlan({
+      id: 'patient1_step2',
+      taperId,
+      doseMg: 200,
+      startDate: '2027-02-02',
+      endDate: '2027-02-04',
+    }),
+  ];
+  const url = '/plan?seriesId=patient1_step1';
+
+  it('moves the later steps when the current one is lengthened', async () => {
+    const { getPlans } = await renderScreen(url, { plans });
+    await enterText('Days of step 1', '5');
+    await savePlan();
+    expect(getPlans().filter(({ status }) => status === 'active')).toMatchObject([
+      { doseMg: 400, endDate: '2027-02-03' },
+      { doseMg: 200, startDate: '2027-02-04', endDate: '2027-02-06' },
+    ]);
+  });
+
+  it('ends with all of its steps', async () => {
+    const { getPlans } = await renderScreen(url, { plans });
+    await pressButton('End plan');
+    await pressButton('End it now');
+    expect(getPlans().map(({ endReason }) => endReason)).toEqual(['stopped', 'stopped']);
+  });
+});
+
+describe('after a change of time zone', () => {
+  const options = { plans: [storedPlan], timeZone: 'America/New_York' };
+
+  it('shows the gap that local time would give', async () => {
+    await renderScreen('/home', options);
+    await pressButton('Choose which time to follow');
+    expect(screen.getByText('30 h after the dose before it')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Move to New York time', '2027-02-02T08:00-05:00'],
+    ['Keep Paris time', '2027-02-02T08:00+01:00'],
+  ])('sets the next reminder after "%s"', async (buttonName, expectedTime) => {
+    const { services } = await renderScreen('/home', options);
+    await pressButton('Choose which time to follow');
+    await pressButton(buttonName);
+    expect(services.notifications.getPendingReminders()[0].at).toBe(Date.parse(expectedTime));
+  });
+
+  it('stops asking on Home once home time is kept', async () => {
+    await renderScreen('/home', options);
+    await pressButton('Choose which time to follow');
+    await pressButton('Keep Paris time');
+    expect(screen.queryByText('Your phone is on New York time')).toBeNull();
+  });
+});
