@@ -86,8 +86,8 @@ export function createFakeNotifications({ clock }) {
     },
 
     /** Taps `action` on a reminder. If the app is not running, it gets the response at launch. */
-    respondToReminder({ plannedAt, occurrenceIds }, action) {
-      const response = { action, plannedAt, occurrenceIds };
+    respondToReminder({ kind, plannedAt, occurrenceIds }, action) {
+      const response = { action, kind, plannedAt, occurrenceIds };
       if (responseListener) responseListener(response);
       else launchResponse = response;
     },

@@ -11,3 +11,5 @@ export * from './verdict/index.js';
 export * from './profile/index.js';
 export * from './alerts/index.js';
 export * from './recommendations/index.js';
+export * from './insights/index.js';
+export * from './inventory/index.js';

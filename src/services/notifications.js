@@ -34,21 +34,21 @@ async function readPermission() {
   if (channel?.importance === Notifications.AndroidImportance.NONE) {
     return { isGranted: false, canAskAgain: false };
   }
-  // On Android, `granted` can be true while notifications are turned off; `status` covers both.
-  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
-  return { isGranted: status === 'granted', canAskAgain };
+  // On Android, `granted` can be true while notifications are turned off; no prompt appears then.
+  const { status, granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  return { isGranted: status === 'granted', canAskAgain: canAskAgain && !granted };
 }
 
-function createRequest({ id, at, title, body, plannedAt, occurrenceIds }) {
+function createRequest({ id, kind, at, title, body, plannedAt, occurrenceIds }) {
   return {
     identifier: id,
     content: {
       title,
       body,
       sound: 'default',
-      interruptionLevel: 'timeSensitive',
+      interruptionLevel: kind === 'refill' ? 'active' : 'timeSensitive',
       ...(occurrenceIds.length > 0 && { categoryIdentifier: CATEGORY_ID }),
-      data: { plannedAt, occurrenceIds },
+      data: { kind, plannedAt, occurrenceIds },
     },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DATE,
@@ -58,14 +58,14 @@ function createRequest({ id, at, title, body, plannedAt, occurrenceIds }) {
   };
 }
 
-/** Returns `{ plannedAt, occurrenceIds }`, or null for a notification that is not a reminder. */
+/** Returns `{ kind, plannedAt, occurrenceIds }`, or null for a notification that is not a reminder. */
 function getReminderData({ request }) {
   return request.content.data?.occurrenceIds ? request.content.data : null;
 }
 
 /**
- * Calls `listener({ action, plannedAt, occurrenceIds })` for each tap on a reminder, starting with
- * the one that launched the app. `action` is 'take', 'snooze', 'skip' or 'open'.
+ * Calls `listener({ action, kind, plannedAt, occurrenceIds })` for each tap on a reminder, starting
+ * with the one that launched the app. `action` is 'take', 'snooze', 'skip' or 'open'.
  */
 function watchResponses(listener) {
   function handleResponse(response) {

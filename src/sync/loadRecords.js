@@ -35,6 +35,19 @@ export async function loadRecords(
   };
 }
 
+/** Loads every page of `query` from a patient source, calling `onPage(recordCount)` for each. */
+export async function loadAllRecords(source, query, onPage) {
+  const records = [];
+  let cursor = null;
+  do {
+    const page = await source.loadRecords({ ...query, cursor });
+    records.push(...page.records);
+    onPage?.(page.records.length);
+    cursor = page.cursor;
+  } while (cursor);
+  return records;
+}
+
 /** Runs `queries` on the server, and resolves to the versions of all their documents. */
 export async function loadVersions(database, queries) {
   const results = await Promise.all(queries.map((query) => database.getDocuments(query)));

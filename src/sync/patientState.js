@@ -43,6 +43,15 @@ export function groupVersions(versions) {
   };
 }
 
+/** Combines records from the server with the store, which has every edit and deletion since. */
+export function mergeRecords({ loadedRecords, storedRecords, deletedIds }) {
+  const storedIds = new Set(storedRecords.map((record) => record.id));
+  return [
+    ...loadedRecords.filter(({ id }) => !storedIds.has(id) && !deletedIds.has(id)),
+    ...storedRecords,
+  ];
+}
+
 const getComparable = (value) => (value instanceof Set ? [...value].sort() : value);
 
 /** Sets only the fields whose content differs, so that the others keep their identity. */

@@ -130,6 +130,21 @@ export function buildOccurrenceIntake(occurrence, overrides = {}) {
   });
 }
 
+/** 10 tablets of Drug A, counted at the start of 1 February 2027. */
+export function buildInventory({ userId = USER_ID, drugId = DRUG_ID, ...overrides } = {}) {
+  const countedAt = Date.parse('2027-02-01T00:00:00+01:00');
+  return {
+    id: `${userId}_${drugId}`,
+    userId,
+    drugId,
+    unitCount: 10,
+    countedAt,
+    refillLeadDays: 7,
+    updatedAt: countedAt,
+    ...overrides,
+  };
+}
+
 /** Returns a collection after `writtenDocuments` are stored: each replaces the one with its id. */
 export function mergeDocuments(storedDocuments, writtenDocuments) {
   const entries = [...storedDocuments, ...writtenDocuments].map((record) => [record.id, record]);

@@ -7,6 +7,7 @@ import { recommendAfterMissedDose } from './rules/missedDose.js';
 import { recommendNextDose } from './rules/nextDose.js';
 import { recommendChildWeight, recommendClearance } from './rules/profileValues.js';
 import { recommendAfterProlongedUse } from './rules/prolongedUse.js';
+import { recommendRefill } from './rules/refill.js';
 import { recommendReminderTime } from './rules/reminderTime.js';
 import { recommendSpacing } from './rules/spacing.js';
 
@@ -19,6 +20,7 @@ const RULES = [
   recommendAfterMissedDose,
   recommendSpacing,
   recommendAfterProlongedUse,
+  recommendRefill,
   recommendNextDose,
   recommendChildWeight,
   recommendReminderTime,
@@ -27,7 +29,8 @@ const RULES = [
 
 /**
  * Returns `[{ id, rule, text, reason, sources, action }]`, most urgent first. `records` holds the
- * arguments of `simulateDose` without `dose`, plus `formatDayTime(at)` and `formatTimeOfDay(time)`.
+ * arguments of `getSupplies` and of `simulateDose` without `dose`, plus `formatDayTime(at)` and
+ * `formatTimeOfDay(time)`.
  * There are none without a profile, with an incomplete history or on an expired device.
  */
 export function getRecommendations({ userId, ...records }) {

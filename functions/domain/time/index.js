@@ -1,4 +1,5 @@
 export { addDays, getAgeYears, getDaysBetween, getWeekday, getWeekStartDate } from './dates.js';
+export { DAY_PARTS, getDayPart } from './dayParts.js';
 export { DAY_MS, HOUR_MS, MINUTE_MS } from './durations.js';
 export {
   formatDate,

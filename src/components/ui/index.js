@@ -24,6 +24,7 @@ export { Screen, ScrollContent } from './Screen.js';
 export { SegmentedControl } from './SegmentedControl.js';
 export { SelectField } from './SelectField.js';
 export { Skeleton, SkeletonList } from './Skeleton.js';
+export { StackedBar } from './StackedBar.js';
 export { StatTile } from './StatTile.js';
 export { Text } from './Text.js';
 export { FormTextField, SearchField, TextField } from './TextField.js';

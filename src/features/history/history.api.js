@@ -1,18 +1,8 @@
+import { loadAllRecords } from '../../sync/loadRecords.js';
 import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 
 export const PAGE_SIZE = 50;
-
-async function loadAllSymptoms(source, range) {
-  const symptoms = [];
-  let cursor = null;
-  do {
-    const page = await source.loadRecords({ collection: 'symptoms', ...range, cursor });
-    symptoms.push(...page.records);
-    cursor = page.cursor;
-  } while (cursor);
-  return symptoms;
-}
 
 /**
  * Loads one page of intakes, and the symptoms of the period that it spans. With the earlier pages,
@@ -28,7 +18,9 @@ export async function loadHistoryPage(source, { drugId, startAt, endAt, cursor }
     limit: PAGE_SIZE,
   });
   const pageStartAt = page.cursor ? page.records.at(-1).at : startAt;
-  const symptoms = drugId ? [] : await loadAllSymptoms(source, { startAt: pageStartAt, endAt });
+  const symptoms = drugId
+    ? []
+    : await loadAllRecords(source, { collection: 'symptoms', startAt: pageStartAt, endAt });
   return { intakes: page.records, symptoms, cursor: page.cursor, startAt: pageStartAt };
 }
 

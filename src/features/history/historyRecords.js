@@ -13,15 +13,6 @@ export function getFilterRange({ startDate, endDate }, timeZone) {
   };
 }
 
-/** Combines records from the server with the store, which has every edit and deletion since. */
-export function mergeRecords({ loadedRecords, storedRecords, deletedIds }) {
-  const storedIds = new Set(storedRecords.map((record) => record.id));
-  return [
-    ...loadedRecords.filter(({ id }) => !storedIds.has(id) && !deletedIds.has(id)),
-    ...storedRecords,
-  ];
-}
-
 /** Returns one list section for each local date, with sections and records newest first. */
 export function groupRecordsByDate(records, timeZone) {
   const sortedRecords = [...records].sort((a, b) => compareRecords(b, a));

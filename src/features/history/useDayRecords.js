@@ -5,7 +5,7 @@ import { useServices } from '../../contexts/ClientContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { loadRecordsWithLookBack } from '../../sync/loadRecords.js';
-import { mergeRecords } from './historyRecords.js';
+import { mergeRecords } from '../../sync/patientState.js';
 
 /** From this far into the cache, each dose that it lacks has decayed to under 1% of its level. */
 const CACHED_LOOK_BACK_MS = 60 * DAY_MS;

@@ -4,8 +4,9 @@ import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
+import { mergeRecords } from '../../sync/patientState.js';
 import { loadHistoryPage, PAGE_SIZE } from './history.api.js';
-import { getFilterRange, groupRecordsByDate, mergeRecords } from './historyRecords.js';
+import { getFilterRange, groupRecordsByDate } from './historyRecords.js';
 
 function selectRecords({ patient, pages, drugId, startAt, endAt, loadedStartAt }) {
   const getRecords = (collection) =>

@@ -8,6 +8,7 @@ import { useUnitSystem } from '../../hooks/useUnitSystem.js';
 import { AlertsView } from '../alerts/index.js';
 import { HistoryView } from '../history/index.js';
 import { HomeView } from '../home/index.js';
+import { InsightsView } from '../insights/index.js';
 import { LinkedPatient } from '../patients/index.js';
 import { PatientPlansView, PrescribeButton } from '../prescribe/index.js';
 import { MirrorStatus } from './components/MirrorStatus.js';
@@ -21,6 +22,7 @@ const SECTIONS = [
   { value: 'home', label: 'Today', View: HomeView },
   { value: 'plans', label: 'Plans', View: PatientPlansView },
   { value: 'history', label: 'History', View: HistoryView },
+  { value: 'insights', label: 'Insights', View: InsightsView },
   { value: 'alerts', label: 'Alerts', View: AlertsView },
 ];
 

@@ -3,6 +3,7 @@ export const ICONS_BY_RULE = {
   missedDose: 'calendar',
   spacing: 'swap-horizontal',
   prolongedUse: 'medkit',
+  refill: 'cube',
   nextDose: 'time',
   childWeight: 'scale',
   reminderTime: 'alarm',

@@ -1,4 +1,4 @@
-import { getAgendaDoses, getReminders, isAnswered } from '@dosewave/domain';
+import { getAgendaDoses, getRefillReminders, getReminders, isAnswered } from '@dosewave/domain';
 
 /** Returns the agenda doses that a reminder names and that are still in the plans. */
 export function getReminderDoses({ plans, intakes, now }, { plannedAt, occurrenceIds }) {
@@ -9,12 +9,15 @@ export function getReminderDoses({ plans, intakes, now }, { plannedAt, occurrenc
 
 /**
  * Makes the phone's pending and delivered notifications match the records. It is idempotent.
- * `records` are the arguments of `getReminders`, without `maxCount`.
+ * `records` are the arguments of `getRefillReminders` and `getReminders`, without `maxCount`.
  */
 export async function reconcileReminders(notifications, records) {
-  await notifications.replaceReminders(
-    getReminders({ ...records, maxCount: notifications.maxPendingCount }),
-  );
+  const refillReminders = getRefillReminders(records);
+  const maxCount = notifications.maxPendingCount - refillReminders.length;
+  await notifications.replaceReminders([
+    ...getReminders({ ...records, maxCount }),
+    ...refillReminders,
+  ]);
   await notifications.dismissReminders(
     (reminder) =>
       !records.settings.remindersEnabled || getReminderDoses(records, reminder).every(isAnswered),

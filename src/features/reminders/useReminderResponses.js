@@ -28,6 +28,10 @@ export function useReminderResponses() {
   const { takeDoses, snoozeDoses, skipDoses } = useDoseActions();
 
   const handleResponse = useEffectEvent((response) => {
+    if (response.kind === 'refill') {
+      router.navigate('/inventory');
+      return;
+    }
     const records = { ...client.patientSource.store.getState(), now: clock.getNow() };
     const doses = getReminderDoses(records, response);
     const answerDoses = { take: takeDoses, snooze: snoozeDoses, skip: skipDoses }[response.action];

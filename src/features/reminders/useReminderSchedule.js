@@ -4,6 +4,7 @@ import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useSession } from '../../hooks/useSession.js';
+import { useSupplyRecords } from '../../hooks/useSupplyRecords.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { showToast } from '../../utils/toast.js';
 import { reconcileReminders } from './reminders.api.js';
@@ -17,6 +18,7 @@ export function useReminderSchedule({ permission }) {
   const catalog = useCatalog();
   const plans = usePatient((patient) => patient.plans);
   const intakes = usePatient((patient) => patient.intakes);
+  const supplyRecords = useSupplyRecords();
   const isEnabled = useSession((session) => session.user?.settings.remindersEnabled);
   const showDrugNames = useSession((session) => session.user?.settings.showDrugNames);
   const { formatTime } = useTimeFormat();
@@ -25,7 +27,7 @@ export function useReminderSchedule({ permission }) {
     if (permission === null) return;
     const settings = { remindersEnabled: isEnabled && permission.isGranted, showDrugNames };
     const records = { plans, intakes, catalog, settings, formatTime, now: clock.getNow() };
-    reconcileReminders(notifications, records).catch(() =>
+    reconcileReminders(notifications, { ...records, ...supplyRecords }).catch(() =>
       showToast({ tone: 'danger', message: SCHEDULING_ERROR_MESSAGE }),
     );
   }, [
@@ -34,6 +36,7 @@ export function useReminderSchedule({ permission }) {
     catalog,
     plans,
     intakes,
+    supplyRecords,
     isEnabled,
     showDrugNames,
     formatTime,

@@ -11,12 +11,16 @@ import { useSession } from '../../hooks/useSession.js';
 export function useReminderStatus() {
   const { clock, notifications } = useServices();
   const plans = usePatient((patient) => patient.plans);
+  const hasRefillReminder = usePatient((patient) =>
+    patient.inventories.some((inventory) => inventory.refillLeadDays !== null),
+  );
   const isEnabled = useSession((session) => session.user?.settings.remindersEnabled ?? false);
   const [permission, setPermission] = useState(null);
 
   useEffect(() => notifications.watchPermission(setPermission), [notifications]);
 
   const currentPlans = getCurrentPlans({ plans, now: clock.getNow() });
-  const needsReminders = isEnabled && currentPlans.some((plan) => plan.timesOfDay.length > 0);
+  const hasSchedule = currentPlans.some((plan) => plan.timesOfDay.length > 0);
+  const needsReminders = isEnabled && (hasSchedule || hasRefillReminder);
   return { needsReminders, permission };
 }

@@ -13,6 +13,18 @@ const SECTIONS = [
     links: [
       { path: '/history', icon: 'time', title: 'History', subtitle: 'Every dose and symptom' },
       {
+        path: '/insights',
+        icon: 'stats-chart',
+        title: 'Insights',
+        subtitle: 'Patterns in your doses',
+      },
+      {
+        path: '/inventory',
+        icon: 'cube',
+        title: 'Supply',
+        subtitle: 'What is left, and when to refill',
+      },
+      {
         path: '/alerts',
         icon: 'notifications',
         title: 'Alerts',
@@ -34,6 +46,12 @@ const SECTIONS = [
         icon: 'people',
         title: 'Sharing',
         subtitle: 'Professionals who can follow you',
+      },
+      {
+        path: '/export',
+        icon: 'document-text',
+        title: 'Export',
+        subtitle: 'A report, a spreadsheet or all your data',
       },
       {
         path: '/settings',

@@ -1,4 +1,4 @@
-import { getLocalTime, groupBy } from '@dosewave/domain';
+import { getDayPart, getLocalTime, groupBy } from '@dosewave/domain';
 import { Fragment } from 'react';
 import { Card, Column, Divider, SectionTitle } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
@@ -9,20 +9,12 @@ import { useDoseControls } from '../useDoseControls.js';
 import { DoseSheet } from './DoseSheet.js';
 import { TimeSlot } from './TimeSlot.js';
 
-const PERIODS = [
-  { name: 'Night', endTime: '05:00' },
-  { name: 'Morning', endTime: '12:00' },
-  { name: 'Afternoon', endTime: '18:00' },
-  { name: 'Evening', endTime: '24:00' },
-];
-
 /** The doses of one day, in a card for each part of the day. */
 export function DayDoses({ doses, now }) {
   const styles = useStyles(createStyles);
   const { timeZone } = useTimeFormat();
   const controls = useDoseControls(doses);
-  const getPeriodName = (dose) =>
-    PERIODS.find(({ endTime }) => getLocalTime(dose.at, timeZone) < endTime).name;
+  const getPeriodName = (dose) => getDayPart(getLocalTime(dose.at, timeZone));
 
   return (
     <>

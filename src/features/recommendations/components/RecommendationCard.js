@@ -20,6 +20,7 @@ const ACTIONS_BY_TYPE = {
   simulate: { label: 'Simulate', pathname: '/simulate' },
   openAgenda: { label: 'Open Agenda', pathname: '/agenda' },
   openDrug: { label: 'See medicine', pathname: '/drug' },
+  openInventory: { label: 'Open Supply', pathname: '/inventory' },
   editProfile: { label: 'Edit profile', pathname: '/profile' },
 };
 

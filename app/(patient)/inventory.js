@@ -1,0 +1,1 @@
+export { InventoryScreen as default } from '../../src/features/inventory/InventoryScreen.js';

@@ -1,0 +1,13 @@
+export { getBandTime, getScheduledIngredients } from './bandTime.js';
+export {
+  describeAdherence,
+  describeBandTime,
+  describeDrugAdherence,
+  describeMissedDoses,
+  describeSymptom,
+  describeTiming,
+  describeUnscheduledUse,
+} from './describeInsights.js';
+export { formatCount, formatPercent } from './formatCounts.js';
+export { getInsights } from './getInsights.js';
+export { formatPeriod, PERIOD_DAY_COUNTS } from './period.js';

@@ -1,0 +1,27 @@
+import { StackedBar } from '../../../components/ui/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
+import { createStyles } from '../InsightsScreen.style.js';
+import { OUTCOMES } from '../insightsText.js';
+
+/** The shares of taken, skipped and missed doses in one day or week. */
+export function OutcomeColumn({ counts, height, style }) {
+  const styles = useStyles(createStyles);
+  return (
+    <StackedBar
+      isVertical
+      height={height}
+      total={counts.planned}
+      segments={OUTCOMES.map(({ name, color }) => ({ value: counts[name], color }))}
+      style={[style, counts.planned === 0 && styles.emptyColumn]}
+    />
+  );
+}
+
+/** Returns the figures of a row of columns, for screen readers. */
+export function describeColumns(bucketCounts, { buckets, bucketUnit }) {
+  const figures = buckets.flatMap(({ label }, index) => {
+    const { taken, planned } = bucketCounts[index];
+    return planned === 0 ? [] : `${label}, ${taken} of ${planned}`;
+  });
+  return `Doses taken by ${bucketUnit}: ${figures.join('; ')}`;
+}

@@ -1,0 +1,9 @@
+/** The outcomes of a planned dose, in chart order. `color` is a theme token. */
+export const OUTCOMES = [
+  { name: 'taken', label: 'Taken', color: 'brand' },
+  { name: 'skipped', label: 'Skipped', color: 'outlineStrong' },
+  { name: 'missed', label: 'Not recorded', color: 'cautionFill' },
+];
+
+export const BAND_TIME_NOTE =
+  'Estimated from the recorded doses, not measured. Many medicines work without staying at this level all day. Do not change a dose because of it.';

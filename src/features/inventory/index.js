@@ -1,0 +1,1 @@
+export { EarlierUsageLoader } from './EarlierUsageLoader.js';
