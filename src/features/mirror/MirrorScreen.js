@@ -14,7 +14,7 @@ import { PatientPlansView, PrescribeButton } from '../prescribe/index.js';
 import { MirrorStatus } from './components/MirrorStatus.js';
 import { ProfileButton } from './components/ProfileButton.js';
 import { UnviewedAlertBar } from './components/UnviewedAlertBar.js';
-import { formatProfileLine } from './describeProfile.js';
+import { formatProfileLine } from '../../utils/describeProfile.js';
 import { createStyles } from './MirrorScreen.style.js';
 import { useMarkViewed } from './useMarkViewed.js';
 

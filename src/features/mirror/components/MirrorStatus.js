@@ -5,7 +5,7 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { formatLastSync } from '../../patients/index.js';
-import { getProfileFlags } from '../describeProfile.js';
+import { getProfileFlags } from '../../../utils/describeProfile.js';
 
 /** Says how current the records are and whose clock they use, and flags the profile's risks. */
 export function MirrorStatus({ profile, lastSyncedAt, now }) {

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { BottomSheet, DetailList, IconButton, Text } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useUnitSystem } from '../../../hooks/useUnitSystem.js';
-import { getProfileDetails } from '../describeProfile.js';
+import { getProfileDetails } from '../../../utils/describeProfile.js';
 
 export function ProfileButton({ profile }) {
   const catalog = useCatalog();

@@ -6,7 +6,7 @@ import {
   formatTimeZone,
   formatWeight,
 } from '@dosewave/domain';
-import { capitalize } from '../../utils/capitalize.js';
+import { capitalize } from './capitalize.js';
 
 /** Below this clearance, labels commonly ask for a lower dose (moderate renal impairment). */
 const REDUCED_CLEARANCE_ML_MIN = 60;
