@@ -12,6 +12,7 @@ export function createFakeSharing({ onShare = () => {} } = {}) {
 
   return {
     sharedItems,
+    deleteSharedFiles: () => sharedItems.splice(0),
     shareText: (content) => shareItem({ type: 'text', content }),
     shareView: (viewRef) => shareItem({ type: 'view', view: viewRef.current }),
     shareFile: (file) => shareItem({ type: 'file', ...file }),

@@ -4,15 +4,22 @@ import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
+/** In points. `margins` applies on iOS; `textZoom` keeps Android's font size setting out. */
+const PRINT_OPTIONS = { margins: { top: 40, right: 40, bottom: 40, left: 40 }, textZoom: 100 };
+
 /**
  * Returns the adapter for the system share sheet. No method reports whether anything was sent,
  * because the platforms do not tell. Android rejects a call while another sheet is open.
  */
 export function createSharing() {
   // Shared files hold health data. The receiving app can read one after the sheet has closed, so
-  // they are deleted at the next launch.
+  // they are deleted at the next launch or sign-out.
   const directory = new Directory(Paths.cache, 'shared');
-  if (directory.exists) directory.delete();
+  deleteSharedFiles();
+
+  function deleteSharedFiles() {
+    if (directory.exists) directory.delete();
+  }
 
   function prepareFile(fileName) {
     directory.create({ idempotent: true });
@@ -28,6 +35,8 @@ export function createSharing() {
   }
 
   return {
+    deleteSharedFiles,
+
     async shareText(message) {
       await Share.share({ message });
     },
@@ -48,7 +57,7 @@ export function createSharing() {
     },
 
     async sharePdf({ fileName, html }) {
-      const { uri } = await printToFileAsync({ html });
+      const { uri } = await printToFileAsync({ html, ...PRINT_OPTIONS });
       await shareTemporaryFile({ uri, fileName, mimeType: 'application/pdf' });
     },
   };

@@ -1,4 +1,5 @@
 export { describeCurve, roundEstimatedTime } from './describeCurve.js';
+export { getUnitCount } from './doses.js';
 export { getCurves } from './getCurves.js';
 export { getLookBackMs } from './lookBack.js';
 export { sampleConcentration } from './sampleConcentration.js';

@@ -2,16 +2,19 @@ import { useState } from 'react';
 
 import { Row } from '../../components/ui/index.js';
 import { useStyles } from '../../contexts/ThemeContext.js';
+import { useTimeFormat } from '../../hooks/useTimeFormat.js';
+import { HistoryExportButton } from '../export/index.js';
 import { DateFilter } from './components/DateFilter.js';
 import { DaySheet } from './components/DaySheet.js';
 import { DrugFilter } from './components/DrugFilter.js';
 import { HistoryList } from './components/HistoryList.js';
-import { EMPTY_FILTER } from './historyRecords.js';
+import { EMPTY_FILTER, getFilterRange } from './historyRecords.js';
 import { createStyles } from './HistoryView.style.js';
 
 /** The current patient's doses and symptoms, their filters, and the curves of any day. */
 export function HistoryView() {
   const styles = useStyles(createStyles);
+  const { timeZone } = useTimeFormat();
   const [filter, setFilter] = useState(EMPTY_FILTER);
   const [chartDate, setChartDate] = useState(null);
   const updateFilter = (changes) => setFilter({ ...filter, ...changes });
@@ -21,6 +24,9 @@ export function HistoryView() {
       <Row gap="sm" isWrapping style={styles.filters}>
         <DrugFilter drugId={filter.drugId} onChange={updateFilter} />
         <DateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={updateFilter} />
+        <HistoryExportButton
+          selection={{ drugId: filter.drugId, ...getFilterRange(filter, timeZone) }}
+        />
       </Row>
       <HistoryList
         key={JSON.stringify(filter)}

@@ -1,3 +1,3 @@
 export { PeriodControl } from './components/PeriodControl.js';
 export { InsightsView } from './InsightsView.js';
-export { BAND_TIME_NOTE, OUTCOMES } from './insightsText.js';
+export { BAND_TIME_NOTE } from './insightsText.js';

@@ -1,5 +1,6 @@
 import { IntakeWarningSheet } from '../agenda/index.js';
 import { PushEffects } from '../alerts/index.js';
+import { SharedFileCleanup } from '../export/index.js';
 import { EarlierUsageLoader } from '../inventory/index.js';
 import { DangerBanner } from '../patients/index.js';
 import { ReminderEffects } from '../reminders/index.js';
@@ -9,6 +10,7 @@ export function SessionEffects({ stage }) {
   return (
     <>
       <ReminderEffects />
+      <SharedFileCleanup />
       {stage === 'patient' && <IntakeWarningSheet />}
       {stage === 'patient' && <EarlierUsageLoader />}
       {(stage === 'patient' || stage === 'hcp') && <PushEffects />}

@@ -1,0 +1,2 @@
+export { HistoryExportButton } from './HistoryExportButton.js';
+export { SharedFileCleanup } from './SharedFileCleanup.js';
