@@ -1,14 +1,14 @@
+import { formatInSentence } from '../catalog/index.js';
 import { getSystemicIngredients } from '../curve/doses.js';
 import { HORIZON_MS, sampleIngredient } from '../curve/samples.js';
 import { formatDrugDose } from '../input/index.js';
 import { findNextOccurrence } from '../plans/index.js';
-import { formatInSentence } from '../verdict/text/names.js';
 
 /** Returns a cause if an agenda dose is missed. The text allows that it may have been taken. */
 export function getMissedCauses({ catalog }, agendaDose) {
   if (agendaDose.status !== 'missed') return [];
   const drug = catalog.getDrug(agendaDose.drugId);
-  const doseName = drug ? formatDrugDose({ ...agendaDose, drug }) : 'A planned dose';
+  const doseName = drug ? formatDrugDose({ ...agendaDose, drug }) : 'one of your medicines';
   return [
     {
       idParts: ['missed', agendaDose.id],
@@ -17,7 +17,7 @@ export function getMissedCauses({ catalog }, agendaDose) {
       kind: 'missed',
       severity: 'caution',
       title: 'No dose recorded',
-      message: `${doseName} has not been marked as taken or skipped.`,
+      message: `This dose has not been marked as taken or skipped: ${doseName}.`,
       advice:
         'If you took it, mark it in the Agenda. If not, check the label or ask your pharmacist what to do.',
       drugIds: [agendaDose.drugId],

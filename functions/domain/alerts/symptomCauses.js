@@ -1,7 +1,8 @@
+import { formatInSentence } from '../catalog/index.js';
 import { getUniqueValues } from '../collections.js';
 import { getActivityReason } from '../curve/activity.js';
 import { indexPatient } from '../verdict/evaluateDose.js';
-import { formatInSentence, formatList } from '../verdict/text/names.js';
+import { formatList } from '../verdict/text/names.js';
 
 function matchSymptom({ catalog, profile, timeline }, { term, at }) {
   return timeline.ingredients.flatMap((ingredient) => {

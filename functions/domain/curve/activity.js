@@ -16,10 +16,10 @@ function exceedsActiveLevel({ profile, doses, at }) {
 export function getActivityReason({ ingredient, profile, doses, at }) {
   const earlierDoses = doses.filter((dose) => dose.at <= at);
   const isWithinHours = (dose, durationH) => at - dose.at <= durationH * HOUR_MS;
-  const { washoutH, halfLifeH } = ingredient;
+  const { washoutH } = ingredient;
 
   if (washoutH && earlierDoses.some((dose) => isWithinHours(dose, washoutH))) return 'washout';
-  const unmodelledDurationH = getUnmodelledDurationH(halfLifeH);
+  const unmodelledDurationH = getUnmodelledDurationH(ingredient);
   if (earlierDoses.some((dose) => !dose.model && isWithinHours(dose, unmodelledDurationH))) {
     return 'recent';
   }

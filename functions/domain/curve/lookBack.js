@@ -5,12 +5,14 @@ const MIN_LOOK_BACK_H = 7 * 24;
 const MODELLED_HALF_LIFE_COUNT = 10;
 const UNMODELLED_HALF_LIFE_COUNT = 5;
 const MIN_UNMODELLED_DURATION_H = 24;
-const UNKNOWN_HALF_LIFE_DURATION_H = 7 * 24;
 
-/** Returns the hours for which a dose with no model counts as active. `halfLifeH` may be absent. */
-export function getUnmodelledDurationH(halfLifeH) {
-  if (!halfLifeH) return UNKNOWN_HALF_LIFE_DURATION_H;
-  return Math.max(MIN_UNMODELLED_DURATION_H, UNMODELLED_HALF_LIFE_COUNT * halfLifeH);
+/** The hours for which a drug counts as active when nothing is known about its elimination. */
+export const UNKNOWN_DURATION_H = 7 * 24;
+
+/** Returns the hours for which a dose with no model counts as active, apart from its washout. */
+export function getUnmodelledDurationH({ halfLifeH, washoutH }) {
+  if (!halfLifeH && !washoutH) return UNKNOWN_DURATION_H;
+  return Math.max(MIN_UNMODELLED_DURATION_H, UNMODELLED_HALF_LIFE_COUNT * (halfLifeH ?? 0));
 }
 
 /** Returns the model for one ingredient of a drug, or null if the drug or profile allows none. */
@@ -22,12 +24,12 @@ export function findModel({ catalog, profile, drug, ingredientId }) {
 export function getLookBackMs({ catalog, profile, drugId }) {
   const drug = catalog.getDrug(drugId);
   const durationsH = (drug?.ingredients ?? []).flatMap(({ ingredientId }) => {
-    const ingredient = catalog.getIngredient(ingredientId);
+    const ingredient = catalog.getIngredient(ingredientId) ?? {};
     const model = findModel({ catalog, profile, drug, ingredientId });
     const eliminationH = model
       ? MODELLED_HALF_LIFE_COUNT * getTerminalHalfLifeH(model, profile)
-      : getUnmodelledDurationH(ingredient?.halfLifeH);
-    return [eliminationH, ingredient?.washoutH ?? 0];
+      : getUnmodelledDurationH(ingredient);
+    return [eliminationH, ingredient.washoutH ?? 0];
   });
   const courseH = drug?.isOverTheCounter ? 0 : 2 * (drug?.limits?.maxUseDays ?? 0) * 24;
   return Math.ceil(Math.max(MIN_LOOK_BACK_H, courseH, ...durationsH) * HOUR_MS);

@@ -31,13 +31,19 @@ function getPlanIngredients(catalog, plan) {
   return getSystemicIngredients(catalog, catalog.getDrug(plan.drugId));
 }
 
+/** New times must not suggest that a major interaction or a washout of days has been dealt with. */
+function isResolvedByTiming({ severity, spacingOnly, minGapH, reverseMinGapH = minGapH }) {
+  const totalGapMs = (minGapH + reverseMinGapH) * HOUR_MS;
+  return totalGapMs > 0 && totalGapMs <= DAY_MS && (spacingOnly || severity !== 'major');
+}
+
 function findSpacingRules(catalog, [firstPlan, secondPlan]) {
   return getPlanIngredients(catalog, firstPlan)
     .flatMap((first) =>
       getPlanIngredients(catalog, secondPlan).map((second) => [first.id, second.id]),
     )
     .flatMap((ingredientIds) => findInteractions({ catalog, ingredientIds }))
-    .filter(({ minGapH, reverseMinGapH }) => minGapH || reverseMinGapH);
+    .filter(isResolvedByTiming);
 }
 
 function haveDosesOnSameDay(planPair, now) {

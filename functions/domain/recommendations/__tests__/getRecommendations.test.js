@@ -43,6 +43,10 @@ describe('the next as-needed dose', () => {
       'for a child with no paediatric limit',
       { intakes, profile: buildProfile({ birthDate: '2015-01-01' }) },
     ],
+    [
+      'for a once-daily drug',
+      { intakes, catalog: buildFixtureCatalog({ drugs: [buildDrug({ frequency: 'onceDaily' })] }) },
+    ],
     ['without a profile', { intakes, profile: null }],
     ['with an incomplete history', { intakes, isHistoryComplete: false }],
     ['on an expired device', { intakes, catalog: buildExpiredCatalog() }],

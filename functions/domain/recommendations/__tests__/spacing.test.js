@@ -71,6 +71,17 @@ it('ignores plans that never share a day', () => {
   expect(findSpacingRecommendation({ plans })).toBeUndefined();
 });
 
+it.each([
+  ['a gap of days', { minGapH: 36 }],
+  ['a major interaction that remains', { severity: 'major', spacingOnly: false }],
+])('does not offer spacing for %s', (_, fields) => {
+  const catalog = buildFixtureCatalog({
+    interactions: [buildSpacingRule({ drugB: 'drug-c', ...fields })],
+  });
+  const plans = buildPlans({ [DRUG_A]: ['08:00'], [DRUG_C]: ['08:00'] });
+  expect(findSpacingRecommendation({ catalog, plans })).toBeUndefined();
+});
+
 it('refers to a pharmacist when no schedule fits', () => {
   const times = ['06:00', '11:00', '17:00', '22:00'];
   const plans = buildPlans({ [DRUG_A]: times, [DRUG_C]: times });

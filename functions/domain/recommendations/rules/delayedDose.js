@@ -1,10 +1,11 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { getAgendaDoses, isAnswered, MISSED_AFTER_MS } from '../../plans/index.js';
 import { HOUR_MS } from '../../time/index.js';
 import { checkInteractions } from '../../verdict/checks/interaction.js';
 import { createDoseContext } from '../../verdict/doseContext.js';
 import { indexPatient } from '../../verdict/evaluateDose.js';
 import { findEarliestDoseTime } from '../../verdict/index.js';
-import { formatHours, formatInSentence, getIngredientName } from '../../verdict/text/names.js';
+import { formatHours, getIngredientName } from '../../verdict/text/names.js';
 
 const LOOK_AHEAD_MS = 4 * HOUR_MS;
 

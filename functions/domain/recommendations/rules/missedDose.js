@@ -1,8 +1,8 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { groupBy } from '../../collections.js';
 import { getAgendaDoses } from '../../plans/index.js';
 import { DAY_MS, getLocalDate } from '../../time/index.js';
 import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
-import { formatInSentence } from '../../verdict/text/names.js';
 
 const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
 

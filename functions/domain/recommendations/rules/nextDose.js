@@ -1,16 +1,22 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { groupBy } from '../../collections.js';
 import { formatDrugDose } from '../../input/index.js';
 import { DAY_MS } from '../../time/index.js';
 import { evaluateDose, findEarliestDoseTime } from '../../verdict/index.js';
-import { formatInSentence } from '../../verdict/text/names.js';
 
-function getLatestAsNeededIntakes({ intakes, currentPlans, now }) {
-  const scheduledDrugIds = currentPlans
-    .filter(({ recurrence }) => recurrence.type !== 'asNeeded')
-    .map(({ drugId }) => drugId);
+/** A drug with no plan counts as taken as needed unless its label describes a regular schedule. */
+function isTakenAsNeeded({ catalog, currentPlans }, drugId) {
+  const plans = currentPlans.filter((plan) => plan.drugId === drugId);
+  if (plans.length > 0) return plans.every(({ recurrence }) => recurrence.type === 'asNeeded');
+  const drug = catalog.getDrug(drugId);
+  return drug?.effectType === 'immediate' && !drug.frequency;
+}
+
+function getLatestAsNeededIntakes(records) {
+  const { intakes, now } = records;
   const recentIntakes = intakes
     .filter(({ at, status }) => at > now - DAY_MS && status === 'taken')
-    .filter(({ drugId, plannedAt }) => !plannedAt && !scheduledDrugIds.includes(drugId))
+    .filter(({ drugId, plannedAt }) => !plannedAt && isTakenAsNeeded(records, drugId))
     .sort((first, second) => second.at - first.at);
   return [...groupBy(recentIntakes, ({ drugId }) => drugId).values()].map(([intake]) => intake);
 }

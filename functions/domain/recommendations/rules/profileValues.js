@@ -1,10 +1,11 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { getUniqueValues } from '../../collections.js';
 import { DAY_MS } from '../../time/index.js';
 import { dependsOnClearance } from '../../verdict/checks/unchecked.js';
 import { createDoseContext } from '../../verdict/doseContext.js';
 import { indexPatient } from '../../verdict/evaluateDose.js';
 import { isChild } from '../../verdict/limitScopes.js';
-import { formatInSentence, formatList } from '../../verdict/text/names.js';
+import { formatList } from '../../verdict/text/names.js';
 
 const RECENT_USE_MS = 7 * DAY_MS;
 const MAX_CHILD_WEIGHT_AGE_MS = 90 * DAY_MS;

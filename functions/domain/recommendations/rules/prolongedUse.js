@@ -1,6 +1,6 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { groupBy } from '../../collections.js';
 import { addDays, getDaysBetween, getLocalDate } from '../../time/index.js';
-import { formatInSentence } from '../../verdict/text/names.js';
 
 /** Returns the unbroken run of days with an intake that ends today or yesterday, or null. */
 function getCurrentRun(intakes, { timeZone, now }) {

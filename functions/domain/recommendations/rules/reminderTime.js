@@ -1,6 +1,6 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { groupBy } from '../../collections.js';
 import { DAY_MS, formatDuration, getLocalTime, MINUTE_MS } from '../../time/index.js';
-import { formatInSentence } from '../../verdict/text/names.js';
 import { getScheduleChanges } from '../scheduleChanges.js';
 import { getSpacingConstraints, isSatisfied } from '../spacingConstraints.js';
 

@@ -43,12 +43,13 @@ describe('a major interaction', () => {
   });
 
   it.each([
-    [10, 50],
-    [1, 24],
-    [undefined, 168],
-  ])('with an unmodelled drug of half-life %s h lasts %s h', (halfLifeH, durationH) => {
+    [{ halfLifeH: 10 }, 50],
+    [{ halfLifeH: 1 }, 24],
+    [{ washoutH: 72 }, 72],
+    [{}, 168],
+  ])('with an unmodelled drug with %j lasts %s h', (fields, durationH) => {
     const catalog = buildFixtureCatalog({
-      ingredients: [buildIngredient({ id: 'drug-b', halfLifeH })],
+      ingredients: [buildIngredient({ id: 'drug-b', ...fields })],
       drugs: [buildDrug({ ingredientId: 'drug-b', covered: false })],
     });
     const severities = [durationH - 0.1, durationH, durationH + 0.1].map((elapsedH) =>

@@ -1,4 +1,4 @@
-import { getUnmodelledDurationH } from '../../curve/lookBack.js';
+import { UNKNOWN_DURATION_H } from '../../curve/lookBack.js';
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { findDailyExcess } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
@@ -33,7 +33,7 @@ export function checkInputs({ profile, dose, drug, exposures, isHistoryComplete 
  * because it can be another product with the dose's own ingredient.
  */
 export function checkOtherDrugs({ catalog, timeline, dose }) {
-  const activeDurationMs = getUnmodelledDurationH(null) * HOUR_MS;
+  const activeDurationMs = UNKNOWN_DURATION_H * HOUR_MS;
   return timeline.drugIds.flatMap((drugId) => {
     const drug = catalog.getDrug(drugId);
     if (drugId === dose.drugId || drug?.isReviewed) return [];

@@ -1,5 +1,6 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { formatAmount, formatNumber } from '../../input/index.js';
-import { formatInSentence, formatList } from './names.js';
+import { formatList } from './names.js';
 
 function describeClearance({ crClMlMin }, comparison) {
   const ownValue = formatNumber(crClMlMin, { maxDecimalCount: 1 });

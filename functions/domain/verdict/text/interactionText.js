@@ -1,4 +1,5 @@
-import { formatHours, formatInSentence } from './names.js';
+import { formatInSentence } from '../../catalog/index.js';
+import { formatHours } from './names.js';
 
 function describeActivity({ catalog, finding, name, otherName }) {
   const washoutH = catalog.getIngredient(finding.ingredientIds[1])?.washoutH;

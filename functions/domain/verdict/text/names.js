@@ -6,14 +6,10 @@ export function formatList(words) {
   return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
 }
 
-/** Lower-cases a name for use inside a sentence. 'St John’s wort' and 'NSAIDs' keep their case. */
-export function formatInSentence(name) {
-  return /[A-Z]/.test(name.slice(1)) ? name : name.toLowerCase();
-}
-
 /** Rounds down, so that a gap just short of a limit is never printed as equal to it. */
 export function formatHours(durationH) {
   const durationMs = Math.round(durationH * HOUR_MS);
+  if (durationMs < MINUTE_MS) return 'under 1 min';
   return formatDuration(durationMs - (durationMs % MINUTE_MS));
 }
 

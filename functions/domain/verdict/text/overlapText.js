@@ -1,5 +1,6 @@
+import { formatInSentence } from '../../catalog/index.js';
 import { formatUnitCount } from '../../input/index.js';
-import { formatHours, formatInSentence, formatList, getDrugName } from './names.js';
+import { formatHours, formatList, getDrugName } from './names.js';
 
 function describeDoubledDose({ finding, drug }) {
   const formatUnits = (unitCount) => (drug ? formatUnitCount({ drug, unitCount }) : unitCount);

@@ -1,4 +1,4 @@
-import { formatInSentence } from './names.js';
+import { formatInSentence } from '../../catalog/index.js';
 
 const ASK_PHARMACIST = 'Follow the package or your prescription, and ask a pharmacist if unsure.';
 
