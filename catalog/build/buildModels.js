@@ -1,6 +1,6 @@
 import { getSourceRef, listCitations } from './citations.js';
 import { deriveEffectiveLevel } from './deriveEffectiveLevel.js';
-import { deriveToxicLevel } from './deriveToxicLevel.js';
+import { deriveToxicLevel, hasNarrowMargin } from './deriveToxicLevel.js';
 import { getBioavailability } from './estimateVolumes.js';
 import { getAmountMg, getFraction, roundSignificant } from './figures.js';
 import { fitCurves } from './fitCurves.js';
@@ -12,11 +12,17 @@ function listSourceRefs(file, fit) {
   return [...new Set(citations.map(({ citation }) => getSourceRef(citation, file.labels)))];
 }
 
+/** A toxic level is measured after distribution, so the whole stated volume applies near it. */
+function selectFits(file) {
+  const fits = fitCurves(file);
+  return hasNarrowMargin(file, fits) ? fitCurves(file, { statedVolumeFraction: 1 }) : fits;
+}
+
 /** Derives one DrugModel for each release in an ingredient file's `kinetics`. */
 export function buildModels(file) {
   if (!file.kinetics) return [];
   const { analyte, smokerClearanceIncrease } = file.kinetics;
-  const fits = fitCurves(file);
+  const fits = selectFits(file);
   const bioavail = getBioavailability(file.kinetics);
   const { mecMgL, isMecDerived } = deriveEffectiveLevel(file, fits);
 

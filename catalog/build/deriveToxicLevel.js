@@ -12,7 +12,7 @@ function getRegimenPeakMgL(model, regimen) {
 }
 
 function getHighestLabelledPeakMgL(file, fits, renalScaling) {
-  const regimens = file.regimens.map((regimen) => resolveRegimen(regimen));
+  const regimens = (file.regimens ?? []).map((regimen) => resolveRegimen(regimen));
   const peaks = fits.flatMap((fit) =>
     regimens
       .filter((regimen) => regimen.release === fit.release)
@@ -21,18 +21,28 @@ function getHighestLabelledPeakMgL(file, fits, renalScaling) {
   return Math.max(...peaks);
 }
 
+function getToxicLevelMgL({ toxicLevel, molecularWeight }) {
+  return toxicLevel ? getConcentrationMgL(toxicLevel, 'low', molecularWeight) : null;
+}
+
+/** Tests whether a labelled regimen exceeds half of the toxic level. */
+export function hasNarrowMargin(file, fits) {
+  const mtcMgL = getToxicLevelMgL(file.kinetics) ?? Infinity;
+  return getHighestLabelledPeakMgL(file, fits, { renalAdjust: false }) > mtcMgL / 2;
+}
+
 /**
  * Returns `{ mtcMgL, renalAdjust, renalFraction? }` such that no labelled regimen is toxic. Only
  * the kidneys' share of `ke` is scaled where scaling all of it would make a renal dose toxic.
  * A level that a labelled regimen still exceeds is not used, and the dose limits decide.
  */
 export function deriveToxicLevel(file, fits) {
-  const { toxicLevel, renalExcretion, molecularWeight } = file.kinetics;
+  const { renalExcretion } = file.kinetics;
   const renalFraction = renalExcretion ? roundSignificant(getFraction(renalExcretion), 2) : 0;
   const renalAdjust = renalFraction >= MIN_RENAL_FRACTION;
-  if (!toxicLevel) return { mtcMgL: null, renalAdjust };
+  const mtcMgL = getToxicLevelMgL(file.kinetics);
+  if (mtcMgL === null) return { mtcMgL, renalAdjust };
 
-  const mtcMgL = getConcentrationMgL(toxicLevel, 'low', molecularWeight);
   const renalScaling = [{ renalAdjust }, { renalAdjust, renalFraction }].find(
     (scaling) => getHighestLabelledPeakMgL(file, fits, scaling) <= mtcMgL,
   );

@@ -40,18 +40,32 @@ function getWindowH(catalog, { model, amountMg }) {
   );
 }
 
-/** Lists the usual doses of an immediate drug whose window is not within 2-fold of the label's. */
-export function findImplausibleWindows(catalog, file) {
+/** Lists the regimens of `kind` whose single dose has a window not within 2-fold of the label's. */
+export function listWindowDeviations(catalog, file, kind) {
   if (file.effectType !== 'immediate') return [];
-  return listModelledRegimens(catalog, file, 'usual').flatMap((regimen) => {
-    const { effectDuration } = file.kinetics.models.find(
-      ({ release }) => release === regimen.release,
-    );
+  return listModelledRegimens(catalog, file, kind).flatMap((regimen) => {
+    const { description, release } = regimen;
+    const { effectDuration } = file.kinetics.models.find((model) => model.release === release);
     const [shortestH, longestH] = ['low', 'high'].map((bound) =>
       getDurationH(effectDuration, bound),
     );
     const windowH = getWindowH(catalog, regimen);
-    if (windowH >= shortestH / MAX_FOLD_ERROR && windowH <= longestH * MAX_FOLD_ERROR) return [];
-    return `${regimen.description} works for ${windowH.toFixed(1)} h, labelled ${shortestH}-${longestH} h`;
+    const isTooShort = windowH < shortestH / MAX_FOLD_ERROR;
+    if (!isTooShort && windowH <= longestH * MAX_FOLD_ERROR) return [];
+    const message = `${description} works for ${windowH.toFixed(1)} h, labelled ${shortestH}-${longestH} h`;
+    return { isTooShort, message };
   });
+}
+
+/**
+ * A label gives one duration for all doses, although each doubling adds a half-life. So the 2-fold
+ * bound must hold for the weakest of the lowest doses, and any other dose may only last longer.
+ */
+export function findImplausibleWindows(catalog, file) {
+  const lowestDeviations = listWindowDeviations(catalog, file, 'lowest');
+  const lowestCount = listModelledRegimens(catalog, file, 'lowest').length;
+  return [
+    ...(lowestDeviations.length === lowestCount ? lowestDeviations : []),
+    ...listWindowDeviations(catalog, file, 'usual').filter(({ isTooShort }) => isTooShort),
+  ].map(({ message }) => message);
 }

@@ -10,10 +10,13 @@ function getDoseVerdict(catalog, drug, doseMg) {
   return evaluateDose({ ...createReferencePatient(catalog), dose }).verdict;
 }
 
-/** The highest regimen may exceed the usual maximum, which is an overdose of severity `caution`. */
+/**
+ * Two cautions are expected: a regimen is simulated beyond the longest labelled course, and the
+ * highest one may exceed the usual maximum.
+ */
 function findOverdose({ patient, file, variant }) {
   return simulateRegimen(patient, variant)
-    .findings.filter(({ kind }) => kind === 'overdose')
+    .findings.filter(({ kind, rule }) => kind === 'overdose' && rule !== 'courseLength')
     .filter(({ ingredientIds }) => file.ingredientIds || ingredientIds.includes(file.id))
     .find(({ severity }) => severity === 'danger' || !variant.kinds.includes('highest'));
 }

@@ -45,21 +45,23 @@ const UNIT_GROUPS = [
 /** What may stand between a number and its unit: "25 ± 4.1 (SD)", "4 to 6", "10, 20 and 40". */
 const FILLER = '(?:[^a-z%]|to|and|or|about|sd|cv|range){0,60}?';
 
-/** How far before a number a table header can give its unit. */
+/** How far from a number in a table its header or footnote can be, in characters. */
 const HEADER_DISTANCE = 2000;
+const FOOTNOTE_DISTANCE = 700;
 
 function normalizeText(text) {
   return text
     .normalize('NFKC')
     .toLowerCase()
     .replace(/\s+/g, ' ')
+    .replace(/once (?:a|per) /g, '1 ')
     .replace(/(\d),(\d{3})(?!\d)/g, '$1$2')
     .replace(new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g'), (word) =>
       String(NUMBER_WORDS.indexOf(word)),
     );
 }
 
-/** A number's unit is the one that follows it. Without one, it is in a table header before it. */
+/** A number's unit is the one that follows it. Without one, it is in a table's header or footnote. */
 function hasUnit(text, numberMatch, unit) {
   const group = UNIT_GROUPS.find((units) => unit in units);
   if (!group) return true;
@@ -70,7 +72,7 @@ function hasUnit(text, numberMatch, unit) {
     .slice(index + digits.length)
     .match(`^${FILLER}(${getPattern(Object.values(group).join('|'))})`)?.[1];
   if (followingUnit) return new RegExp(`^(?:${group[unit]})$`).test(followingUnit);
-  const nearbyText = text.slice(Math.max(0, index - HEADER_DISTANCE), index + 60);
+  const nearbyText = text.slice(Math.max(0, index - HEADER_DISTANCE), index + FOOTNOTE_DISTANCE);
   return new RegExp(getPattern(group[unit])).test(nearbyText);
 }
 
