@@ -1,9 +1,8 @@
-import { groupBy } from '@dosewave/domain';
+import { buildLabelSource, groupBy } from '@dosewave/domain';
 import { buildDrugs } from './buildDrugs.js';
 import { buildIngredient, buildSideEffects } from './buildIngredient.js';
 import { buildInteractions } from './buildInteractions.js';
 import { buildModels } from './buildModels.js';
-import { buildLabelSource } from './citations.js';
 import { findReferenceErrors } from './findReferenceErrors.js';
 import { listContentFiles, readCatalogFiles } from './readCatalogFiles.js';
 

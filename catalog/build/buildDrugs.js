@@ -1,4 +1,4 @@
-import { formatAmount, formatNumber } from '@dosewave/domain';
+import { createDrugId, formatStrength } from '@dosewave/domain';
 import { buildLimits } from './buildLimits.js';
 
 /** The version of the method that derives models from the files. */
@@ -14,24 +14,6 @@ function normalizeStrength(strength) {
     amountsMg: [strength.amountMg],
     text: strength.text,
   };
-}
-
-function formatStrength(strengthsMg, displayUnit, unitVolumeMl) {
-  const massText =
-    strengthsMg.length === 1
-      ? formatAmount(strengthsMg[0], displayUnit)
-      : `${strengthsMg.map((strengthMg) => formatNumber(strengthMg)).join('/')} mg`;
-  if (!unitVolumeMl) return massText;
-  return unitVolumeMl === 1 ? `${massText}/mL` : `${massText}/${unitVolumeMl} mL`;
-}
-
-/** Stored intakes refer to these ids, so their format must never change. */
-function createDrugId({ groupId, strengthText, release, form }) {
-  const compactStrength = strengthText.replaceAll(',', '').replace(/(\d) (?=[a-z])/gi, '$1');
-  return [groupId, compactStrength, release === 'immediate' ? '' : release, form]
-    .join('-')
-    .toLowerCase()
-    .replace(/[^a-z0-9.]+/g, '-');
 }
 
 function buildDrug({ file, product, strength, ingredientFiles }) {

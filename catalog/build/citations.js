@@ -1,5 +1,3 @@
-const DAILYMED_LABEL_URL = 'https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=';
-
 /** Splits a citation into the label's set id or the table's id, and the section or row. */
 export function parseCitation(citation, labels) {
   const [key, ...locationParts] = citation.split('#');
@@ -22,9 +20,4 @@ export function listCitations(value, path = '') {
       listCitations(child, path ? `${path}.${key}` : key),
     ),
   ];
-}
-
-export function buildLabelSource({ setId, title, version, date }) {
-  const url = DAILYMED_LABEL_URL + setId;
-  return { id: setId, kind: 'label', title: `FDA label: ${title}`, url, version, date };
 }

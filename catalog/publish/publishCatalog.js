@@ -1,3 +1,4 @@
+import { applyLabelRevision } from '@dosewave/domain';
 import {
   publishSnapshot,
   readCatalogCollections,
@@ -12,6 +13,16 @@ const getOwnId = (record) => record.id;
 const withdrawDrug = (drug) => ({ ...drug, covered: false, isReviewed: false });
 
 /**
+ * A newer label version that the import found stays flagged until the files cite it. A source that
+ * the files do not cite stays for the imported or withdrawn drugs that link to it, without a flag.
+ */
+function mergeSource(stored, built) {
+  if (built) return applyLabelRevision(built, stored ?? built);
+  const { needsReview, citedVersion, ...source } = stored;
+  return { ...source, isCited: false };
+}
+
+/**
  * For each collection: its document ids, and `merge(stored, built)`, which returns the document
  * to keep or `undefined` to delete it. Either argument may be undefined.
  */
@@ -23,11 +34,7 @@ const COLLECTIONS = {
   interactions: { getId: getOwnId },
   sideEffects: { getId: (effect) => `${effect.ingredientId}_${effect.term}` },
   classes: { getId: getOwnId },
-  // A newer label version that the import found stays flagged until the files cite it.
-  sources: {
-    getId: getOwnId,
-    merge: (stored, built) => (!built || stored?.version > built.version ? stored : built),
-  },
+  sources: { getId: getOwnId, merge: mergeSource },
 };
 
 function listChanges({ name, storedRecords, builtRecords }) {

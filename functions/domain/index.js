@@ -13,3 +13,4 @@ export * from './alerts/index.js';
 export * from './recommendations/index.js';
 export * from './insights/index.js';
 export * from './inventory/index.js';
+export * from './labelImport/index.js';

@@ -31,6 +31,11 @@ export async function readCatalogCollections(firestore) {
   return Object.fromEntries(entries);
 }
 
+/** Returns the hash under which a result of `readCatalogCollections` is published. */
+export function getContentHash(content) {
+  return createHash('sha256').update(serializeRecord(content)).digest('hex');
+}
+
 /** Keeps the chunks of `previousHash`, which a phone may be downloading. */
 async function replaceChunks({ firestore, transaction, chunks, contentHash, previousHash }) {
   const collection = firestore.collection('catalogSnapshots');
@@ -50,7 +55,7 @@ async function replaceChunks({ firestore, transaction, chunks, contentHash, prev
  */
 export async function publishSnapshot({ firestore, lastContentUpdate }) {
   const content = await readCatalogCollections(firestore);
-  const contentHash = createHash('sha256').update(serializeRecord(content)).digest('hex');
+  const contentHash = getContentHash(content);
   const reference = firestore.doc('deviceInfo/current');
 
   return firestore.runTransaction(async (transaction) => {

@@ -23,11 +23,11 @@ function createLazyGetter(createValue) {
  * holds closures only, so `{ ...catalog, deviceInfo }` is a catalog that shares its indexes.
  */
 export function createCatalog(snapshot) {
-  const { deviceInfo, drugs, ingredients, classes } = snapshot;
+  const { deviceInfo, drugs, ingredients, classes, sources } = snapshot;
   const drugsById = indexById(drugs);
   const ingredientsById = indexById(ingredients);
   const classesById = indexById(classes);
-  const sourcesById = indexById(snapshot.sources);
+  const sourcesById = indexById(sources);
   const drugsByGroup = groupBy(drugs, (drug) => drug.groupId);
   const modelsByIngredient = groupBy(snapshot.drugModels, (model) => model.ingredientId);
   const sideEffectsByIngredient = groupBy(snapshot.sideEffects, (effect) => effect.ingredientId);
@@ -37,6 +37,7 @@ export function createCatalog(snapshot) {
     drugs,
     ingredients,
     classes,
+    sources,
     symptomTerms: [...new Set(snapshot.sideEffects.map((effect) => effect.term))].sort(),
     getDrug: (id) => drugsById.get(id) ?? null,
     getIngredient: (id) => ingredientsById.get(id) ?? null,
