@@ -345,6 +345,14 @@ service cloud.firestore {
       allow read: if true;
     }
 
+    match /labelImports/{id} {
+      allow read: if hasClaim('admin', true);
+    }
+
+    match /skippedLabels/{id} {
+      allow read: if hasClaim('admin', true);
+    }
+
     match /{collection}/{id} {
       allow read: if request.auth != null
         && collection in ['catalogSnapshots', 'ingredients', 'drugs', 'drugModels', 'interactions',

@@ -13,6 +13,7 @@ export const PORTS = {
   hub: 4400,
   smtp: 2525,
   panel: 4000,
+  labels: 4010,
   metro: 8081,
 };
 

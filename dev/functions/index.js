@@ -19,4 +19,7 @@ export const {
   copyUserToCareLinks,
   checkMissedDoses,
   resumeErasures,
+  importLabels,
+  startLabelImport,
+  advanceLabelImport,
 } = createFunctions({ region: REGION, ...createDevAdapters() });

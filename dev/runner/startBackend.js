@@ -1,11 +1,13 @@
 import { PORTS } from '../emulatorConfig.js';
+import { readRecords } from '../labelServer/readRecords.js';
+import { startLabelServer } from '../labelServer/startLabelServer.js';
 import { startPanel } from '../panel/startPanel.js';
 import { startSmtpServer } from '../startSmtpServer.js';
 import { checkPorts, checkPrograms } from './prerequisites.js';
 import { runCommand } from './processes.js';
 import { startEmulators } from './startEmulators.js';
 
-/** Starts the SMTP server, the panel and the emulators. Returns the result of `startEmulators`. */
+/** Starts the local servers and the emulators. Returns the result of `startEmulators`. */
 export async function startBackend({ host, signal }) {
   const { metro, ...backendPorts } = PORTS;
   checkPrograms();
@@ -13,6 +15,8 @@ export async function startBackend({ host, signal }) {
 
   console.log('Starting the Firebase emulators…');
   const { messages } = await startSmtpServer({ port: PORTS.smtp, signal });
+  const records = readRecords(process.env.LABEL_DIRECTORY);
+  await startLabelServer({ records, port: PORTS.labels, signal });
   await startPanel({ host, messages, signal });
   return startEmulators({ host, signal });
 }

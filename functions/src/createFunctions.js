@@ -19,6 +19,8 @@ import { copyUserToCareLinks } from './careLinks/copyUserToCareLinks.js';
 import { inviteHcp } from './careLinks/inviteHcp.js';
 import { markAlertsViewed } from './careLinks/markAlertsViewed.js';
 import { revokeCareLink } from './careLinks/revokeCareLink.js';
+import { advanceLabelImport } from './labelImport/advanceLabelImport.js';
+import { importLabels, startLabelImport } from './labelImport/importLabels.js';
 import { proposePlan } from './proposals/proposePlan.js';
 import { respondToProposal } from './proposals/respondToProposal.js';
 import { withdrawProposal } from './proposals/withdrawProposal.js';
@@ -29,7 +31,7 @@ const LONG_TIMEOUT = { timeoutSeconds: 540 };
 
 /**
  * Binds every handler to its trigger and to the adapters that the entry point hands in: `clock`,
- * `mailer` and `pushGateway`. `secrets` lists, by adapter name, the secrets that each one reads.
+ * `mailer`, `pushGateway` and `labelSource`. `secrets` lists the secrets that each adapter reads.
  */
 export function createFunctions({ region, secrets = {}, ...adapters }) {
   const context = createContext(initializeApp(), adapters);
@@ -72,6 +74,7 @@ export function createFunctions({ region, secrets = {}, ...adapters }) {
     proposePlan: createCallable(proposePlan),
     withdrawProposal: createCallable(withdrawProposal),
     respondToProposal: createCallable(respondToProposal),
+    startLabelImport: createCallable(startLabelImport),
 
     reconcileAlerts: Object.fromEntries(
       ['intakes', 'plans', 'profiles', 'symptoms'].map((collection) => [
@@ -90,7 +93,13 @@ export function createFunctions({ region, secrets = {}, ...adapters }) {
       { collection: 'users' },
       copyUserToCareLinks,
     ),
+    advanceLabelImport: createTrigger(
+      onDocumentWritten,
+      { collection: 'labelImports', ...LONG_TIMEOUT, secrets: secrets.labelSource ?? [] },
+      advanceLabelImport,
+    ),
 
+    importLabels: createSchedule('every monday 04:00', importLabels),
     checkMissedDoses: createSchedule('every 1 minutes', checkMissedDoses),
     resumeErasures: createSchedule('every 15 minutes', resumeErasures),
   };

@@ -81,6 +81,10 @@ const EXPECTED_ACCESS = {
   sideEffects: SIGNED_IN_READ,
   classes: SIGNED_IN_READ,
   sources: SIGNED_IN_READ,
+  labelImports: { admin: READ },
+  'labelImports/1/stagedDrugs': {},
+  'labelImports/1/stagedSources': {},
+  skippedLabels: { admin: READ },
 };
 
 const DOCUMENTS = {
