@@ -48,6 +48,7 @@ describe('the catalog', () => {
 
 describe('search', () => {
   it.each([
+    ['a', 'acetaminophen-325mg-tablet'],
     ['tylenol', 'acetaminophen-325mg-tablet'],
     ['paracetamol', 'acetaminophen-325mg-tablet'],
     ['ibuprofin', 'ibuprofen-200mg-tablet'],

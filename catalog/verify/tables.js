@@ -53,13 +53,22 @@ const TABLES = {
   },
 };
 
-/** Returns a Map from the id of each table found in `directories` to its `[{ name, cells }]`. */
+/**
+ * Returns a Map from the id of each table found in `directories` to its `[{ name, cells, text }]`.
+ * `text` holds the row's footnotes, which only Schulz's table has.
+ */
 export function readTables(directories) {
+  const footnotes = readCsv(directories, 'publications/schulz2020_annotations.csv') ?? [];
+  const footnotesById = new Map(footnotes.map(({ id, text }) => [id, text]));
+  const getFootnoteText = (row) =>
+    (row.annotation_ids?.match(/\d+/g) ?? []).map((id) => footnotesById.get(id)).join(' ');
+
   const entries = Object.entries(TABLES).map(([id, { fileName, getRowName, getCells }]) => [
     id,
     readCsv(directories, `publications/${fileName}`)?.map((row) => ({
       name: getRowName(row),
       cells: getCells?.(row) ?? {},
+      text: getFootnoteText(row),
     })),
   ]);
   return new Map(entries.filter(([, rows]) => rows));
@@ -67,7 +76,7 @@ export function readTables(directories) {
 
 /** Tests whether the row's cell for `fieldName` holds each number of `figure`, in its unit. */
 export function isFigureInRow({ figure, fieldName, row }) {
-  const [text = '', unit] = row.cells[fieldName] ?? [];
+  const [text, unit] = row.cells[fieldName];
   const numbers = (text.replace(/\^\{.*?\}/g, ' ').match(/\d*\.?\d+/g) ?? []).map(Number);
   const values = [figure.value ?? figure.low, figure.value ?? figure.high];
   return unit === figure.unit && values.every((value) => numbers.includes(value));

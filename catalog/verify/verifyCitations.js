@@ -14,7 +14,7 @@ function findCitationError({ filePath, path, citation, location, figure }, parts
 
   const fieldName = path.split('.').at(-1);
   const holdsFigure = (part) =>
-    part.cells
+    part.cells?.[fieldName]
       ? isFigureInRow({ figure, fieldName, row: part })
       : isFigurePrinted(figure, part.text);
   if (!figure || citedParts.some(holdsFigure)) return null;

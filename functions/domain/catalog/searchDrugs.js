@@ -49,7 +49,10 @@ function findProducts(catalog, words) {
 }
 
 function createCandidates({ result, drugs }, strengths) {
-  const isWholeWordMatch = result.queryTerms.every((word) => result.terms.includes(word));
+  // A one-letter query is the start of a name, even if it is a word in another ("Cyclosporine A").
+  const isWholeWordMatch =
+    result.queryTerms.join('').length > 1 &&
+    result.queryTerms.every((word) => result.terms.includes(word));
   const isGenericNameMatch = Object.values(result.match).some((fields) => fields.includes('name'));
   return drugs.map((drug) => ({
     drug,
