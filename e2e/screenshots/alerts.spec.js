@@ -41,6 +41,9 @@ test('Recommendations and symptoms', async ({ page }) => {
   await captureScreen(page, 'symptom');
   await enterText(page, 'Search symptoms', 'pain');
   await captureScreen(page, 'symptom-search');
+  await pressButton(page, 'Chest pain');
+  await expect(page.getByText(/This can be serious/)).toBeVisible();
+  await captureScreen(page, 'symptom-urgent');
 
   await openScreen(page, '/recommendations', 'See new times');
   await captureScreen(page, 'recommendations', { height: 1100 });

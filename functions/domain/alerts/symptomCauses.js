@@ -3,6 +3,10 @@ import { getUniqueValues } from '../collections.js';
 import { getActivityReason } from '../curve/activity.js';
 import { indexPatient } from '../verdict/evaluateDose.js';
 import { formatList } from '../verdict/text/names.js';
+import { isUrgentSymptom, URGENT_SYMPTOM_ADVICE } from './urgentSymptoms.js';
+
+const USUAL_ADVICE =
+  'Tell your prescriber or pharmacist if it lasts or gets worse. If it is severe, get medical help now.';
 
 function matchSymptom({ catalog, profile, timeline }, { term, at }) {
   return timeline.ingredients.flatMap((ingredient) => {
@@ -37,16 +41,17 @@ export function getSymptomCauses(patient, symptom) {
   const matches = matchSymptom(patient, symptom);
   if (matches.length === 0) return [];
   const names = matches.map(({ name, frequency }) => `${formatInSentence(name)} (${frequency})`);
+  const isCommon = matches.every(({ frequency }) => frequency === 'common');
+  const isUrgent = isUrgentSymptom(symptom.term);
   return [
     {
       idParts: ['symptom', symptom.id],
       at: symptom.at,
       kind: 'sideEffect',
-      severity: matches.every(({ frequency }) => frequency === 'common') ? 'info' : 'caution',
+      severity: isCommon && !isUrgent ? 'info' : 'caution',
       title: `${symptom.term} may be a side effect`,
       message: `It is listed for ${formatList(names)}. It can also have other causes.`,
-      advice:
-        'Tell your prescriber or pharmacist if it lasts or gets worse. If it is severe, get medical help now.',
+      advice: isUrgent ? URGENT_SYMPTOM_ADVICE : USUAL_ADVICE,
       drugIds: getUniqueValues(matches.map(({ drugId }) => drugId)),
       sourceRefs: matches
         .map(({ ingredientId }) => patient.catalog.getIngredient(ingredientId).sourceRef)

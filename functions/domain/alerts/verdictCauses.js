@@ -9,8 +9,9 @@ import { getDosesNear } from '../verdict/totals.js';
 
 const ALERT_KINDS = ['overdose', 'interaction', 'contraindication'];
 
-/** All overdose findings of an ingredient share an alert; each label condition has its own. */
+/** All overdose findings of a dose share an alert; each label condition has its own. */
 function getTopic({ kind, rule, conditionIndex = '', ingredientIds }) {
+  if (kind === 'overdose') return kind;
   const name = kind === 'contraindication' ? `${rule}${conditionIndex}` : kind;
   return [name, ...[...ingredientIds].sort()].join('_');
 }
@@ -64,8 +65,11 @@ export function getVerdictCauses(context) {
     const [finding] = findings;
     const { catalog, dose } = context;
     const { title, message, advice } = describeFinding({ catalog, finding, isTaken: true });
+    const originIds = findings
+      .filter(({ severity }) => severity === finding.severity)
+      .flatMap((worstFinding) => getOriginIds(context, worstFinding));
     return {
-      idParts: [topic, finding.severity, ...getUniqueValues(getOriginIds(context, finding)).sort()],
+      idParts: [topic, finding.severity, ...getUniqueValues(originIds).sort()],
       at: dose.at,
       kind: finding.kind,
       severity: finding.severity,

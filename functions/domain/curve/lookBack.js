@@ -20,6 +20,12 @@ export function findModel({ catalog, profile, drug, ingredientId }) {
   return profile && drug.covered ? catalog.getModel(ingredientId, drug.release) : null;
 }
 
+/** Returns the period of a weekly product, or of a prescription product's longest course, else 0. */
+function getLimitPeriodDays(drug) {
+  if (drug?.frequency === 'weekly') return 7;
+  return drug?.isOverTheCounter ? 0 : (drug?.limits?.maxUseDays ?? 0);
+}
+
 /** Returns how long after a dose of the drug it can still change a curve or a verdict. */
 export function getLookBackMs({ catalog, profile, drugId }) {
   const drug = catalog.getDrug(drugId);
@@ -31,6 +37,7 @@ export function getLookBackMs({ catalog, profile, drugId }) {
       : getUnmodelledDurationH(ingredient);
     return [eliminationH, ingredient.washoutH ?? 0];
   });
-  const courseH = drug?.isOverTheCounter ? 0 : 2 * (drug?.limits?.maxUseDays ?? 0) * 24;
-  return Math.ceil(Math.max(MIN_LOOK_BACK_H, courseH, ...durationsH) * HOUR_MS);
+  return Math.ceil(
+    Math.max(MIN_LOOK_BACK_H, 2 * 24 * getLimitPeriodDays(drug), ...durationsH) * HOUR_MS,
+  );
 }

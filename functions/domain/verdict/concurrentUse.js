@@ -7,7 +7,7 @@ function containsIngredient(drug, ingredient) {
 }
 
 /**
- * Returns the doses and scheduled plan periods of another ingredient. Two ingredients of one
+ * Returns the doses and plan periods of another ingredient. Two ingredients of one
  * product never interact, so a product that combines the same pair as the dose is left out.
  */
 export function getOtherUse(context, exposure, ingredient) {
@@ -17,9 +17,7 @@ export function getOtherUse(context, exposure, ingredient) {
   return {
     ingredient,
     getDoses: () => context.getOtherDoses(ingredient).filter(isSeparateProduct),
-    planPeriods: context
-      .getPlanPeriods(ingredient)
-      .filter((period) => period.isScheduled && isSeparateProduct(period)),
+    planPeriods: context.getPlanPeriods(ingredient).filter(isSeparateProduct),
   };
 }
 
@@ -41,7 +39,8 @@ function findLaterUse({ profile }, exposure, { doses, planPeriods }) {
  */
 export function findConcurrentUse(context, exposure, { ingredient, getDoses, planPeriods }) {
   const { dose } = exposure;
-  const currentPeriods = planPeriods.filter((period) => containsInstant(period, dose.at));
+  const scheduledPeriods = planPeriods.filter(({ isScheduled }) => isScheduled);
+  const currentPeriods = scheduledPeriods.filter((period) => containsInstant(period, dose.at));
   if (currentPeriods.length > 0) {
     return { activityReason: 'plan', drugIds: getDrugIds([dose, ...currentPeriods]) };
   }
@@ -49,7 +48,17 @@ export function findConcurrentUse(context, exposure, { ingredient, getDoses, pla
   const doses = getDoses();
   const { profile } = context;
   const activityReason = getActivityReason({ ingredient, profile, doses, at: dose.at });
-  if (!activityReason) return findLaterUse(context, exposure, { doses, planPeriods });
+  if (!activityReason)
+    return findLaterUse(context, exposure, { doses, planPeriods: scheduledPeriods });
   const latestDose = doses.filter(({ at }) => at <= dose.at).at(-1);
   return { activityReason, drugIds: getDrugIds([dose, latestDose]) };
+}
+
+/** Returns `{ activityReason, drugIds }` if the other ingredient has a current as-needed plan. */
+export function findAsNeededUse({ dose }, { planPeriods }) {
+  const periods = planPeriods.filter(
+    (period) => !period.isScheduled && containsInstant(period, dose.at),
+  );
+  if (periods.length === 0) return null;
+  return { activityReason: 'asNeeded', drugIds: getDrugIds([dose, ...periods]) };
 }

@@ -6,6 +6,7 @@ import {
   getSources,
 } from '@dosewave/domain';
 import { SEVERITY_LABELS } from '../../components/ui/index.js';
+import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 
@@ -15,6 +16,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat.js';
  */
 export function useAlertSummary(alert) {
   const catalog = useCatalog();
+  const { isReadOnly } = usePatientSource();
   const { timeZone, formatTime } = useTimeFormat();
   const formatInstant = (at) =>
     `${formatDate(getLocalDate(at, timeZone), 'ddd D MMM YYYY')}, ${formatTime(at)}`;
@@ -43,7 +45,7 @@ export function useAlertSummary(alert) {
     severity,
     headline: `${SEVERITY_LABELS[severity]}: ${title}`,
     messages: [alert.message, ...furtherMessages],
-    advice: resolvedAt ? null : advice,
+    advice: resolvedAt ? null : `${isReadOnly ? 'Advice to the patient: ' : ''}${advice}`,
     facts,
     sources: getSources(catalog, alert.sourceRefs),
   };

@@ -1,24 +1,22 @@
-import { HOUR_MS, INPUT_LIMITS } from '@dosewave/domain';
+import { INPUT_LIMITS, URGENT_SYMPTOM_ADVICE } from '@dosewave/domain';
 import { useState } from 'react';
 import {
   Banner,
   BottomSheet,
+  Button,
   Chip,
   Row,
   SearchField,
   SegmentedControl,
   Text,
 } from '../../components/ui/index.js';
-import { useClient, useServices } from '../../contexts/ClientContext.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useServices } from '../../contexts/ClientContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { capitalize } from '../../utils/capitalize.js';
-import { playSuccessHaptic } from '../../utils/haptics.js';
 import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
-import { showToast } from '../../utils/toast.js';
-import { deleteSymptom, logSymptom } from './symptoms.api.js';
 import { getSuggestedTerms, searchTerms } from './symptomTerms.js';
+import { useSymptomLogging } from './useSymptomLogging.js';
 
 const START_OPTIONS = [
   { value: 0, label: 'Now' },
@@ -28,7 +26,6 @@ const START_OPTIONS = [
 
 /** Logs a symptom with one tap on its name. Mount it to open it. */
 export function SymptomSheet({ onClose }) {
-  const client = useClient();
   const { clock } = useServices();
   const catalog = useCatalog();
   const intakes = usePatient((patient) => patient.intakes);
@@ -43,16 +40,16 @@ export function SymptomSheet({ onClose }) {
     ? searchTerms({ catalog, query })
     : { terms: suggestedTerms };
 
-  const logging = useAsyncAction(async (term) => {
-    const symptom = await logSymptom(client, { term, at: clock.getNow() - elapsedH * HOUR_MS });
-    const undoLog = () =>
-      deleteSymptom(client, symptom).catch(() =>
-        showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE }),
-      );
-    onClose();
-    playSuccessHaptic();
-    showToast({ message: `${term} logged`, action: { label: 'Undo', onPress: undoLog } });
-  });
+  const logging = useSymptomLogging({ elapsedH, onClose });
+
+  if (logging.urgentSymptom) {
+    const doneButton = <Button label="I have read this" onPress={logging.closeAdvice} />;
+    return (
+      <BottomSheet title="Symptom logged" footer={doneButton} onClose={logging.closeAdvice}>
+        <Banner tone="danger" title={logging.urgentSymptom.term} message={URGENT_SYMPTOM_ADVICE} />
+      </BottomSheet>
+    );
+  }
 
   return (
     <BottomSheet title="Log a symptom" onClose={onClose}>

@@ -36,6 +36,15 @@ describe('verdict alerts', () => {
     ]);
   });
 
+  it('gives an overdose of both ingredients of a combination one alert', () => {
+    const drug = buildDrug({
+      ingredients: ['drug-a', 'drug-d'].map((ingredientId) => ({ ingredientId, amountMg: 400 })),
+    });
+    const intakes = [buildEarlierIntake(1, { drugId: drug.id, doseMg: 1600 })];
+    const alerts = derive({ catalog: buildFixtureCatalog({ drugs: [drug] }), intakes });
+    expect(alerts.map(({ findings }) => findings.length)).toEqual([2]);
+  });
+
   it('gives two interacting doses in the same minute one alert', () => {
     const intakes = [DRUG_A, DRUG_B].map((drugId) => buildEarlierIntake(0, { drugId }));
     expect(getKinds(derive({ intakes }))).toEqual(['interaction']);
@@ -176,6 +185,19 @@ describe('side-effect alerts', () => {
     ingredients: ['drug-a', 'drug-b', 'drug-d'].map((id) =>
       buildIngredient({ id, classIds: ['sedative'] }),
     ),
+  });
+
+  it('never play down an urgent symptom, even a common one', () => {
+    const alerts = derive({
+      catalog: buildFixtureCatalog({
+        sideEffects: [{ ingredientId: 'drug-a', term: 'Chest pain', frequency: 'common' }],
+      }),
+      intakes: [buildEarlierIntake(1)],
+      symptoms: [{ id: 's1', term: 'Chest pain', at: NOW }],
+    });
+    expect(alerts).toMatchObject([
+      { severity: 'caution', advice: expect.stringContaining('emergency number') },
+    ]);
   });
 
   it('report an effect that active drugs add up to', () => {

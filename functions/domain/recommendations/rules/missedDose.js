@@ -4,7 +4,7 @@ import { getAgendaDoses } from '../../plans/index.js';
 import { DAY_MS, getLocalDate } from '../../time/index.js';
 import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
 
-const DEFAULT_ADVICE = 'If you missed it, ask your pharmacist what to do.';
+const DEFAULT_ADVICE = 'Dosewave has no label advice on a missed dose, so ask your pharmacist.';
 
 /** An ingredient's advice does not carry over to a combination, which has its own label. */
 function getLabelAdvice(catalog, { ingredients }) {

@@ -1,7 +1,9 @@
+import { buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
 import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import {
   buildCatalogWithLimits,
   buildEarlierIntake,
+  buildFixtureCatalog,
   getSeveritiesByRule,
   NOW,
 } from '../../../../test/factories/simulation.js';
@@ -52,6 +54,25 @@ describe('a child’s dose', () => {
       }),
     ).toEqual({ noChildLimit: 'caution' });
   });
+
+  it.each([
+    ['none', 'caution'],
+    ['severe', 'danger'],
+  ])(
+    'within its limits but over the adult model’s mtc, with hepatic impairment %s, is a %s',
+    (hepatic, severity) => {
+      expect(
+        getSeveritiesByRule({
+          catalog: buildFixtureCatalog({
+            ingredients: [buildIngredient({ limits: { paediatric: [band] } })],
+            drugModels: [buildModel({ mtcMgL: 8 })],
+          }),
+          profile: buildProfile({ birthDate: '2022-01-01', weightKg: 14, hepatic }),
+          dose: { doseMg: 140 },
+        }),
+      ).toEqual({ toxicPeak: severity });
+    },
+  );
 
   it('is limited per kg over 24 h', () => {
     const profile = buildProfile({ birthDate: '2022-01-01', weightKg: 14 });

@@ -66,7 +66,7 @@ describe('a major interaction', () => {
     ['past its endDate', { endDate: '2027-01-11' }, {}],
     ['stopped', { status: 'ended', endReason: 'stopped', validUntil: NOW - 1 }, {}],
     ['proposed', { status: 'proposed', validFrom: null }, {}],
-    ['as needed', { recurrence: { type: 'asNeeded' }, timesOfDay: [] }, {}],
+    ['as needed', { recurrence: { type: 'asNeeded' }, timesOfDay: [] }, { interaction: 'caution' }],
   ])('is judged for a plan that is %s', (_, fields, expected) => {
     expect(getSeveritiesByRule({ plans: [buildPlan({ drugId: DRUG_B, ...fields })] })).toEqual(
       expected,

@@ -50,6 +50,22 @@ describe('a weekly product', () => {
     expect(simulateDose(input).verdict).toBe(expectedVerdict);
   });
 
+  it.each([
+    [[3, 6], { weeklyFrequency: 'danger' }],
+    [[4, 8], { weeklyFrequency: 'danger' }],
+    [[7, 10], {}],
+  ])('whose label allows 72 h, with doses %j days earlier, gives %j', (elapsedDays, expected) => {
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits(
+          { maxWeeklyMg: 400, minIntervalH: 72 },
+          { frequency: 'weekly' },
+        ),
+        intakes: elapsedDays.map((dayCount) => buildEarlierIntake(24 * dayCount)),
+      }),
+    ).toEqual(expected);
+  });
+
   const mondayPlan = buildPlan({ recurrence: { type: 'weekly', weekdays: [1] } });
 
   it('may be divided by its plan', () => {

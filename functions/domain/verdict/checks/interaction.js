@@ -1,6 +1,6 @@
 import { findInteractions } from '../../catalog/index.js';
 import { HOUR_MS } from '../../time/index.js';
-import { findConcurrentUse, getOtherUse } from '../concurrentUse.js';
+import { findAsNeededUse, findConcurrentUse, getOtherUse } from '../concurrentUse.js';
 import { findDailyExcess } from '../dailyExcess.js';
 import { createFinding, getDrugIds } from '../findings.js';
 import { exceedsLimit } from '../totals.js';
@@ -24,7 +24,8 @@ function getUseAboveThreshold(context, { ingredient, getDoses, planPeriods }, th
     const { amountMg } = drug.ingredients.find(
       ({ ingredientId }) => ingredientId === ingredient.id,
     );
-    return exceedsLimit(unitCount * plan.timesOfDay.length * (amountMg ?? Infinity), thresholdMg);
+    const doseCount = Math.max(1, plan.timesOfDay.length);
+    return exceedsLimit(unitCount * doseCount * (amountMg ?? Infinity), thresholdMg);
   });
   return { ingredient, getDoses: () => highDoses, planPeriods: highPlanPeriods };
 }
@@ -65,7 +66,6 @@ function checkInteraction(pair) {
   const shortGap = findShortGap(pair);
   if (interaction.spacingOnly && !shortGap) return [];
   const concurrentUse = findConcurrentUse(context, exposure, otherUse);
-  if (!concurrentUse && !shortGap) return [];
 
   const severity = FINDING_SEVERITIES[interaction.severity];
   const { summary, mechanism, advice, sourceRefs } = interaction;
@@ -77,9 +77,16 @@ function checkInteraction(pair) {
     advice,
     sourceRefs,
   });
-  if (!shortGap) return [{ ...finding, ...concurrentUse, rule: 'interaction', severity }];
-  const spacingSeverity = concurrentUse && severity === 'danger' ? 'danger' : 'caution';
-  return [{ ...finding, ...shortGap, rule: 'spacing', severity: spacingSeverity }];
+  if (shortGap) {
+    const spacingSeverity = concurrentUse && severity === 'danger' ? 'danger' : 'caution';
+    return [{ ...finding, ...shortGap, rule: 'spacing', severity: spacingSeverity }];
+  }
+  if (concurrentUse) return [{ ...finding, ...concurrentUse, rule: 'interaction', severity }];
+  // A rescue drug such as nitroglycerin can be needed at any moment.
+  const asNeededUse = severity === 'danger' && findAsNeededUse(exposure, otherUse);
+  return asNeededUse
+    ? [{ ...finding, ...asNeededUse, rule: 'interaction', severity: 'caution' }]
+    : [];
 }
 
 function getOtherIngredients({ timeline }, exposure) {

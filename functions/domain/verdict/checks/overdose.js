@@ -1,10 +1,17 @@
+import { getEliminationRate } from '../../curve/eliminationRate.js';
 import { getPeak, HORIZON_MS, sampleIngredient } from '../../curve/samples.js';
 import { HOUR_MS } from '../../time/index.js';
 import { findDailyExcess, isAllowedCatchUp } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
-import { getLimitScopes } from '../limitScopes.js';
+import { getLimitScopes, isChild } from '../limitScopes.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
-import { checkWeeklyPlanAmount, checkWeeklyRepeat, checkWeeklyTotal } from './weekly.js';
+import { checkChildCoverage } from './unchecked.js';
+import {
+  checkWeeklyFrequency,
+  checkWeeklyPlanAmount,
+  checkWeeklyRepeat,
+  checkWeeklyTotal,
+} from './weekly.js';
 
 const USUAL_LIMIT_DANGER_FACTOR = 2;
 
@@ -54,6 +61,7 @@ export function checkDoseLimits(context, exposure) {
   const scopes = getLimitScopes(context, exposure);
   const findings = [
     checkWeeklyRepeat(context, exposure),
+    checkWeeklyFrequency(exposure),
     ...scopes.flatMap((scope) => [
       checkDailyTotal(context, scope) ?? checkUsualTotal(context, scope),
       checkSingleDose(context, scope),
@@ -64,8 +72,18 @@ export function checkDoseLimits(context, exposure) {
   return findings.length > 0 ? findings : checkUsualSingleDose(context, scopes);
 }
 
+/** Models describe adults, so for a child with normal elimination the label's limits decide. */
+function getPeakSeverity(context, exposure, model) {
+  const hasChildLimits =
+    isChild(context, exposure) && checkChildCoverage(context, exposure).length === 0;
+  return hasChildLimits && getEliminationRate(model, context.profile) >= model.ke
+    ? 'caution'
+    : 'danger';
+}
+
 /** Compares the highest level in the 48 h after the dose with the toxic level. */
-export function checkPeak({ profile }, exposure) {
+export function checkPeak(context, exposure) {
+  const { profile } = context;
   const { dose, takenDoses, assumedDoses } = exposure;
   const doses = [...assumedDoses, ...takenDoses];
   const model = dose.model ?? doses.find((other) => other.model !== null)?.model;
@@ -78,7 +96,7 @@ export function checkPeak({ profile }, exposure) {
     createFinding(exposure, {
       kind: 'overdose',
       rule: 'toxicPeak',
-      severity: 'danger',
+      severity: getPeakSeverity(context, exposure, model),
       peakMgL: peak.concentrationMgL,
       mtcMgL: model.mtcMgL,
       sourceRefs: model.sourceRefs,

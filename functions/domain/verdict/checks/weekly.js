@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { createFinding } from '../findings.js';
 import { getScheduledDoses, isPlannedAmount } from '../schedule.js';
-import { getDosesNear, getHighestTotalMg } from '../totals.js';
+import { getDosesNear, getHighestTotalMg, getRollingWindows } from '../totals.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
 
 /** Shorter than a week, so that a weekly dose can move by up to two days. */
@@ -10,6 +10,7 @@ export const WEEKLY_WINDOW_MS = 5 * DAY_MS;
 /** A weekly dose can be divided over less than two days. */
 const DIVIDED_WEEKLY_DOSE_MS = 2 * DAY_MS;
 const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
+const TIME_OF_DAY_TOLERANCE_MS = 16 * HOUR_MS;
 
 /** Returns the shortest time between two weekly doses: the label's if it gives days, else 5 days. */
 function getWeeklyWindowMs({ ingredient, dose }) {
@@ -69,6 +70,35 @@ export function checkWeeklyPlanAmount({ timeline }, exposure) {
     severity: 'danger',
     totalMg: window.totalMg,
     limitMg,
+    sourceRefs: [dose.drug.sourceRef],
+  });
+}
+
+function countDosingTimes({ doses }) {
+  return doses.filter(
+    ({ at }, index) => index === 0 || at - doses[index - 1].at >= SINGLE_DOSE_WINDOW_MS,
+  ).length;
+}
+
+/**
+ * A label's short interval allows for one late dose, not for a faster schedule: of three doses, two
+ * must still be about a week apart.
+ */
+export function checkWeeklyFrequency(exposure) {
+  const { dose, takenDoses } = exposure;
+  const intervalMs = getWeeklyWindowMs(exposure);
+  if (dose.drug.frequency !== 'weekly' || intervalMs === WEEKLY_WINDOW_MS) return null;
+  const durationMs = intervalMs + SHORTEST_WEEK_MS - TIME_OF_DAY_TOLERANCE_MS;
+  const doseCount = Math.max(
+    ...getRollingWindows({ doses: takenDoses, at: dose.at, durationMs }).map(countDosingTimes),
+  );
+  if (doseCount < 3) return null;
+  return createFinding(exposure, {
+    kind: 'overdose',
+    rule: 'weeklyFrequency',
+    severity: 'danger',
+    doseCount,
+    dayCount: Math.ceil(durationMs / DAY_MS),
     sourceRefs: [dose.drug.sourceRef],
   });
 }

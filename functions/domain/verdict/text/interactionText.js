@@ -4,6 +4,8 @@ import { formatHours } from './names.js';
 function describeActivity({ catalog, finding, name, otherName }) {
   const washoutH = catalog.getIngredient(finding.ingredientIds[1])?.washoutH;
   if (finding.activityReason === 'plan') return `${otherName} is on your plan.`;
+  if (finding.activityReason === 'asNeeded')
+    return `${otherName} is on your plan, to take as needed.`;
   if (finding.activityReason === 'later') {
     return `${name} is still acting when ${formatInSentence(otherName)} follows.`;
   }

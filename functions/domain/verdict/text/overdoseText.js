@@ -94,6 +94,11 @@ export const OVERDOSE_DESCRIBERS = {
     message: `${subject.name} is taken once a week. This puts two doses ${formatHours(subject.finding.gapH)} apart.`,
     advice: getAdvice(subject),
   }),
+  weeklyFrequency: (subject) => ({
+    title: 'A weekly medicine, taken too often',
+    message: `${subject.name} is taken once a week. This makes ${subject.finding.doseCount} doses within ${subject.finding.dayCount} days.`,
+    advice: getAdvice(subject),
+  }),
   courseLength: ({ finding, drugNames }) => ({
     title: 'Longer than the label allows',
     message: `${drugNames[0]} is meant for ${finding.maxUseDays} days at most. This ${finding.isPlan ? 'plan' : 'dose'} goes beyond that.`,

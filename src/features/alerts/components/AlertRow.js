@@ -9,6 +9,11 @@ function getStatusLabel({ resolvedAt, acknowledged }) {
   return acknowledged ? 'Acknowledged' : null;
 }
 
+/** A zero-width space lets a combination's name wrap between its ingredients, not inside one. */
+function allowBreakAfterSlash(text) {
+  return text.replace(/\/(?=[a-z]{3})/g, '/\u200B');
+}
+
 export function AlertRow({ alert, onPress }) {
   const catalog = useCatalog();
   const { formatDayTime } = useTimeFormat();
@@ -27,7 +32,7 @@ export function AlertRow({ alert, onPress }) {
       icon={TONE_ICONS[severity]}
       iconColor={color}
       title={title}
-      subtitle={subtitle}
+      subtitle={allowBreakAfterSlash(subtitle)}
       aria-label={[`${SEVERITY_LABELS[severity]}: ${title}`, subtitle, ...details].join('. ')}
       onPress={onPress}
     >

@@ -41,6 +41,13 @@ it('logs an unlisted symptom in the user’s own words', async () => {
   expect(server.listDocuments('symptoms')).toMatchObject([{ term: 'Cold feet' }]);
 });
 
+it('urges medical help for chest pain, although no active drug lists it', async () => {
+  await openSheet();
+  await enterText('Search symptoms', 'chest pain');
+  await pressButton('Log “chest pain”');
+  expect(await screen.findByRole('alert')).toHaveTextContent(/Get medical help now/);
+});
+
 it('deletes the symptom on Undo', async () => {
   const { server } = await openSheet();
   await pressButton('Nausea');
