@@ -19,6 +19,7 @@ const isBrowser = Platform.OS === 'web';
 /** Stand-ins for what only a phone has. */
 function createBrowserFakes() {
   return {
+    applicationIds: { iosBundleId: 'test.dosewave', androidPackageName: 'test.dosewave' },
     authPersistence: browserLocalPersistence,
     dateTimePicker: fakeDateTimePicker,
     notifications: createBrowserNotifications({ clock }),

@@ -13,6 +13,11 @@ import { pushGateway } from './pushGateway.js';
 import { createSecureStorage } from './secureStorage.js';
 import { createSharing } from './sharing.js';
 
+function getApplicationIds() {
+  const { ios, android } = Constants.expoConfig;
+  return { iosBundleId: ios.bundleIdentifier, androidPackageName: android.package };
+}
+
 /**
  * Returns the adapters through which the app reaches Firebase and the phone. An entry point
  * replaces a service by passing it under the same name.
@@ -25,17 +30,13 @@ export function createServices({
   firebaseConfig,
   region,
   emulators,
+  applicationIds = getApplicationIds(),
   secureStorage = createSecureStorage(AsyncStorage),
   authPersistence = getReactNativePersistence(secureStorage),
   notifications = createNotifications({ clock }),
   sharing = createSharing(),
   ...overrides
 }) {
-  const applicationIds = {
-    iosBundleId: Constants.expoConfig.ios?.bundleIdentifier,
-    androidPackageName: Constants.expoConfig.android?.package,
-  };
-
   return {
     ...createFirebaseServices({
       firebaseConfig,

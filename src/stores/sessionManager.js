@@ -1,9 +1,9 @@
 import isEqual from 'fast-deep-equal';
 
-import { CACHE_NAME_PREFIX } from '../sync/cacheStorage.js';
 import { EMPTY_PATIENT_STATE } from '../sync/patientState.js';
 import { parseValue, serializeValue } from '../sync/storedValues.js';
-import { eraseUserStorage, openUserStorage, removeUserValues } from '../sync/userStorage.js';
+import { clearUserStorage, eraseUserStorage, openUserStorage } from '../sync/userStorage.js';
+import { QUEUE_NAME_PREFIX } from '../sync/writeQueue.js';
 import { openUserSession } from './userSession.js';
 
 /** The last signed-in account, so that a cold start does not wait for Firebase Authentication. */
@@ -106,14 +106,14 @@ export function createSessionManager({ services, stores, preferences, onAccountD
       await storeAccount(account);
     },
 
-    /** Removes the cached records. Pending writes stay, and are sent at the next sign-in. */
+    /** Removes the cache and preferences. Pending writes stay, and are sent at the next sign-in. */
     async signOut() {
       const userId = session?.userId;
       await auth.signOut();
       await storeAccount(null);
       if (!userId) return;
       await endSession('requested');
-      await removeUserValues(services, userId, CACHE_NAME_PREFIX);
+      await clearUserStorage(services, { userId, keptNamePrefix: QUEUE_NAME_PREFIX });
     },
 
     /** Removes everything that the phone holds about a deleted account. */

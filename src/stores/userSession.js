@@ -6,6 +6,9 @@ import { connectUser } from '../sync/userConnection.js';
 import { getPath } from '../sync/versions.js';
 import { openWriteQueue } from '../sync/writeQueue.js';
 
+/** The app registers a push token at each start; the user would not recognize it as a change. */
+const isUserChange = (entry) => entry.writes.some((write) => write.collection !== 'pushTokens');
+
 /**
  * Loads one user's cache and queue from the phone, with no network access. After `activate`, the
  * stores show the cache with the queue applied; after `connect`, both follow the server.
@@ -43,7 +46,7 @@ export async function openUserSession({ services, userId, userStorage, stores, o
     setChangedState(sessionStore, {
       user,
       isUserLoaded: user !== null || isUserConfirmed,
-      pendingWriteCount: queue.getPendingEntries().length,
+      pendingWriteCount: queue.getPendingEntries().filter(isUserChange).length,
       failedWrites: queue.getFailedEntries(),
       isStorageFull: cache.hasSaveFailed(),
       lastSyncedAt: user?.lastSyncedAt ?? null,

@@ -1,9 +1,7 @@
 import { getVersionTime } from './historyWindow.js';
 
-export const CACHE_NAME_PREFIX = 'cache/';
-
-const SHARD_NAME_PREFIX = `${CACHE_NAME_PREFIX}shards/`;
-const MANIFEST_NAME = `${CACHE_NAME_PREFIX}manifest`;
+const SHARD_NAME_PREFIX = 'cache/shards/';
+const MANIFEST_NAME = 'cache/manifest';
 
 /** A shard holds one collection, or one UTC month of it: Android cannot read a value over 2 MB. */
 export function getShardName(version) {

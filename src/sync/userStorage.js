@@ -65,13 +65,15 @@ export async function openUserStorage(services, userId) {
   };
 }
 
-/** Removes the user's values whose names start with `namePrefix`. */
-export async function removeUserValues({ storage }, userId, namePrefix) {
-  await storage.multiRemove(await listKeys(storage, getKeyPrefix(userId) + namePrefix));
+/** Removes the user's values, except those whose names start with `keptNamePrefix`. */
+export async function clearUserStorage({ storage }, { userId, keptNamePrefix }) {
+  const keyPrefix = getKeyPrefix(userId);
+  const keys = await listKeys(storage, keyPrefix);
+  await storage.multiRemove(keys.filter((key) => !key.startsWith(keyPrefix + keptNamePrefix)));
 }
 
-/** Removes the user's encryption key and then every value. */
-export async function eraseUserStorage(services, userId) {
-  await services.secureStorage.removeItem(getEncryptionKeyName(userId));
-  await removeUserValues(services, userId, '');
+/** Removes the encryption key first, so that an interruption leaves nothing readable. */
+export async function eraseUserStorage({ secureStorage, storage }, userId) {
+  await secureStorage.removeItem(getEncryptionKeyName(userId));
+  await storage.multiRemove(await listKeys(storage, getKeyPrefix(userId)));
 }

@@ -1,17 +1,17 @@
 import { createTaskQueue } from '../utils/createTaskQueue.js';
 import { applyWrite, getPath, stampWrite } from './versions.js';
 
-const ENTRY_NAME_PREFIX = 'queue/';
+export const QUEUE_NAME_PREFIX = 'queue/';
 
 /** Zero-padded, so that names sort in the order of the writes. */
-const getEntryName = (id) => ENTRY_NAME_PREFIX + String(id).padStart(10, '0');
+const getEntryName = (id) => QUEUE_NAME_PREFIX + String(id).padStart(10, '0');
 
 async function readEntries(userStorage) {
-  const names = await userStorage.listNames(ENTRY_NAME_PREFIX);
+  const names = await userStorage.listNames(QUEUE_NAME_PREFIX);
   const entries = await Promise.all(names.map(userStorage.readValue));
 
   return entries.map((entry, index) => {
-    const id = Number(names[index].slice(ENTRY_NAME_PREFIX.length));
+    const id = Number(names[index].slice(QUEUE_NAME_PREFIX.length));
     return entry ?? { id, writes: [], createdAt: null, failureReason: 'unreadable' };
   });
 }

@@ -9,5 +9,6 @@ export const createStyles = ({ spacing }) =>
       alignItems: 'center',
       gap: spacing.xs,
       paddingHorizontal: spacing.xs,
+      paddingTop: spacing.xs,
     },
   });

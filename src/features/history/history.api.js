@@ -26,9 +26,14 @@ export async function loadHistoryPage(source, { drugId, startAt, endAt, cursor }
 
 /** Deletes an intake or a symptom and offers undo. Resolves to false if that could not be stored. */
 export async function deleteRecord(client, { collection, record, name }) {
+  // Another phone may have marked a skipped dose as taken in the meantime.
+  const preservesTaken = record.status === 'skipped';
+
   async function enqueueWrite(type) {
     try {
-      await client.enqueueWrite([{ type, collection, id: record.id, data: record }]);
+      await client.enqueueWrite([
+        { type, collection, id: record.id, data: record, preservesTaken },
+      ]);
       return true;
     } catch {
       showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });

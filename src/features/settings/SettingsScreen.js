@@ -47,7 +47,7 @@ function AboutGroup() {
       <ListRow
         icon="shield-checkmark"
         title="Privacy"
-        subtitle="What is stored and who sees it"
+        subtitle="Who sees your data"
         onPress={() => router.push('/privacy')}
       />
       <ListRow

@@ -5,7 +5,7 @@ import { BottomSheet, Button, Chip, DateField, Row } from '../../../components/u
 import { useNow } from '../../../hooks/useNow.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 
-const PRESET_DAY_COUNTS = [7, 30, 90];
+const PRESET_DAY_COUNTS = [7, 30];
 
 function formatRange({ startDate, endDate, todayDate }) {
   const isThisYear = [startDate, endDate].every(
@@ -23,6 +23,7 @@ function formatRange({ startDate, endDate, todayDate }) {
 export function DateFilter({ startDate, endDate, onChange }) {
   const todayDate = getLocalDate(useNow(), useTimeFormat().timeZone);
   const [isOpen, setIsOpen] = useState(false);
+  const isSelected = Boolean(startDate || endDate);
   const label = formatRange({ startDate, endDate, todayDate });
 
   function selectRange(range) {
@@ -34,9 +35,9 @@ export function DateFilter({ startDate, endDate, onChange }) {
     <>
       <Chip
         icon="calendar-outline"
-        label={label}
+        label={isSelected ? label : 'Dates'}
         aria-label={`Filter by date, ${label}`}
-        isSelected={Boolean(startDate || endDate)}
+        isSelected={isSelected}
         onPress={() => setIsOpen(true)}
       />
       <BottomSheet title="Filter by date" isVisible={isOpen} onClose={() => setIsOpen(false)}>

@@ -1,11 +1,11 @@
-import { findSymptomMatches, formatList } from '@dosewave/domain';
+import { findSymptomMatches, formatInSentence, formatList } from '@dosewave/domain';
 
 import { ListGroup, ListRow } from '../../../components/ui/index.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 
 function describeMatches(matches) {
   if (matches.length === 0) return null;
-  const names = formatList(matches.map(({ name }) => name));
+  const names = formatList(matches.map(({ name }) => formatInSentence(name)));
   return `Listed as a side effect of ${names}. It can also have other causes.`;
 }
 

@@ -21,8 +21,8 @@ export function DrugFilter({ drugId, onChange }) {
   return (
     <>
       <Chip
-        icon="medical-outline"
-        label={label}
+        icon="funnel-outline"
+        label={drugId ? label : 'Medicine'}
         aria-label={`Filter by medicine, ${label}`}
         isSelected={drugId !== null}
         onPress={() => setIsOpen(true)}

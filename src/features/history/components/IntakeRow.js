@@ -1,4 +1,4 @@
-import { formatDrugDose } from '@dosewave/domain';
+import { formatDrugDose, MINUTE_MS } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { memo } from 'react';
 
@@ -9,10 +9,12 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 
+const NOTABLE_DELAY_MS = 30 * MINUTE_MS;
+
 function describeTiming({ status, at, plannedAt }, formatTime) {
   if (status === 'skipped') return `Planned for ${formatTime(at)}`;
   const takenText = `Taken at ${formatTime(at)}`;
-  const isAsPlanned = plannedAt === null || formatTime(plannedAt) === formatTime(at);
+  const isAsPlanned = plannedAt === null || Math.abs(at - plannedAt) < NOTABLE_DELAY_MS;
   return isAsPlanned ? takenText : `${takenText} · planned ${formatTime(plannedAt)}`;
 }
 
