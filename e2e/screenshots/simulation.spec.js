@@ -99,7 +99,7 @@ test('Simulate', async ({ page }) => {
   await openSimulation(page, 'hydrocodone-acetaminophen-5-325mg-tablet');
   await captureScreen(page, 'simulate-combination', { height: 1200 });
 
-  await openSimulation(page, 'levothyroxine-0.05mg-tablet');
+  await openSimulation(page, 'levothyroxine-50mcg-tablet');
   await captureScreen(page, 'simulate-uncovered');
 
   await page.clock.setSystemTime(Date.now() + THREE_YEARS_MS);

@@ -1,4 +1,4 @@
-const PRIMARY_COLOR_COUNT = 8;
+const PRIMARY_COLOR_COUNT = 4;
 const COLOR_COUNT = 16;
 
 /** Returns the palette index that an id has when no other active id competes for it. */

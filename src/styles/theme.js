@@ -46,10 +46,10 @@ export const lightTheme = {
     scrim: '#11182766',
     shadow: '#1118270F',
   },
-  // The first eight differ most in hue and lightness, and are assigned first.
+  // Earlier colours differ most in hue and lightness, and are assigned first.
   drugColors: [
-    ...['#2563EB', '#7C3AED', '#0E7490', '#BE185D', '#1E3A8A', '#C026D3', '#64748B', '#0D9BD7'],
-    ...['#581C87', '#6366F1', '#164E63', '#EC4899', '#8B7355', '#A855F7', '#27272A', '#831843'],
+    ...['#2563EB', '#9333EA', '#0E8A9C', '#D0216F', '#334155', '#8B7355', '#0D9BD7', '#D946EF'],
+    ...['#581C87', '#6366F1', '#164E63', '#EC4899', '#1E3A8A', '#7C8798', '#09090B', '#831843'],
   ],
 };
 
@@ -79,8 +79,8 @@ export const darkTheme = {
     shadow: '#00000040',
   },
   drugColors: [
-    ...['#60A5FA', '#C4B5FD', '#22D3EE', '#F472B6', '#BFDBFE', '#E879F9', '#94A3B8', '#0EA5E9'],
-    ...['#E9D5FF', '#818CF8', '#A5F3FC', '#FBCFE8', '#D6C3A5', '#A970F5', '#F4F4F5', '#DB6A9A'],
+    ...['#60A5FA', '#C9A7FD', '#22D3EE', '#F472B6', '#E2E8F0', '#C9AE84', '#0EA5E9', '#E879F9'],
+    ...['#E9D5FF', '#818CF8', '#A5F3FC', '#FBCFE8', '#BFDBFE', '#94A3B8', '#A970F5', '#DB6A9A'],
   ],
 };
 

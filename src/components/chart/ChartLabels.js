@@ -6,6 +6,7 @@ import { getTimeTicks } from './timeTicks.js';
 
 const LABEL_WIDTH = 44;
 const LABEL_HEIGHT = 16;
+const BAND_LABEL_WIDTH = 84;
 
 function getBandLabel(curves) {
   return curves.every((curve) => curve.effectType === 'cumulative') ? 'Usual range' : 'Effective';
@@ -18,6 +19,8 @@ export function ChartLabels({ layout, curves, now }) {
   const width = plot.right - plot.left;
   const timeTicks = getTimeTicks({ startAt, endAt, width, timeZone, uses24HourClock });
   const bandTop = toxicRatio === null ? plot.top : getY(toxicRatio);
+  const isNowNearRightEdge = now !== null && getX(now) > plot.right - BAND_LABEL_WIDTH;
+  const bandSide = isNowNearRightEdge ? { left: plot.left } : { right: 0 };
 
   /** Centres a label on `at`, or aligns it with the edge that it would cross. */
   function getPosition(at, minLeft) {
@@ -46,12 +49,12 @@ export function ChartLabels({ layout, curves, now }) {
         </Label>
       ))}
       {toxicRatio !== null && (
-        <Label color="danger" isBold style={[styles.band, { top: plot.top }]}>
+        <Label color="danger" isBold style={[styles.band, bandSide, { top: plot.top }]}>
           Too high
         </Label>
       )}
       {getY(1) - bandTop > LABEL_HEIGHT + 4 && (
-        <Label color="onBrandSurface" isBold style={[styles.band, { top: bandTop }]}>
+        <Label color="onBrandSurface" isBold style={[styles.band, bandSide, { top: bandTop }]}>
           {getBandLabel(curves)}
         </Label>
       )}
@@ -70,5 +73,5 @@ const styles = StyleSheet.create({
   overlay: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
   label: { position: 'absolute', fontSize: 12, lineHeight: LABEL_HEIGHT },
   timeTick: { bottom: 0 },
-  band: { right: 8, marginTop: 3 },
+  band: { marginHorizontal: 8, marginTop: 3 },
 });

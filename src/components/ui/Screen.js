@@ -48,7 +48,12 @@ const createStyles = ({ colors, spacing, radius }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.canvas },
     fill: { flex: 1 },
-    content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
+    content: {
+      flexGrow: 1,
+      gap: spacing.md,
+      paddingHorizontal: spacing.lg,
+      paddingBottom: spacing.xl,
+    },
     footer: {
       borderTopLeftRadius: radius.sheet,
       borderTopRightRadius: radius.sheet,

@@ -1,5 +1,5 @@
 import { describeFinding } from '@dosewave/domain';
-import { Fragment } from 'react';
+import { Fragment, useState } from 'react';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { applyOpacity, getToneColors } from '../../styles/theme.js';
@@ -12,6 +12,7 @@ import {
   SEVERITY_LABELS,
   Text,
   TONE_ICONS,
+  Touchable,
 } from '../ui/index.js';
 import { SourceLinks } from './SourceLinks.js';
 
@@ -44,20 +45,38 @@ export function VerdictCard({ verdict, findings, isTaken, children }) {
   );
 }
 
-/** One finding: severity, numbers, advice and sources. */
-export function FindingDetail({ finding, isTaken, isPrimary }) {
+/** One finding: severity, numbers, advice and sources. Only a note starts collapsed. */
+function FindingDetail({ finding, isTaken, isPrimary }) {
   const catalog = useCatalog();
+  const [isNoteExpanded, setIsNoteExpanded] = useState(false);
   const { title, message, advice, sources } = describeFinding({ catalog, finding, isTaken });
+  const headline = `${SEVERITY_LABELS[finding.severity]}: ${title}`;
+  const isNote = finding.severity === 'info';
+
   return (
     <Column gap="sm">
-      <Headline
-        tone={finding.severity}
-        text={`${SEVERITY_LABELS[finding.severity]}: ${title}`}
-        isPrimary={isPrimary}
-      />
-      <Text>{emphasizeAmounts(message)}</Text>
-      {Boolean(advice) && <Text variant="label">{advice}</Text>}
-      <SourceLinks sources={sources} />
+      {isNote ? (
+        <Touchable
+          aria-expanded={isNoteExpanded}
+          hitSlop={12}
+          onPress={() => setIsNoteExpanded(!isNoteExpanded)}
+        >
+          <Row gap="sm">
+            <Icon name={TONE_ICONS.info} size={22} color="info" />
+            <Text style={{ flex: 1 }}>{headline}</Text>
+            <Icon name={isNoteExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
+          </Row>
+        </Touchable>
+      ) : (
+        <Headline tone={finding.severity} text={headline} isPrimary={isPrimary} />
+      )}
+      {(!isNote || isNoteExpanded) && (
+        <>
+          <Text>{emphasizeAmounts(message)}</Text>
+          {Boolean(advice) && <Text variant="label">{advice}</Text>}
+          <SourceLinks sources={sources} />
+        </>
+      )}
     </Column>
   );
 }

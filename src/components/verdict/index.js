@@ -1,3 +1,3 @@
 export { ExpiryBanner } from './ExpiryBanner.js';
 export { formatSource, SourceLinks } from './SourceLinks.js';
-export { FindingDetail, VerdictCard } from './VerdictCard.js';
+export { VerdictCard } from './VerdictCard.js';

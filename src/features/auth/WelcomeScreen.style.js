@@ -12,6 +12,7 @@ export const createStyles = ({ spacing, radius }) =>
       borderRadius: radius.sheet,
       backgroundColor: lightTheme.colors.brand,
     },
+    tallHero: { flexGrow: 1, justifyContent: 'space-evenly' },
     heroText: { padding: 20 },
     drawing: { aspectRatio: 360 / 124 },
   });

@@ -11,7 +11,7 @@ const PLANNED_PATH = 'M176 86 C192 86 194 18 222 18 C260 18 282 80 360 94';
 export function WelcomeHero({ hasDrawing }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={styles.hero}>
+    <View style={[styles.hero, hasDrawing && styles.tallHero]}>
       <Column gap="xs" style={styles.heroText}>
         <Text variant="title" role="heading" color={HERO_FOREGROUND}>
           Dosewave
