@@ -22,8 +22,8 @@ function formatIngredientAmounts({ catalog, drug, input }) {
   if (!doseMg || drug.ingredients.length < 2) return null;
   return drug.ingredients
     .filter(({ amountMg }) => amountMg !== null)
-    .map(({ ingredientId, amountMg }) => {
-      const { name, displayUnit } = catalog.getIngredient(ingredientId);
+    .map(({ ingredientId, amountMg, ...unknownIngredient }) => {
+      const { name, displayUnit } = catalog.getIngredient(ingredientId) ?? unknownIngredient;
       return `${name} ${formatAmount((amountMg * doseMg) / drug.strengthMg, displayUnit)}`;
     })
     .join(' + ');

@@ -1,3 +1,4 @@
+import { formatInSentence, formatList } from '@dosewave/domain';
 import { useLocalSearchParams, useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import {
@@ -49,7 +50,7 @@ function DrugDetail({ drug }) {
   const ingredients = drug.ingredients
     .map(({ ingredientId }) => catalog.getIngredient(ingredientId))
     .filter(Boolean);
-  const category = drug.category ?? ingredients[0]?.category;
+  const category = drug.ingredients.length > 1 ? drug.category : ingredients[0]?.category;
   const params = { drugId: drug.id };
 
   useEffect(() => {
@@ -93,7 +94,9 @@ function DrugDetail({ drug }) {
       ) : (
         <CoverageNote drug={drug} ingredients={ingredients} />
       )}
-      {ingredients.length > 0 && <DrugFacts drug={drug} ingredients={ingredients} />}
+      {(ingredients.length > 0 || drug.brandNames.length > 0) && (
+        <DrugFacts drug={drug} ingredients={ingredients} />
+      )}
       {!drug.isCustom && <DrugReferences drug={drug} ingredients={ingredients} />}
       <MedicalNotice />
       {isRenaming && <CustomDrugSheet customDrug={drug} onClose={() => setIsRenaming(false)} />}
@@ -103,9 +106,13 @@ function DrugDetail({ drug }) {
 
 function CoverageNote({ drug, ingredients }) {
   if (!drug.isReviewed) {
+    const unknownNames = drug.ingredients
+      .filter(({ ingredientId }) => !ingredients.some(({ id }) => id === ingredientId))
+      .map(({ name }) => formatInSentence(name));
     return (
       <Banner
         tone="caution"
+        title={unknownNames.length > 0 && `No information on ${formatList(unknownNames)} yet`}
         message="You can record and plan this medicine, but Dosewave cannot fully check it. Ask a pharmacist about its dose and interactions."
       />
     );

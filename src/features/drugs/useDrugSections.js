@@ -15,7 +15,10 @@ function createEntries(catalog, drugIds) {
 
 function getReviewedGroups(catalog) {
   const groupIds = catalog.drugs.filter((drug) => drug.isReviewed).map((drug) => drug.groupId);
-  return [...new Set(groupIds)].sort().map(catalog.getGroupDrugs);
+  return [...new Set(groupIds)].sort().map((groupId) =>
+    // An imported strength must not become the drug that a group's row shows and opens.
+    catalog.getGroupDrugs(groupId).sort((first, second) => second.isReviewed - first.isReviewed),
+  );
 }
 
 /** Returns the list's sections for `query`. Each entry is an array of drugs, the best match first. */

@@ -40,6 +40,11 @@ function getBrandNames({ brandName }, components) {
   return [brandName.trim().replace(/[a-z]{4,}/gi, formatSentenceCase)];
 }
 
+/** An unknown ingredient has no record of its own, so the drug carries its name. */
+function buildDrugIngredient({ ingredient, ingredientId, amountMg, shortName }) {
+  return { ingredientId, amountMg, ...(!ingredient && { name: shortName }) };
+}
+
 function buildDrug({ setId, product, groupId, components }) {
   const { form, release, unitVolumeMl, isOverTheCounter } = product;
   const [firstComponent] = components;
@@ -68,7 +73,7 @@ function buildDrug({ setId, product, groupId, components }) {
     isSystemic: true,
     isReviewed: false,
     isImported: true,
-    ingredients: components.map(({ ingredientId, amountMg }) => ({ ingredientId, amountMg })),
+    ingredients: components.map(buildDrugIngredient),
   };
 }
 

@@ -3,7 +3,8 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 
 /** A combination has its own text; any other drug uses its ingredient's. */
 export function DrugFacts({ drug, ingredients }) {
-  const { use, usualDose, missedDose } = ingredients.length > 1 ? drug : ingredients[0];
+  const { use, usualDose, missedDose } =
+    drug.ingredients.length > 1 ? drug : (ingredients[0] ?? {});
   return (
     <Card gap="lg">
       <Fact title="What it is for" text={use} />

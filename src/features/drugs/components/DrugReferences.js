@@ -80,10 +80,17 @@ export function DrugReferences({ drug, ingredients }) {
         <SideEffects title="Rare side effects" ingredients={ingredients} frequency="rare" />
       </BottomSheet>
       <BottomSheet title="Sources" isVisible={openSheet === 'sources'} onClose={closeSheet}>
-        <Text>
-          An AI model extracted this information from the official labels and published tables
-          below. It has had no clinical review.
-        </Text>
+        {drug.isImported && (
+          <Text>
+            The name, strength and form were copied from the FDA’s product directory without review.
+          </Text>
+        )}
+        {ingredients.length > 0 && (
+          <Text>
+            An AI model extracted this information from the official labels and published tables
+            below. It has had no clinical review.
+          </Text>
+        )}
         <SourceLinks sources={sources} />
       </BottomSheet>
     </>
