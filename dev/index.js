@@ -20,7 +20,6 @@ const isBrowser = Platform.OS === 'web';
 function createBrowserFakes() {
   return {
     applicationIds: { iosBundleId: 'test.dosewave', androidPackageName: 'test.dosewave' },
-    applicationIds: { iosBundleId: 'browser.preview', androidPackageName: 'browser.preview' },
     authPersistence: browserLocalPersistence,
     dateTimePicker: fakeDateTimePicker,
     notifications: createBrowserNotifications({ clock }),
