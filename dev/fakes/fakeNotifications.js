@@ -86,8 +86,8 @@ export function createFakeNotifications({ clock }) {
     },
 
     /** Taps `action` on a reminder. If the app is not running, it gets the response at launch. */
-    respondToReminder({ kind, plannedAt, occurrenceIds }, action) {
-      const response = { action, kind, plannedAt, occurrenceIds };
+    respondToReminder({ id, kind, plannedAt, occurrenceIds }, action) {
+      const response = { reminderId: id, action, kind, plannedAt, occurrenceIds };
       if (responseListener) responseListener(response);
       else launchResponse = response;
     },

@@ -48,6 +48,6 @@ export function useDoseActions() {
       );
     },
 
-    unmarkDose: (dose) => saveAnswers([{ type: 'delete', id: dose.id }], 'Record removed'),
+    unmarkDose: (dose) => saveAnswers([{ type: 'delete', id: dose.intake.id }], 'Record removed'),
   };
 }

@@ -14,11 +14,12 @@ import { useWriteIntakes } from './useWriteIntakes.js';
 
 const MAX_SHOWN_ALERT_COUNT = 100;
 
+const isDanger = ({ severity }) => severity === 'danger';
+
 function createIntake(client, enteredDose) {
   const { plans, intakes } = client.patientSource.store.getState();
-  const dose = enteredDose.id
-    ? enteredDose
-    : matchDoseToPlan({ plans, intakes, dose: enteredDose });
+  const isLinked = Boolean(enteredDose.id ?? enteredDose.planId);
+  const dose = isLinked ? enteredDose : matchDoseToPlan({ plans, intakes, dose: enteredDose });
   return {
     id: dose.id ?? client.createDocumentId(),
     drugId: dose.drugId,
@@ -42,7 +43,7 @@ function getRepeatableAlertIds(records, intake) {
   const isEdit = intake.updatedAt !== undefined;
   if (isEdit || intake.plannedAt === null) return [];
   return deriveAlerts({ ...records, startAt: intake.at, endAt: intake.at + DAY_MS })
-    .filter(({ severity, drugIds }) => severity === 'danger' && drugIds.includes(intake.drugId))
+    .filter((alert) => isDanger(alert) && alert.drugIds.includes(intake.drugId))
     .map((alert) => alert.id);
 }
 
@@ -54,7 +55,7 @@ function selectWarnings({ records, results, shownAlertIds }) {
     if (verdict !== 'danger') continue;
     const alertIds = getRepeatableAlertIds(records, intake);
     const isRepeat = alertIds.length > 0 && alertIds.every((id) => knownIds.has(id));
-    if (!isRepeat) warnings.push({ intake, findings });
+    if (!isRepeat) warnings.push({ intake, findings: findings.filter(isDanger) });
     alertIds.forEach((id) => knownIds.add(id));
   }
   return { warnings, shownAlertIds: [...knownIds].slice(-MAX_SHOWN_ALERT_COUNT) };

@@ -45,7 +45,7 @@ function createRequest({ id, kind, at, title, body, plannedAt, occurrenceIds }) 
     content: {
       title,
       body,
-      sound: 'default',
+      sound: true,
       interruptionLevel: kind === 'refill' ? 'active' : 'timeSensitive',
       ...(occurrenceIds.length > 0 && { categoryIdentifier: CATEGORY_ID }),
       data: { kind, plannedAt, occurrenceIds },
@@ -64,8 +64,8 @@ function getReminderData({ request }) {
 }
 
 /**
- * Calls `listener({ action, kind, plannedAt, occurrenceIds })` for each tap on a reminder, starting
- * with the one that launched the app. `action` is 'take', 'snooze', 'skip' or 'open'.
+ * Calls `listener({ reminderId, action, kind, plannedAt, occurrenceIds })` for each tap on a
+ * reminder, starting with the one that launched the app. `action` is take, snooze, skip or open.
  */
 function watchResponses(listener) {
   function handleResponse(response) {
@@ -73,7 +73,11 @@ function watchResponses(listener) {
     if (!data) return;
     Notifications.clearLastNotificationResponse();
     const isDefaultAction = response.actionIdentifier === Notifications.DEFAULT_ACTION_IDENTIFIER;
-    listener({ ...data, action: isDefaultAction ? 'open' : response.actionIdentifier });
+    listener({
+      ...data,
+      reminderId: response.notification.request.identifier,
+      action: isDefaultAction ? 'open' : response.actionIdentifier,
+    });
   }
 
   const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);

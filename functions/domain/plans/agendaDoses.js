@@ -1,5 +1,6 @@
-import { MINUTE_MS } from '../time/index.js';
-import { expandPlans } from './occurrences.js';
+import { getDayRange, getLocalDate, MINUTE_MS } from '../time/index.js';
+import { expandPlans, findNearestOccurrence } from './occurrences.js';
+import { getSeriesVersions } from './versions.js';
 
 export const SNOOZE_MS = 10 * MINUTE_MS;
 export const MISSED_AFTER_MS = 60 * MINUTE_MS;
@@ -36,13 +37,40 @@ function isWithdrawn(dose, stoppedPlans) {
 }
 
 /**
+ * Returns the intakes by the id of the occurrence that they answer. An offline phone can take a
+ * dose at a time that another phone has just replaced. That intake answers the nearest open
+ * occurrence of its series on that day, so that the dose is not asked for twice.
+ */
+function indexIntakes(plans, intakes) {
+  const intakesById = new Map();
+  for (const intake of intakes) intakesById.set(intake.id, intake);
+
+  const replacedPlans = new Map();
+  for (const plan of plans) if (plan.endReason === 'replaced') replacedPlans.set(plan.id, plan);
+  const displacedIntakes = intakes.filter(
+    ({ planId, plannedAt, status }) =>
+      status === 'taken' && plannedAt >= replacedPlans.get(planId)?.validUntil,
+  );
+
+  for (const intake of displacedIntakes) {
+    const { seriesId, timeZone } = replacedPlans.get(intake.planId);
+    const day = getDayRange(getLocalDate(intake.plannedAt, timeZone), timeZone);
+    const occurrences = expandPlans({ plans: getSeriesVersions(plans, seriesId), ...day });
+    if (occurrences.some(({ id }) => id === intake.id)) continue;
+    const openOccurrences = occurrences.filter(({ id }) => !intakesById.has(id));
+    const nearest = findNearestOccurrence(openOccurrences, intake.at);
+    if (nearest) intakesById.set(nearest.id, intake);
+  }
+  return intakesById;
+}
+
+/**
  * Returns the occurrences in [startAt, endAt), earliest first, each with its `intake` (or null),
  * the instant `missedAt` after which it is missed, and its `status` at `now`:
  * 'planned', 'due', 'snoozed', 'missed', 'taken' or 'skipped'.
  */
 export function getAgendaDoses({ plans, intakes, startAt, endAt, now, isHistoryComplete = true }) {
-  const intakesById = new Map();
-  for (const intake of intakes) intakesById.set(intake.id, intake);
+  const intakesById = indexIntakes(plans, intakes);
   const stoppedPlans = plans.filter(
     (plan) => plan.endReason === 'stopped' && plan.validFrom !== null && plan.validUntil >= startAt,
   );

@@ -1,5 +1,6 @@
 import { HOUR_MS } from '../time/index.js';
 import { getAgendaDoses, isAnswered } from './agendaDoses.js';
+import { findNearestOccurrence } from './occurrences.js';
 import { getCurrentPlans } from './versions.js';
 
 /** A dose taken earlier than this answers its occurrence only if the user confirms it. */
@@ -15,9 +16,10 @@ export function getOccurrenceDose(occurrence, at) {
 function findMatchingOccurrence({ plans, intakes, dose }) {
   const { at } = dose;
   const range = { startAt: at - SEARCH_DISTANCE_MS, endAt: at + SEARCH_DISTANCE_MS };
-  const [nearest] = getAgendaDoses({ plans, intakes, ...range, now: at })
-    .filter((occurrence) => occurrence.drugId === dose.drugId)
-    .sort((first, second) => Math.abs(first.at - at) - Math.abs(second.at - at));
+  const occurrences = getAgendaDoses({ plans, intakes, ...range, now: at }).filter(
+    (occurrence) => occurrence.drugId === dose.drugId,
+  );
+  const nearest = findNearestOccurrence(occurrences, at);
   if (!nearest || isAnswered(nearest) || nearest.at - at > MAX_EARLY_MS) return null;
 
   const amountRatio = (dose.doseMg ?? dose.unitCount) / (nearest.doseMg ?? nearest.unitCount);

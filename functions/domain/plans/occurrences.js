@@ -46,11 +46,15 @@ export function isSuperseded({ plans, occurrence, now }) {
   return nextOccurrence !== null && nextOccurrence.at <= now;
 }
 
-function removeNearestDose(doses, intake) {
-  const getDistanceMs = (dose) => Math.abs(dose.at - intake.at);
-  const [nearestDose] = doses
-    .filter((dose) => getDistanceMs(dose) < ASSUMED_DOSE_TOLERANCE_MS)
-    .sort((first, second) => getDistanceMs(first) - getDistanceMs(second));
+/** Returns the occurrence closest in time to `at`, or undefined if there is none. */
+export function findNearestOccurrence(occurrences, at) {
+  const getDistanceMs = (occurrence) => Math.abs(occurrence.at - at);
+  return [...occurrences].sort((first, second) => getDistanceMs(first) - getDistanceMs(second))[0];
+}
+
+function removeNearestDose(doses, { at }) {
+  const nearbyDoses = doses.filter((dose) => Math.abs(dose.at - at) < ASSUMED_DOSE_TOLERANCE_MS);
+  const nearestDose = findNearestOccurrence(nearbyDoses, at);
   return doses.filter((dose) => dose !== nearestDose);
 }
 

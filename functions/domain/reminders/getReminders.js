@@ -76,7 +76,7 @@ export function getReminders({ plans, intakes, catalog, settings, formatTime, ma
   return events.slice(0, maxCount).map(({ kind, at, doses }, index) => {
     if (index === maxCount - 1 && events.length > maxCount) {
       return {
-        id: 'openApp',
+        id: `openApp_${at}`,
         kind: 'openApp',
         at,
         ...OPEN_APP_TEXT,

@@ -1,6 +1,7 @@
 import { formatDate } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { RecordsPlaceholder } from '../../components/patient/RecordsPlaceholder.js';
 import { EmptyState, IconButton, Screen, SegmentedControl } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/useNow.js';
@@ -16,6 +17,9 @@ const MODE_OPTIONS = [
   { value: 'week', label: 'Week' },
 ];
 
+/** The width, at the default text size, that the title and both header controls need. */
+const FULL_HEADER_WIDTH = 320;
+
 export function AgendaScreen() {
   const router = useRouter();
   const now = useNow();
@@ -25,17 +29,21 @@ export function AgendaScreen() {
   const [mode, setMode] = useState('day');
   const addPlan = () => router.push('/plan');
 
+  const { width, fontScale } = useWindowDimensions();
+  const isModeInHeader = width / fontScale >= FULL_HEADER_WIDTH;
+  const modeControl = hasPlans && (
+    <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
+  );
   const actions = (
     <>
-      {hasPlans && (
-        <SegmentedControl label="View" options={MODE_OPTIONS} value={mode} onChange={setMode} />
-      )}
+      {isModeInHeader && modeControl}
       <IconButton variant="primary" icon="add" label="Add a plan" onPress={addPlan} />
     </>
   );
 
   return (
     <Screen title="Agenda" overline={formatDate(calendar.date, 'MMMM')} actions={actions}>
+      {!isModeInHeader && modeControl}
       <ReminderWarning />
       <TimeZonePrompt isPersistent />
       <PendingProposals />

@@ -4,8 +4,8 @@ export const SWIPE_ACTION_WIDTH = 92;
 
 export const createStyles = ({ colors, spacing, radius }) =>
   StyleSheet.create({
-    weekCard: { paddingHorizontal: spacing.xs, paddingTop: 0, paddingBottom: spacing.sm },
-    weekTitle: { flex: 1, paddingLeft: spacing.md, fontWeight: '600' },
+    weekCard: { paddingHorizontal: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
+    weekTitle: { flex: 1, paddingLeft: spacing.sm, fontWeight: '600' },
     day: {
       flex: 1,
       alignItems: 'center',
@@ -25,8 +25,8 @@ export const createStyles = ({ colors, spacing, radius }) =>
     swipeableRow: { backgroundColor: colors.surface },
     swipeAction: { width: SWIPE_ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },
 
-    gridRow: { paddingHorizontal: spacing.xs, paddingVertical: spacing.md },
-    gridTitle: { paddingHorizontal: spacing.md },
+    gridRow: { paddingHorizontal: spacing.sm, paddingVertical: spacing.md },
+    gridTitle: { paddingHorizontal: spacing.sm },
     gridCell: {
       flex: 1,
       minHeight: 44,
@@ -34,7 +34,9 @@ export const createStyles = ({ colors, spacing, radius }) =>
       flexWrap: 'wrap',
       alignContent: 'center',
       justifyContent: 'center',
+      marginHorizontal: 2,
       borderRadius: radius.field,
+      backgroundColor: colors.canvas,
     },
-    todayGridCell: { backgroundColor: colors.canvas },
+    todayGridCell: { backgroundColor: colors.brandSurface },
   });

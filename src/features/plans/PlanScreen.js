@@ -8,16 +8,21 @@ import { usePatient } from '../../hooks/usePatient.js';
 import { PlanEditor } from './components/PlanEditor.js';
 import { groupTaperSteps } from './taperGroups.js';
 
-const parseAmount = (text) => (Number(text) > 0 ? Number(text) : null);
+const parseParameter = (text) => (Number(text) > 0 ? Number(text) : null);
 
-/** Edits the plan `seriesId`, or starts one from the optional `drugId`, `doseMg` and `unitCount`. */
+/** Edits the plan `seriesId`, or starts one from the other parameters; see `usePlanForm`. */
 export function PlanScreen() {
-  const { seriesId, drugId, doseMg, unitCount } = useLocalSearchParams();
+  const { seriesId, drugId, doseMg, unitCount, at } = useLocalSearchParams();
   const isHistoryComplete = usePatient((patient) => patient.isHistoryComplete);
 
   if (!seriesId) {
     return (
-      <PlanEditor drugId={drugId} doseMg={parseAmount(doseMg)} unitCount={parseAmount(unitCount)} />
+      <PlanEditor
+        drugId={drugId}
+        doseMg={parseParameter(doseMg)}
+        unitCount={parseParameter(unitCount)}
+        at={parseParameter(at)}
+      />
     );
   }
   if (isHistoryComplete) return <StoredPlanEditor seriesId={seriesId} />;

@@ -1,4 +1,4 @@
-import { addDays, getDaysBetween, getWeekday } from '@dosewave/domain';
+import { addDays, getDaysBetween, getLocalDate, getLocalTime, getWeekday } from '@dosewave/domain';
 import { createDoseInput } from '../../components/dose/index.js';
 
 const DEFAULT_TAKEN_DAYS = 30;
@@ -49,6 +49,15 @@ export function createFormValues({ drug, doseMg, unitCount, todayDate }) {
     isPrescribed: false,
     note: '',
     ...(drug && getDrugValues({ drug, doseMg, unitCount })),
+  };
+}
+
+/** Returns the values that plan a single dose at the instant `at`. */
+export function getSingleDoseValues(at, timeZone) {
+  return {
+    scheduleType: 'once',
+    startDate: getLocalDate(at, timeZone),
+    timesOfDay: [getLocalTime(at, timeZone)],
   };
 }
 

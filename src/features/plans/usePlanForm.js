@@ -8,7 +8,7 @@ import { usePatientRecords } from '../../hooks/usePatientRecords.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { previewDraft } from './planDraft.js';
 import { createPlanFormSchema } from './planFormSchema.js';
-import { createFormValues, getPlanValues } from './planFormValues.js';
+import { createFormValues, getPlanValues, getSingleDoseValues } from './planFormValues.js';
 
 function getEditedPlans({ plan, laterSteps, isPrescribing }) {
   if (!plan) return [];
@@ -18,11 +18,11 @@ function getEditedPlans({ plan, laterSteps, isPrescribing }) {
 
 /**
  * The state of a plan form, for `PlanFields` and `PlanPreview`. It edits `plan` (and, for a taper,
- * its `laterSteps`), or starts a plan from `drugId` and an amount. On a mirrored patient's source
- * it prescribes. `handleSubmit(onValid)` calls `onValid(steps, preview)`; see
- * `createPlanFormSchema` and `previewDraft`.
+ * its `laterSteps`), or starts a plan from `drugId`, an amount and an optional future time `at`.
+ * On a mirrored patient's source it prescribes. `handleSubmit(onValid)` calls
+ * `onValid(steps, preview)`; see `createPlanFormSchema` and `previewDraft`.
  */
-export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount }) {
+export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount, at }) {
   const { clock } = useServices();
   const records = usePatientRecords();
   const { catalog } = records;
@@ -41,6 +41,7 @@ export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount }
     resolver: zodResolver(schema),
     defaultValues: {
       ...createFormValues({ drug, doseMg, unitCount, todayDate }),
+      ...(at > clock.getNow() && getSingleDoseValues(at, timeZone)),
       ...(plan && drug && getPlanValues({ drug, editedPlans })),
       ...(isPrescribing && { isPrescribed: true }),
     },

@@ -1,4 +1,4 @@
-import { getAgendaDoses, getRefillReminders, getReminders, isAnswered } from '@dosewave/domain';
+import { getAgendaDoses, getRefillReminders, getReminders } from '@dosewave/domain';
 
 /** Returns the agenda doses that a reminder names and that are still in the plans. */
 export function getReminderDoses({ plans, intakes, now }, { plannedAt, occurrenceIds }) {
@@ -6,6 +6,8 @@ export function getReminderDoses({ plans, intakes, now }, { plannedAt, occurrenc
     (dose) => occurrenceIds.includes(dose.id),
   );
 }
+
+const needsAnswer = ({ status }) => status === 'due' || status === 'missed';
 
 /**
  * Makes the phone's pending and delivered notifications match the records. It is idempotent.
@@ -20,6 +22,6 @@ export async function reconcileReminders(notifications, records) {
   ]);
   await notifications.dismissReminders(
     (reminder) =>
-      !records.settings.remindersEnabled || getReminderDoses(records, reminder).every(isAnswered),
+      !records.settings.remindersEnabled || !getReminderDoses(records, reminder).some(needsAnswer),
   );
 }

@@ -1,5 +1,5 @@
-import { getLocalDate, isSuperseded } from '@dosewave/domain';
-import { useRouter } from 'expo-router';
+import { getLocalDate, isAnswered, isSuperseded } from '@dosewave/domain';
+import { usePathname, useRouter } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useDoseActions } from '../../hooks/useDoseActions.js';
@@ -9,12 +9,9 @@ import { getReminderDoses } from './reminders.api.js';
 /** Returns why a reminder's button cannot be applied to `doses`, in the user's words, or null. */
 function getRefusalMessage({ plans, now }, doses) {
   if (doses.length === 0) return 'That dose is no longer planned. Nothing was recorded.';
-  if (doses.every((dose) => dose.status === 'taken'))
-    return 'That dose is already recorded as taken.';
+  if (doses.every(isAnswered)) return 'That dose is already marked. Nothing was changed.';
   // Recording an old dose at the present time would count it together with the current one.
-  if (
-    doses.some((dose) => dose.status !== 'taken' && isSuperseded({ plans, occurrence: dose, now }))
-  ) {
+  if (doses.some((dose) => !isAnswered(dose) && isSuperseded({ plans, occurrence: dose, now }))) {
     return 'That reminder is out of date. Choose the dose that you want to record.';
   }
   return null;
@@ -28,6 +25,11 @@ export function useReminderResponses() {
   const { takeDoses, snoozeDoses, skipDoses } = useDoseActions();
 
   const handleResponse = useEffectEvent((response) => {
+    // Android can deliver the response that launched the app again, even after an undo.
+    const responseId = `${response.reminderId}_${response.action}`;
+    if (responseId === client.preferencesStore.getState().lastResponseId) return;
+    client.setPreferences({ lastResponseId: responseId });
+
     if (response.kind === 'refill') {
       router.navigate('/inventory');
       return;
@@ -38,7 +40,7 @@ export function useReminderResponses() {
     const refusalMessage = answerDoses && getRefusalMessage(records, doses);
 
     if (answerDoses && !refusalMessage) {
-      answerDoses(doses.filter((dose) => dose.status !== 'taken'));
+      answerDoses(doses.filter((dose) => !isAnswered(dose)));
       return;
     }
     if (refusalMessage) showToast({ tone: 'caution', message: refusalMessage });
@@ -47,9 +49,11 @@ export function useReminderResponses() {
     router.navigate({ pathname: '/agenda', params: isToday ? {} : { date } });
   });
 
-  useEffect(
-    () => notifications.watchResponses((response) => handleResponse(response)),
+  // The start route redirects to Home, which would replace a screen opened before it has.
+  const isRedirecting = usePathname() === '/';
+  useEffect(() => {
+    if (isRedirecting) return undefined;
+    return notifications.watchResponses((response) => handleResponse(response));
     // eslint-disable-next-line react-hooks/exhaustive-deps -- an Effect Event is not a dependency
-    [notifications],
-  );
+  }, [notifications, isRedirecting]);
 }

@@ -121,7 +121,7 @@ describe('watchResponses', () => {
     Notifications.getLastNotificationResponse.mockReturnValueOnce(buildResponse('take'));
     const listener = jest.fn();
     createAdapter().watchResponses(listener);
-    expect(listener).toHaveBeenCalledWith({ ...DATA, action: 'take' });
+    expect(listener).toHaveBeenCalledWith({ ...DATA, reminderId: 'reminder1', action: 'take' });
     expect(Notifications.clearLastNotificationResponse).toHaveBeenCalled();
   });
 
@@ -130,7 +130,7 @@ describe('watchResponses', () => {
     createAdapter().watchResponses(listener);
     const [emitResponse] = getFirstCall(Notifications.addNotificationResponseReceivedListener);
     emitResponse(buildResponse(Notifications.DEFAULT_ACTION_IDENTIFIER));
-    expect(listener).toHaveBeenCalledWith({ ...DATA, action: 'open' });
+    expect(listener).toHaveBeenCalledWith({ ...DATA, reminderId: 'reminder1', action: 'open' });
   });
 });
 

@@ -151,6 +151,18 @@ describe('two phones that change one plan offline', () => {
     );
   });
 
+  it('do not ask again for a dose that the other phone took at the replaced time', () => {
+    const [staleDose] = expandRange(original, '01-12 00:00', '01-13 00:00');
+    const doses = getAgendaDoses({
+      plans: applyRevision(original, '01-12 07:00', { timesOfDay: ['23:00'] }),
+      intakes: [buildOccurrenceIntake(staleDose)],
+      startAt: getParisAt('01-12 22:00'),
+      endAt: getParisAt('01-14 00:00'),
+      now: getParisAt('01-12 23:00'),
+    });
+    expect(doses.map((dose) => dose.status)).toEqual(['taken', 'planned']);
+  });
+
   it('follow a stop that came after the other edit', () => {
     const stop = endPlan({ plans: original, seriesId, now: getParisAt('01-12 07:30') });
     expect(getTimes(mergeDocuments(firstEdit, stop))).toEqual([]);

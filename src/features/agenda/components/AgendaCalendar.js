@@ -34,7 +34,7 @@ export function AgendaCalendar({ calendar, mode, now, onChangeMode }) {
       {isDayMode && <DayDoses doses={doses} now={now} />}
       {isDayMode && date === todayDate && <AsNeededDoses now={now} />}
       {!isDayMode && doses.length > 0 && <WeekGrid calendar={calendar} onSelectDate={openDay} />}
-      <ListGroup>
+      <ListGroup title="Manage">
         <ListRow
           icon="list"
           title="Your plans"

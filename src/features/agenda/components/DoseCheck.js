@@ -2,10 +2,10 @@ import { evaluateDose } from '@dosewave/domain';
 import { VerdictCard } from '../../../components/verdict/index.js';
 import { usePatientRecords } from '../../../hooks/usePatientRecords.js';
 
-/** Shows the problems that taking `dose` would cause. With `showsOk`, also that there are none. */
-export function DoseCheck({ dose, showsOk }) {
+/** Shows the problems that taking `dose` would cause. */
+export function DoseCheck({ dose }) {
   const records = usePatientRecords();
   const { verdict, findings } = evaluateDose({ ...records, dose, now: dose.at });
-  if (verdict === 'ok' && !showsOk) return null;
+  if (verdict === 'ok') return null;
   return <VerdictCard verdict={verdict} findings={findings} />;
 }

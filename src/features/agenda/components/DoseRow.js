@@ -32,7 +32,7 @@ function getDetails(dose, { timeZone, formatTime, formatDay }) {
 export function DoseRow({ dose, timeText, controls }) {
   const timeFormat = useTimeFormat();
   const { isReadOnly } = usePatientSource();
-  const isPending = usePatient((patient) => patient.pendingIds.has(dose.id));
+  const isPending = usePatient((patient) => patient.pendingIds.has(dose.intake?.id));
   const { label, icon, tone } = DOSE_STATUSES[dose.status];
   const subtitle = [timeText, ...getDetails(dose, timeFormat)].filter(Boolean).join(' · ');
 

@@ -13,14 +13,15 @@ function RecordedAnswer({ dose, onAnswer }) {
   const { formatDayTime } = useTimeFormat();
   const { label, icon, tone } = DOSE_STATUSES[dose.status];
   const isTaken = dose.status === 'taken';
-  const editIntake = () => router.push({ pathname: '/intake', params: { intakeId: dose.id } });
+  const editIntake = () =>
+    router.push({ pathname: '/intake', params: { intakeId: dose.intake.id } });
 
   return (
     <>
       <Banner
         tone={tone}
         icon={icon}
-        title={isTaken ? `${label}: ${formatDayTime(dose.intake.at)}` : label}
+        title={isTaken ? `${label} · ${formatDayTime(dose.intake.at)}` : label}
         message={dose.name}
       />
       {isTaken && (

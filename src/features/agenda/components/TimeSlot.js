@@ -16,7 +16,8 @@ function SlotButtons({ doses, timeText, now, controls }) {
   const openDoses = doses.filter((dose) => !isAnswered(dose));
 
   if (dueDoses.length > 0) {
-    const subject = dueDoses.length === 1 ? dueDoses[0].name : `all at ${timeText}`;
+    const isSingleDose = dueDoses.length === 1;
+    const subject = isSingleDose ? dueDoses[0].name : `all at ${timeText}`;
     const getButtonProps = (verb, action) => ({
       label: verb,
       'aria-label': `${verb} ${subject}`,
@@ -28,10 +29,14 @@ function SlotButtons({ doses, timeText, now, controls }) {
         <ButtonRow>
           <Button
             {...getButtonProps('Take', controls.takeDoses)}
-            label={dueDoses.length === 1 ? 'Take' : 'Take all'}
+            label={isSingleDose ? 'Take' : 'Take all'}
           />
           <Button {...getButtonProps('Snooze', controls.snoozeDoses)} variant="secondary" />
-          <Button {...getButtonProps('Skip', controls.skipDoses)} variant="secondary" />
+          <Button
+            {...getButtonProps('Skip', controls.skipDoses)}
+            label={isSingleDose ? 'Skip' : 'Skip all'}
+            variant="secondary"
+          />
         </ButtonRow>
       </View>
     );

@@ -7,13 +7,13 @@ import { DOSE_STATUSES } from '../doseStatus.js';
 
 function StatusIcon({ status }) {
   const { icon, color } = DOSE_STATUSES[status];
-  return <Icon name={icon} size={18} color={color} />;
+  return <Icon name={icon} size={16} color={color} />;
 }
 
 function MedicineWeek({ name, drug, days, todayDate, onSelectDate }) {
   const styles = useStyles(createStyles);
   return (
-    <Column gap="xs" style={styles.gridRow}>
+    <Column gap="sm" style={styles.gridRow}>
       <Row gap="sm" style={styles.gridTitle}>
         <DrugTile drug={drug} size={28} />
         <Text variant="label">{name}</Text>

@@ -46,6 +46,14 @@ describe('a new plan', () => {
     expect(getPlans()[0].recurrence).toEqual(recurrence);
   });
 
+  it('is a one-off when it comes from a dose simulated for later', async () => {
+    const { getPlans } = await renderScreen(
+      `${NEW_PLAN_URL}&at=${Date.parse('2027-02-01T22:00+01:00')}`,
+    );
+    await savePlan();
+    expect(getPlans()).toMatchObject([{ timesOfDay: ['22:00'], endDate: '2027-02-01' }]);
+  });
+
   it('reads a dose with a decimal comma', async () => {
     const { getPlans } = await renderScreen(NEW_PLAN_URL);
     await enterText('Dose', ' 2,5 ');

@@ -50,7 +50,7 @@ export function DetailFields({ form }) {
         control={control}
         name="note"
         label="Note (optional)"
-        placeholder="With a meal"
+        placeholder="For example: with a meal"
         multiline
       />
     </Card>

@@ -1,7 +1,7 @@
 import { formatDrugName } from '@dosewave/domain';
 import { useController, useWatch } from 'react-hook-form';
 import { DoseField, DrugTile } from '../../../components/dose/index.js';
-import { Card, FormField, Row, Text } from '../../../components/ui/index.js';
+import { Card, EmptyState, FormField, Row, Text } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { DrugField } from '../../drugs/index.js';
 import { getDrugValues } from '../planFormValues.js';
@@ -42,6 +42,13 @@ export function PlanFields({ form }) {
           <FormField component={DoseField} control={control} name="dose" drug={drug} />
         )}
       </Card>
+      {!drug && (
+        <EmptyState
+          icon="medical"
+          title="Start with the medicine"
+          message="Then set its dose and times, and see how it would act before you save."
+        />
+      )}
       {drug && (
         <>
           <Card title="Schedule" gap="lg">

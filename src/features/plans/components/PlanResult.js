@@ -1,5 +1,5 @@
 import { LevelsCard } from '../../../components/chart/index.js';
-import { MedicalNotice, SectionTitle } from '../../../components/ui/index.js';
+import { MedicalNotice, SectionTitle, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 
 function describeTimeInBand({ timeInBandRatio, effectType }) {
@@ -26,6 +26,11 @@ export function PlanResult({ plan, simulation }) {
           endAt={endAt}
           describe={describeTimeInBand}
         />
+      )}
+      {curves.some((curve) => curve.timeInBandRatio < 1) && (
+        <Text variant="caption" align="center">
+          Many medicines work without being in range all the time, so 100% is not a goal.
+        </Text>
       )}
       <MedicalNotice />
     </>

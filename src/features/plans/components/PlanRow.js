@@ -12,6 +12,7 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { capitalize } from '../../../utils/capitalize.js';
+import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 import { formatPlanDates } from '../formatPlanDates.js';
 
 /** Returns the last date of a plan that was stopped or has run out. */
@@ -42,7 +43,7 @@ export function PlanRow({ steps, isPast, todayDate }) {
   const drug = useCatalog().getDrug(drugId);
   const { timeZone, uses24HourClock } = useTimeFormat();
   const isPending = usePatient((patient) => patient.pendingIds.has(plan.id));
-  const title = formatDrugDose({ ...plan, drug });
+  const title = keepUnitsAttached(formatDrugDose({ ...plan, drug }));
   const openEditor = (params) => router.push({ pathname: '/plan', params });
 
   const restartButton = (

@@ -1,5 +1,6 @@
 import { WEEKDAY_NAMES } from '@dosewave/domain';
 import { useWatch } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
 import {
   Banner,
   Chip,
@@ -46,14 +47,15 @@ function WeekdaysField({ value, error, onChange }) {
     <Field label="On" error={error}>
       <Row gap="sm" isWrapping>
         {WEEKDAY_NAMES.map((name, index) => (
-          <Chip
-            key={name}
-            role="checkbox"
-            label={name.slice(0, 3)}
-            aria-label={name}
-            isSelected={value.includes(index + 1)}
-            onPress={() => toggleWeekday(index + 1)}
-          />
+          <View key={name} style={styles.weekday}>
+            <Chip
+              role="checkbox"
+              label={name.slice(0, 3)}
+              aria-label={name}
+              isSelected={value.includes(index + 1)}
+              onPress={() => toggleWeekday(index + 1)}
+            />
+          </View>
         ))}
       </Row>
     </Field>
@@ -105,3 +107,5 @@ export function RecurrenceFields({ form, drug }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({ weekday: { minWidth: '22.5%' } });

@@ -16,8 +16,8 @@ function createServices({ plans = [plan] } = {}) {
 }
 
 /** Starts the app at 07:00, and returns a function that answers the 08:00 reminder. */
-async function receiveReminder() {
-  const services = createServices();
+async function receiveReminder(options) {
+  const services = createServices(options);
   await renderApp({ services, url: '/agenda' });
   services.clock.setNow(getParisAt('02-01 08:00'));
   const [reminder] = services.notifications.getDeliveredReminders();
@@ -57,10 +57,36 @@ describe('a reminder', () => {
 
   it.each(['take', 'skip'])('leaves a taken dose unchanged by a later %s', async (action) => {
     const { services, respond, getIntakes } = await receiveReminder();
-    await respond('take');
+    await resumeAppAt(services, getParisAt('02-01 08:00'));
+    await pressButton('Take Drug A 400 mg');
     services.clock.setNow(getParisAt('02-01 08:30'));
     await respond(action);
     expect(getIntakes()).toMatchObject([{ status: 'taken', at: getParisAt('02-01 08:00') }]);
+  });
+
+  it('does not take a dose of its slot that was skipped in the app', async () => {
+    const otherPlan = buildPlan({ startDate: '2027-02-01', drugId: 'drug-d-400mg-tablet' });
+    const { respond, getIntakes } = await receiveReminder({ plans: [plan, otherPlan] });
+    await pressButton(/^Drug D/);
+    await pressButton('Skip');
+    await respond('take');
+    expect(getIntakes().map(({ status }) => status)).toEqual(['skipped', 'taken']);
+  });
+
+  it('ignores a response that is delivered again after an undo', async () => {
+    const { respond, getIntakes } = await receiveReminder();
+    await respond('take');
+    await pressButton('Undo');
+    await respond('take');
+    expect(getIntakes()).toEqual([]);
+  });
+
+  it('opens the agenda when its body launches the app', async () => {
+    const { services, respond } = await receiveReminder();
+    await screen.unmountAsync();
+    await respond('open');
+    await renderApp({ services, url: '/' });
+    expect(screen.getByRole('heading', { name: 'Agenda' })).toBeOnTheScreen();
   });
 
   it('is refused once the next dose of its plan is due', async () => {

@@ -101,7 +101,7 @@ function DoseActions({ dose, timeError, onRecorded }) {
         <Button
           variant="secondary"
           label="Plan"
-          onPress={() => router.push({ pathname: '/plan', params: planParams })}
+          onPress={() => router.push({ pathname: '/plan', params: { ...planParams, at: dose.at } })}
         />
       </ButtonRow>
       {timeError && (
