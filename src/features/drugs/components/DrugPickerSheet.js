@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { BottomSheet, Button, GroupedList, ListRow } from '../../../components/ui/index.js';
 import { useClient } from '../../../contexts/ClientContext.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { saveRecentDrug } from '../drugs.api.js';
 import { formatProduct, getVariantKey } from '../drugText.js';
@@ -12,10 +13,12 @@ import { DrugList } from './DrugList.js';
 export function DrugPickerSheet({ onSelect, onClose }) {
   const client = useClient();
   const catalog = useCatalog();
+  const { isReadOnly } = usePatientSource();
   const [groupId, setGroupId] = useState(null);
 
   function selectDrug(drug) {
-    saveRecentDrug({ client, catalog }, drug);
+    // What a professional prescribes is patient data, which is not stored on their phone.
+    if (!isReadOnly) saveRecentDrug({ client, catalog }, drug);
     onClose();
     onSelect(drug);
   }
