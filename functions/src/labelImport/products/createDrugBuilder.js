@@ -20,13 +20,22 @@ function indexGroups(drugs) {
   );
 }
 
-/** 'Alogliptin benzoate' alone, and 'Alogliptin/metformin' in a combination. */
+/** Returns `components` in the order that their group has, or else that the package prints. */
+function sortComponents({ components, groupDrug, product }) {
+  const getIndex = ({ ingredientId, shortName }) =>
+    groupDrug
+      ? getIngredientIds(groupDrug.ingredients).indexOf(ingredientId)
+      : normalizeName(product.genericName).indexOf(normalizeName(shortName));
+  return components.toSorted((first, second) => getIndex(first) - getIndex(second));
+}
+
+/** 'Alogliptin benzoate' alone, and 'Alogliptin + metformin' in a combination. */
 function formatName(components) {
   if (components.length === 1) return components[0].name;
   const [firstName, ...otherNames] = components.map(({ ingredient, name, shortName }) =>
     ingredient ? name : shortName,
   );
-  return [firstName, ...otherNames.map(formatInSentence)].join('/');
+  return [firstName, ...otherNames.map(formatInSentence)].join(' + ');
 }
 
 /** NDC repeats the generic name as the brand of an unbranded product. */
@@ -53,7 +62,13 @@ function buildDrug({ setId, product, groupId, components }) {
   const strengthText = formatStrength(strengthsMg, displayUnit, unitVolumeMl);
 
   return {
-    id: createDrugId({ groupId, strengthText, release, form }),
+    // The id lists the ingredients in the order of the strengths, which `groupId` need not do.
+    id: createDrugId({
+      groupId: getIngredientIds(components).join('-'),
+      strengthText,
+      release,
+      form,
+    }),
     groupId,
     name: formatName(components),
     strengthMg: firstComponent.strengthMg,
@@ -79,7 +94,7 @@ function buildDrug({ setId, product, groupId, components }) {
 
 /**
  * Returns a function from a label's set id and one of its NDC records to `{ drug }` or
- * `{ skipReason }`. The drug joins the catalog's group with the same ingredients, in their order.
+ * `{ skipReason }`. The drug joins the catalog's group with the same ingredients.
  */
 export function createDrugBuilder(catalog) {
   const ingredientsByName = indexIngredients(catalog.ingredients);
@@ -91,11 +106,10 @@ export function createDrugBuilder(catalog) {
     const matches = matchIngredients({ catalog, ingredientsByName }, product.substances);
     if (matches.length > MAX_INGREDIENT_COUNT) return { skipReason: 'tooManyIngredients' };
 
-    const matchedIds = getIngredientIds(matches).sort();
-    const groupDrug = drugsByIngredients.get(createSetKey(matchedIds));
-    const orderedIds = groupDrug ? getIngredientIds(groupDrug.ingredients) : matchedIds;
-    const components = orderedIds.map((id) => matches.find((match) => match.ingredientId === id));
-    const groupId = groupDrug?.groupId ?? orderedIds.join('-');
+    const ingredientIds = getIngredientIds(matches).sort();
+    const groupDrug = drugsByIngredients.get(createSetKey(ingredientIds));
+    const groupId = groupDrug?.groupId ?? ingredientIds.join('-');
+    const components = sortComponents({ components: matches, groupDrug, product });
     return { drug: buildDrug({ setId, product, groupId, components }) };
   };
 }

@@ -19,12 +19,13 @@ function hasSameRelease(listedDrug, drug) {
 
 /** Liquids compare by concentration. A strength in mEq or IU has no `amountMg` and matches any. */
 function hasSameStrength(listedDrug, drug) {
-  if (listedDrug.strengthText === drug.strengthText) return true;
+  // A curated drug's `amountMg` can be converted from the salt that its package prints.
+  if (!listedDrug.isImported && listedDrug.strengthText === drug.strengthText) return true;
   const volumeRatio = (listedDrug.unitVolumeMl ?? 1) / (drug.unitVolumeMl ?? 1);
-  return listedDrug.ingredients.every(
-    ({ amountMg }, index) =>
-      amountMg === null || isSameAmount(amountMg, drug.ingredients[index]?.amountMg * volumeRatio),
-  );
+  return listedDrug.ingredients.every(({ ingredientId, amountMg }) => {
+    const entry = drug.ingredients.find((other) => other.ingredientId === ingredientId);
+    return entry && (amountMg === null || isSameAmount(amountMg, entry.amountMg * volumeRatio));
+  });
 }
 
 /** Returns the drug among `groupDrugs`, the drugs of its group, that `drug` would repeat. */

@@ -29,6 +29,7 @@ const LIQUID_FORMS = [
 
 const productSchema = z.object({
   brand_name: z.string().default(''),
+  generic_name: z.string().default(''),
   dosage_form: z.string(),
   marketing_category: z.string().default(''),
   product_type: z.string(),
@@ -94,6 +95,7 @@ export function parseProduct(record) {
       form,
       release: getRelease(data.dosage_form),
       unitVolumeMl: substances[0].volumeMl,
+      genericName: data.generic_name,
       brandName: data.brand_name,
       isOverTheCounter: data.product_type === 'HUMAN OTC DRUG',
     },

@@ -1,6 +1,6 @@
 /** Words that describe a crystal form or a grade, as in 'atorvastatin calcium trihydrate'. */
 const QUALIFIER_PATTERN =
-  /\b(anhydrous|(mono|di|tri|tetra|penta|hexa|hepta|deca|hemi|sesqui)hydrate|propylene glycol solvate|a and b)\b/g;
+  /\b(anhydrous|(mono|di|tri|tetra|penta|hexa|hepta|deca|hemi|sesqui)hydrate|propylene glycol solvate|a and b|l(?=-(malate|tartrate)))\b/g;
 
 const CATIONS = ['calcium', 'magnesium', 'potassium', 'sodium', 'strontium'];
 
