@@ -1,6 +1,7 @@
 import {
   addDays,
   createPlan,
+  DEFAULT_REFILL_LEAD_DAYS,
   expandPlan,
   getDayRange,
   getLocalDate,
@@ -89,7 +90,7 @@ function answerOccurrences({ plan, missedDoseCount = 0, now }) {
 
 /** Returns the documents of one of `DEMO_PATIENTS` at `now`, by collection, without `userId`. */
 export function createDemoRecords(
-  { account, plans, intakes = [], symptoms = [], ...patient },
+  { account, plans, intakes = [], symptoms = [], inventories = [], ...patient },
   now,
 ) {
   const { uid } = account;
@@ -127,6 +128,12 @@ export function createDemoRecords(
     profiles: [profile],
     plans: planDocuments,
     intakes: [...plannedIntakes, ...manualIntakes],
+    inventories: inventories.map(({ hoursAgo, ...count }) => ({
+      ...count,
+      id: `${uid}_${count.drugId}`,
+      countedAt: now - hoursAgo * HOUR_MS,
+      refillLeadDays: DEFAULT_REFILL_LEAD_DAYS,
+    })),
     symptoms: symptoms.map(({ term, hoursAgo }, index) => ({
       id: `${uid}_symptom${index}`,
       term,

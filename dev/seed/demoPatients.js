@@ -31,6 +31,10 @@ export const DEMO_PATIENTS = [
       { drugId: 'ibuprofen-200mg-tablet', doseMg: 400, hoursAgo: [410, 404, 46, 40, 35, 30, 1.5] },
       { drugId: 'acetaminophen-500mg-tablet', doseMg: 1000, hoursAgo: [650, 220] },
     ],
+    inventories: [
+      { drugId: 'metformin-500mg-tablet', unitCount: 120, hoursAgo: 480 },
+      { drugId: 'sertraline-50mg-tablet', unitCount: 30, hoursAgo: 480 },
+    ],
     symptoms: [
       { term: 'Headache', hoursAgo: 411 },
       { term: 'Nausea', hoursAgo: 28 },

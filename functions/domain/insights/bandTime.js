@@ -64,7 +64,9 @@ export function getScheduledIngredients({
       findModel({ catalog, profile, drug, ingredientId: ingredient.id });
     const periods = timeline
       .getPlanPeriods(ingredient)
-      .filter((period) => period.isScheduled && period.endAt > historyStartAt && getModel(period));
+      // A weekly drug is absent for days by design, and a low share could prompt a harmful dose.
+      .filter(({ isScheduled, drug }) => isScheduled && drug.frequency !== 'weekly')
+      .filter((period) => period.endAt > historyStartAt && getModel(period));
     const warmUpEndTimes = periods
       .filter((period) => period.startAt < historyStartAt)
       .map((period) => getTerminalHalfLifeH(getModel(period), profile))

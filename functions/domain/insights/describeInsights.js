@@ -1,11 +1,9 @@
 import { formatNumber } from '../input/index.js';
-import { DAY_MS, formatDate, formatDuration, MINUTE_MS } from '../time/index.js';
+import { DAY_MS, formatDate, formatDuration, HOUR_MS } from '../time/index.js';
 import { formatList } from '../verdict/index.js';
 import { formatCount, formatPercent } from './formatCounts.js';
 
 // The sentences say neither "you" nor "the patient", since professionals read the same ones.
-
-const DURATION_PRECISION_MS = 10 * MINUTE_MS;
 
 const getVerb = (count) => (count === 1 ? 'was' : 'were');
 
@@ -15,14 +13,18 @@ function selectHighest(items, getValue) {
   return items.filter((item) => getValue(item) === highestValue);
 }
 
-/** A missed dose is "not recorded", since it may have been taken. */
-export function describeAdherence({ planned, taken, skipped, missed }) {
-  const takenText = `${formatNumber(taken)} of ${formatCount(planned, 'planned dose')} ${getVerb(taken)} taken.`;
+export function describeAdherence({ planned, taken }) {
+  const verb = getVerb(planned === 1 ? planned : taken);
+  return `${formatNumber(taken)} of ${formatCount(planned, 'planned dose')} ${verb} taken.`;
+}
+
+/** Returns null if all were taken. A missed dose is "not recorded", since it may have been taken. */
+export function describeOmissions({ skipped, missed }) {
   const omissions = [
-    skipped > 0 && `${formatNumber(skipped)} ${getVerb(skipped)} skipped`,
-    missed > 0 && `${formatNumber(missed)} ${getVerb(missed)} not recorded`,
+    skipped > 0 && `${formatNumber(skipped)} skipped`,
+    missed > 0 && `${formatNumber(missed)} not recorded`,
   ].filter(Boolean);
-  return omissions.length === 0 ? takenText : `${takenText} ${formatList(omissions)}.`;
+  return omissions.length === 0 ? null : `${omissions.join(', ')}.`;
 }
 
 /** Names the drugs with the lowest adherence. */
@@ -44,12 +46,10 @@ export function describeTiming({ taken, onTime }) {
     : `${formatPercent(onTime / taken)} of the doses taken were within 1 hour of their planned time.`;
 }
 
-/** Names the parts of the day with the highest share of missed doses. */
+/** Names the parts of the day with the highest share of missed doses. There must be one. */
 export function describeMissedDoses(dayParts) {
   const worstParts = selectHighest(dayParts, ({ counts }) => counts.missed / counts.planned);
   const { missed, planned } = worstParts[0].counts;
-  if (missed === 0) return 'Every planned dose was recorded, at any time of day.';
-
   const names = formatList(worstParts.map(({ dayPart }) => dayPart.toLowerCase()));
   const text = `${formatPercent(missed / planned)} of ${names} doses were not recorded`;
   return worstParts.length < dayParts.length ? `${text}, more than at other times.` : `${text}.`;
@@ -70,23 +70,21 @@ export function describeBandTime({
   const percent = formatPercent(inBandMs / durationMs);
   const plannedPercent = formatPercent(plannedInBandMs / durationMs);
   const days = formatCount(Math.round(durationMs / DAY_MS), 'day');
-  const comparison =
-    percent === plannedPercent ? ', as planned' : `. The plan gives ${plannedPercent}`;
-  const roundedAboveMs = Math.ceil(aboveBandMs / DURATION_PRECISION_MS) * DURATION_PRECISION_MS;
+  const comparison = percent === plannedPercent ? ', as planned' : ` (plan: ${plannedPercent})`;
+  const aboveBandText = formatDuration(Math.ceil(aboveBandMs / HOUR_MS) * HOUR_MS);
 
   return {
     summary: `${band} for ${percent} of ${days}${comparison}.`,
     warning:
-      aboveBandMs > 0
-        ? `Above the level that can cause harm for about ${formatDuration(roundedAboveMs)}.`
-        : null,
+      aboveBandMs > 0 ? `Above the level that can cause harm for about ${aboveBandText}.` : null,
   };
 }
 
 export function describeUnscheduledUse({ count, dayCount, dailyCounts }) {
-  const text = `${formatCount(count, 'dose')} on ${dayCount} of ${dailyCounts.length} days`;
+  const frequency = `${formatCount(count, 'dose')} on ${dayCount} of ${dailyCounts.length} days`;
   const isUneven = count > dayCount && dayCount > 1;
-  return isUneven ? `${text}, at most ${Math.max(...dailyCounts)} in a day.` : `${text}.`;
+  const maximum = isUneven ? `, at most ${Math.max(...dailyCounts)} in a day` : '';
+  return `${frequency}${maximum}.`;
 }
 
 export function describeSymptom({ count, dayCount, dailyCounts }, { dates }) {

@@ -1,7 +1,10 @@
 import { groupBy } from '../collections.js';
+import { getUnitCount } from '../curve/index.js';
+import { formatUnitCount } from '../input/index.js';
 import { getLocalDate } from '../time/index.js';
 import { getDrugName } from '../verdict/index.js';
 import { countByDayPart, countTimings, getAdherence, getSettledDoses } from './adherence.js';
+import { formatCount } from './formatCounts.js';
 import { getPeriod } from './period.js';
 
 const getTakenFraction = ({ counts }) => counts.taken / counts.planned;
@@ -15,6 +18,13 @@ function getFrequency(records, { dates, timeZone }) {
     dayCount: recordsByDate.size,
     dailyCounts: dates.map((date) => recordsByDate.get(date)?.length ?? 0),
   };
+}
+
+/** Returns '12 tablets', or '6 doses' for a drug that the catalog lacks. */
+function formatTotal(drug, intakes) {
+  if (drug === null) return formatCount(intakes.length, 'dose');
+  const unitCount = intakes.reduce((total, intake) => total + getUnitCount(drug, intake), 0);
+  return formatUnitCount({ drug, unitCount });
 }
 
 /** Returns one entry for each drug in `records`, with the fields that `summarize` gives for it. */
@@ -56,11 +66,16 @@ export function getInsights({
     ),
     timing: countTimings(doses),
     dayParts: countByDayPart(doses),
-    unscheduledUses: summarizeByDrug(catalog, unscheduledIntakes, (drugIntakes) =>
-      getFrequency(drugIntakes, period),
-    ).sort(compareByCount),
+    unscheduledUses: summarizeByDrug(catalog, unscheduledIntakes, (drugIntakes) => ({
+      ...getFrequency(drugIntakes, period),
+      totalText: formatTotal(catalog.getDrug(drugIntakes[0].drugId), drugIntakes),
+    })).sort(compareByCount),
     symptoms: [...symptomsByTerm.values()]
-      .map((records) => ({ name: records[0].term, ...getFrequency(records, period) }))
+      .map((records) => ({
+        name: records[0].term,
+        totalText: formatCount(records.length, 'time'),
+        ...getFrequency(records, period),
+      }))
       .sort(compareByCount),
   };
 }

@@ -4,6 +4,7 @@ export {
   describeBandTime,
   describeDrugAdherence,
   describeMissedDoses,
+  describeOmissions,
   describeSymptom,
   describeTiming,
   describeUnscheduledUse,

@@ -18,8 +18,8 @@ function describeForecast({ outlook, remainingUnitCount, runOutDate, remainingDa
   const template = remainingDayCount > NEAR_DAY_COUNT ? 'D MMMM YYYY' : 'D MMMM';
   if (outlook === 'estimated') {
     return remainingDayCount === 0
-      ? 'May run out today at your recent use'
-      : `Lasts until about ${formatDate(runOutDate, template)} at your recent use`;
+      ? 'May run out today'
+      : `May last until about ${formatDate(runOutDate, template)}`;
   }
   if (remainingDayCount === 0) return 'Not enough for today';
   if (remainingDayCount === 1) return 'Not enough for tomorrow';

@@ -15,7 +15,7 @@ export function StackedBar({ segments, total, isVertical, height = 8, style }) {
     height,
     flexDirection: isVertical ? 'column-reverse' : 'row',
     overflow: 'hidden',
-    borderRadius: isVertical ? theme.spacing.xs : theme.radius.pill,
+    borderRadius: theme.radius.pill,
     backgroundColor: theme.colors.outline,
   };
   const getSegmentStyle = ({ value, color }) => ({

@@ -21,7 +21,13 @@ export function HistoryExportButton({ selection }) {
   if (isReadOnly || !isHistoryComplete) return null;
   return (
     <>
-      <IconButton icon="share-outline" label="Export this list" onPress={() => setIsOpen(true)} />
+      <IconButton
+        variant="plain"
+        color="brand"
+        icon="share-outline"
+        label="Export this list"
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && <HistoryExportSheet selection={selection} onClose={() => setIsOpen(false)} />}
     </>
   );

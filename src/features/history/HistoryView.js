@@ -24,9 +24,11 @@ export function HistoryView() {
       <Row gap="sm" isWrapping style={styles.filters}>
         <DrugFilter drugId={filter.drugId} onChange={updateFilter} />
         <DateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={updateFilter} />
-        <HistoryExportButton
-          selection={{ drugId: filter.drugId, ...getFilterRange(filter, timeZone) }}
-        />
+        <Row style={styles.exportButton}>
+          <HistoryExportButton
+            selection={{ drugId: filter.drugId, ...getFilterRange(filter, timeZone) }}
+          />
+        </Row>
       </Row>
       <HistoryList
         key={JSON.stringify(filter)}

@@ -6,4 +6,4 @@ export const OUTCOMES = [
 ];
 
 export const BAND_TIME_NOTE =
-  'Estimated from the recorded doses, not measured. Many medicines work without staying at this level all day. Do not change a dose because of it.';
+  'Estimated from the recorded doses, not measured. Higher is not better: many medicines work without staying at this level all day. Do not change a dose because of this figure.';

@@ -34,22 +34,22 @@ function getEndedPlans({ plans, timeZone, now }, period) {
     .filter(({ startDate, endDate }) => endDate >= period.dates[0] && endDate >= startDate);
 }
 
-/** Returns the period's alerts that still hold. Those with the same text become one, with a count. */
+/** An interaction has one topic for both of its drugs; each overdose keeps its own figures. */
+function getAlertTopic({ kind, severity, title, message, drugIds }) {
+  const subjectsByKind = { interaction: [...drugIds].sort().join(), sideEffect: title };
+  return [kind, severity, subjectsByKind[kind] ?? [title, message, ...drugIds].join()].join();
+}
+
+/** Returns the period's alerts that still hold: the latest of each topic, with the topic's count. */
 function getReportedAlerts(alerts, { startAt }) {
   const periodAlerts = alerts.filter(
-    (alert) =>
-      !alert.resolvedAt &&
-      alert.lastOccurredAt >= startAt &&
-      !OMITTED_ALERT_KINDS.includes(alert.kind),
+    ({ kind, resolvedAt, lastOccurredAt }) =>
+      !resolvedAt && lastOccurredAt >= startAt && !OMITTED_ALERT_KINDS.includes(kind),
   );
-  const groups = groupBy(periodAlerts, ({ severity, title, message, drugIds }) =>
-    [severity, title, message, ...drugIds].join('\n'),
-  );
-  return [...groups.values()].map((group) => ({
+  return [...groupBy(periodAlerts, getAlertTopic).values()].map((group) => ({
     ...group[0],
     repeatCount: group.reduce((total, alert) => total + alert.repeatCount, 0),
     createdAt: Math.min(...group.map((alert) => alert.createdAt)),
-    lastOccurredAt: Math.max(...group.map((alert) => alert.lastOccurredAt)),
   }));
 }
 
@@ -70,7 +70,8 @@ async function collectLevels(records, { period, chartRange, onProgress }) {
       curve,
     });
   }
-  return [...levelsById.values()];
+  const levels = [...levelsById.values()];
+  return [...levels.filter(({ curve }) => curve), ...levels.filter(({ curve }) => !curve)];
 }
 
 /** Returns the references of each drug's label and of the models behind its curves. */
@@ -85,7 +86,8 @@ function getDrugSourceRefs(catalog, drugId) {
 
 /**
  * Adds the report's figures to `records`, which are the arguments of `getInsights` with `profile`
- * and `alerts`. It calls `onProgress(index, count)` and lets the screen draw before each ingredient.
+ * and `alerts` in the order of `mergeAlerts`. It calls `onProgress(index, count)` and
+ * lets the screen draw before each ingredient.
  */
 export async function collectReport(records, onProgress) {
   const { catalog, timeZone, now } = records;
@@ -114,6 +116,6 @@ export async function collectReport(records, onProgress) {
     sources: getSources(catalog, [
       ...drugRecords.flatMap(({ drugId }) => getDrugSourceRefs(catalog, drugId)),
       ...alerts.flatMap((alert) => alert.sourceRefs),
-    ]),
+    ]).sort((first, second) => first.title.localeCompare(second.title)),
   };
 }

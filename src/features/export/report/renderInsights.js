@@ -1,10 +1,10 @@
 import {
   describeAdherence,
   describeMissedDoses,
+  describeOmissions,
   describeSymptom,
   describeTiming,
   describeUnscheduledUse,
-  formatNumber,
   formatPercent,
   formatPeriod,
 } from '@dosewave/domain';
@@ -12,9 +12,13 @@ import { html } from './html.js';
 import { renderTable, renderTitledCell } from './renderTable.js';
 import { colors } from './reportStyles.js';
 
+/** A day or week below this share is highlighted. */
+const LOW_ADHERENCE_FRACTION = 0.8;
+
 function getCellTone({ planned, taken }) {
   if (planned === 0) return '';
-  return taken === planned ? 'complete' : 'caution';
+  if (taken === planned) return 'complete';
+  return taken / planned < LOW_ADHERENCE_FRACTION ? 'caution' : 'neutral';
 }
 
 /** Each cell prints its figures, so that the table can be read in black and white. */
@@ -26,11 +30,12 @@ function renderBucketCell(counts) {
 export function renderAdherence({ insights: { period, adherence, drugs, timing, dayParts } }) {
   if (drugs.length === 0) return null;
   const sentences = [
-    describeAdherence(adherence.counts),
     timing.taken > 0 && describeTiming(timing),
     adherence.counts.missed > 0 && describeMissedDoses(dayParts),
   ];
-  const bucketLabels = period.buckets.map(({ label }) => html`<span>${label}</span>`);
+  const bucketLabels = period.buckets.map(
+    ({ label }) => html`<span>${label.split(' ').map((word) => html`${word}<br />`)}</span>`,
+  );
   const columns = [
     { title: 'Medicine', widthPercent: 22 },
     { title: html`<div class="cells">${bucketLabels}</div>`, widthPercent: 71 },
@@ -45,6 +50,7 @@ export function renderAdherence({ insights: { period, adherence, drugs, timing, 
   return html`
     <section class="unbroken">
       <h2>Doses taken of those planned, by ${period.bucketUnit}</h2>
+      <p><b>${describeAdherence(adherence.counts)}</b> ${describeOmissions(adherence.counts)}</p>
       <p class="spaced">${sentences.filter(Boolean).join(' ')}</p>
       ${renderTable(columns, rows)}
     </section>
@@ -74,14 +80,14 @@ function renderDailyBars(dailyCounts) {
 function renderFrequencies({ title, nameTitle, frequencies, describeFrequency, period }) {
   if (frequencies.length === 0) return null;
   const columns = [
-    { title: nameTitle, widthPercent: 45 },
-    { title: `By day, ${formatPeriod(period)}`, widthPercent: 48 },
-    { title: 'Total', widthPercent: 7, isNumeric: true },
+    { title: nameTitle, widthPercent: 40 },
+    { title: `By day, ${formatPeriod(period)}`, widthPercent: 45 },
+    { title: 'Total', widthPercent: 15, isNumeric: true },
   ];
   const rows = frequencies.map((frequency) => [
     renderTitledCell(frequency.name, describeFrequency(frequency, period)),
     renderDailyBars(frequency.dailyCounts),
-    html`<b>${formatNumber(frequency.count)}</b>`,
+    html`<b>${frequency.totalText}</b>`,
   ]);
   return html`<section class="unbroken">
     <h2>${title}</h2>

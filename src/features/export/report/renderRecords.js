@@ -11,15 +11,15 @@ import { html } from './html.js';
 import { renderTable, renderTitledCell } from './renderTable.js';
 
 const PLAN_COLUMNS = [
-  { title: 'Medicine and dose', widthPercent: 36 },
-  { title: 'Schedule', widthPercent: 40 },
-  { title: 'Dates', widthPercent: 24 },
+  { title: 'Medicine and dose', widthPercent: 47 },
+  { title: 'Schedule', widthPercent: 35 },
+  { title: 'Dates', widthPercent: 18 },
 ];
 
 const ALERT_COLUMNS = [
-  { title: 'Severity', widthPercent: 12 },
-  { title: 'Alert', widthPercent: 64 },
-  { title: 'Last', widthPercent: 24 },
+  { title: 'Severity', widthPercent: 10 },
+  { title: 'Alert', widthPercent: 72 },
+  { title: 'Last', widthPercent: 18 },
 ];
 
 const formatShortDate = (date) => formatDate(date, 'D MMM YYYY');
@@ -37,11 +37,9 @@ function getPlanRow(plan, report) {
   const prescription = plan.prescriberName
     ? `prescribed by ${plan.prescriberName}`
     : (plan.prescribedBy || plan.isPrescribed) && 'prescribed';
+  const details = [drug && formatProduct(drug), prescription].filter(Boolean).join(', ');
   return [
-    renderTitledCell(
-      formatDrugDose({ ...plan, drug }),
-      [drug && formatProduct(drug), prescription].filter(Boolean).join(', '),
-    ),
+    html`<b>${formatDrugDose({ ...plan, drug })}</b> <span class="caption">(${details})</span>`,
     html`${formatSchedule(plan, report)}
       <p class="caption">${plan.note}</p>`,
     html`${describePlanStart(plan)}
@@ -69,23 +67,36 @@ export function renderPlans(report) {
 
 function getAlertRow(alert, { catalog, timeZone }) {
   const { severity, repeatCount } = alert;
-  const formatDay = (at) => formatShortDate(getLocalDate(at, timeZone));
-  const drugNames = alert.drugIds.map((drugId) => getDrugName(catalog, drugId));
-  const repeatText = repeatCount > 1 && `${repeatCount} times since ${formatDay(alert.createdAt)}`;
+  // The text of the other kinds names the drugs.
+  const drugIds = alert.kind === 'overdose' ? alert.drugIds : [];
+  const drugNames = drugIds.map((drugId) => getDrugName(catalog, drugId)).join(', ');
+  const firstDate = formatDate(getLocalDate(alert.createdAt, timeZone), 'MMM YYYY');
   return [
     html`<span class="badge ${severity}">${SEVERITY_LABELS[severity]}</span>`,
-    html`<b>${alert.title}</b>
-      <p>${alert.message}</p>
-      <p class="caption">${drugNames.join(', ')}</p>`,
-    html`${formatDay(alert.lastOccurredAt)}
-      <p class="caption">${repeatText}</p>`,
+    renderTitledCell([alert.title, drugNames].filter(Boolean).join(': '), alert.message),
+    html`${formatShortDate(getLocalDate(alert.lastOccurredAt, timeZone))}
+      <p class="caption">${repeatCount > 1 && `${repeatCount}× since ${firstDate}`}</p>`,
   ];
 }
 
-export function renderAlerts(report) {
-  const rows = report.alerts.map((alert) => getAlertRow(alert, report));
-  return html`
-    <h2>Alerts</h2>
-    ${rows.length > 0 ? renderTable(ALERT_COLUMNS, rows) : 'No dose, interaction or side-effect alert in this period.'}
-  `;
+function renderAlertTable(alerts, report) {
+  return renderTable(
+    ALERT_COLUMNS,
+    alerts.map((alert) => getAlertRow(alert, report)),
+  );
+}
+
+export function renderDangerAlerts(report) {
+  const alerts = report.alerts.filter(({ severity }) => severity === 'danger');
+  return html`<h2>Danger alerts</h2>
+    ${alerts.length > 0 ? renderAlertTable(alerts, report) : 'None was raised in this period.'}`;
+}
+
+export function renderOtherAlerts(report) {
+  const alerts = report.alerts.filter(({ severity }) => severity !== 'danger');
+  return (
+    alerts.length > 0 &&
+    html`<h2>Other alerts</h2>
+      ${renderAlertTable(alerts, report)}`
+  );
 }

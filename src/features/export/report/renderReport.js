@@ -13,7 +13,7 @@ import { getProfileDetails } from '../../../utils/describeProfile.js';
 import { html } from './html.js';
 import { renderAdherence, renderSymptoms, renderUnscheduledUses } from './renderInsights.js';
 import { renderLevels } from './renderLevels.js';
-import { renderAlerts, renderPlans } from './renderRecords.js';
+import { renderDangerAlerts, renderOtherAlerts, renderPlans } from './renderRecords.js';
 import { colors, REPORT_STYLES } from './reportStyles.js';
 
 /** The drawing of assets/mark.svg. The print view of iOS cannot load a bundled asset. */
@@ -111,7 +111,7 @@ function renderProfile({ profile, catalog, user }) {
 }
 
 function renderSource(source) {
-  const text = formatSource(source);
+  const text = formatSource(source) + (source.version ? `, version ${source.version}` : '');
   return html`<li>${source.url ? html`<a href="${source.url}">${text}</a>` : text}</li>`;
 }
 
@@ -140,11 +140,12 @@ const SECTION_RENDERERS = [
   renderSummary,
   renderProfile,
   renderPlans,
-  renderAlerts,
+  renderDangerAlerts,
   renderAdherence,
   renderUnscheduledUses,
   renderSymptoms,
   renderLevels,
+  renderOtherAlerts,
   renderSources,
 ];
 

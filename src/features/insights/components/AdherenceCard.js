@@ -1,22 +1,26 @@
-import { describeAdherence, formatPercent } from '@dosewave/domain';
+import { describeAdherence, describeOmissions, formatPercent } from '@dosewave/domain';
 import { Card, Column, Row, Text } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../InsightsScreen.style.js';
 import { OUTCOMES } from '../insightsText.js';
 import { BucketAxis, ChartText, MAX_LABELLED_COLUMN_COUNT, Swatch } from './ChartLabels.js';
-import { describeColumns, OutcomeColumn } from './OutcomeColumn.js';
+import { describeBuckets, OutcomeBar } from './OutcomeBar.js';
 import { PercentRing } from './PercentRing.js';
 
 const COLUMN_HEIGHT = 88;
 
 export function AdherenceCard({ adherence: { counts, bucketCounts }, period }) {
+  const omissions = describeOmissions(counts);
   return (
     <Card title="Doses taken">
       <Row gap="lg">
         <PercentRing fraction={counts.taken / counts.planned} />
-        <Text>{describeAdherence(counts)}</Text>
+        <Column gap="xs" isFlexible accessible>
+          <Text>{describeAdherence(counts)}</Text>
+          {omissions && <Text variant="caption">{omissions}</Text>}
+        </Column>
       </Row>
-      <Column gap="xs" accessible role="img" aria-label={describeColumns(bucketCounts, period)}>
+      <Column gap="xs" accessible role="img" aria-label={describeBuckets(bucketCounts, period)}>
         <Text variant="overline">By {period.bucketUnit}</Text>
         <OutcomeChart bucketCounts={bucketCounts} />
         <BucketAxis period={period} />
@@ -43,7 +47,7 @@ function OutcomeChart({ bucketCounts }) {
           {hasFigures && counts.planned > 0 && (
             <ChartText color="text">{formatPercent(counts.taken / counts.planned)}</ChartText>
           )}
-          <OutcomeColumn counts={counts} height={COLUMN_HEIGHT} style={styles.column} />
+          <OutcomeBar isVertical counts={counts} height={COLUMN_HEIGHT} style={styles.column} />
         </Column>
       ))}
     </Row>

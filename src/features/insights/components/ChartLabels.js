@@ -29,14 +29,12 @@ export function Swatch({ color }) {
 export function FigureLine({ color, name, figure }) {
   const styles = useStyles(createStyles);
   return (
-    <Row gap="sm">
+    <Row gap="sm" isWrapping>
       <Swatch color={color} />
-      <Text variant="label" style={styles.fill}>
+      <Text variant="label" style={styles.figureName}>
         {name}
       </Text>
-      <Text isBold style={styles.figure}>
-        {figure}
-      </Text>
+      <Text isBold>{figure}</Text>
     </Row>
   );
 }

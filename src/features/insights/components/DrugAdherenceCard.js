@@ -4,9 +4,9 @@ import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../InsightsScreen.style.js';
 import { useDrugIdColor } from '../useDrugIdColor.js';
 import { BucketAxis, FigureLine } from './ChartLabels.js';
-import { describeColumns, OutcomeColumn } from './OutcomeColumn.js';
+import { describeBuckets, OutcomeBar } from './OutcomeBar.js';
 
-const CELL_HEIGHT = 20;
+const CELL_HEIGHT = 14;
 
 export function DrugAdherenceCard({ drugs, period }) {
   return (
@@ -27,13 +27,13 @@ export function DrugAdherenceCard({ drugs, period }) {
 function DrugAdherence({ drug: { drugId, name, counts, bucketCounts }, period }) {
   const styles = useStyles(createStyles);
   const percent = formatPercent(counts.taken / counts.planned);
-  const label = `${name}: ${percent}. ${describeColumns(bucketCounts, period)}`;
+  const label = `${name}: ${percent}. ${describeBuckets(bucketCounts, period)}`;
   return (
     <Column gap="xs" accessible role="img" aria-label={label}>
       <FigureLine color={useDrugIdColor(drugId)} name={name} figure={percent} />
       <Row gap="xs">
         {bucketCounts.map((bucket, index) => (
-          <OutcomeColumn key={index} counts={bucket} height={CELL_HEIGHT} style={styles.fill} />
+          <OutcomeBar key={index} counts={bucket} height={CELL_HEIGHT} style={styles.fill} />
         ))}
       </Row>
     </Column>

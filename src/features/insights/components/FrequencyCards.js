@@ -1,4 +1,4 @@
-import { describeSymptom, describeUnscheduledUse, formatNumber } from '@dosewave/domain';
+import { describeSymptom, describeUnscheduledUse } from '@dosewave/domain';
 import { View } from 'react-native';
 import { Card, Column, Text } from '../../../components/ui/index.js';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.js';
@@ -56,7 +56,7 @@ function UnscheduledUse({ use }) {
   );
 }
 
-function FrequencyRow({ frequency: { name, count, dailyCounts }, color, text }) {
+function FrequencyRow({ frequency: { name, totalText, dailyCounts }, color, text }) {
   const styles = useStyles(createStyles);
   const backgroundColor = resolveColor(useTheme(), color);
   const dayWidthPercent = 100 / dailyCounts.length;
@@ -70,7 +70,7 @@ function FrequencyRow({ frequency: { name, count, dailyCounts }, color, text }) 
 
   return (
     <Column gap="xs" accessible>
-      <FigureLine color={color} name={name} figure={formatNumber(count)} />
+      <FigureLine color={color} name={name} figure={totalText} />
       <Text variant="caption">{text}</Text>
       <View style={styles.dayStrip}>
         {dailyCounts.map(

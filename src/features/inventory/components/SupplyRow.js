@@ -29,7 +29,7 @@ export function SupplyRow({ supply, onPress }) {
   return (
     <ListRow leading={<DrugTile drug={drug} />} title={formatDrugName(drug)} onPress={onPress}>
       <Column gap="xs">
-        <Text isBold>{amount}</Text>
+        <Text>{amount}</Text>
         {!OUTLOOKS_WITHOUT_BAR.includes(outlook) && (
           <StackedBar segments={[segment]} total={FULL_BAR_DAY_COUNT} height={6} />
         )}

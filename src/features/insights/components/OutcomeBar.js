@@ -4,21 +4,20 @@ import { createStyles } from '../InsightsScreen.style.js';
 import { OUTCOMES } from '../insightsText.js';
 
 /** The shares of taken, skipped and missed doses in one day or week. */
-export function OutcomeColumn({ counts, height, style }) {
+export function OutcomeBar({ counts, style, ...barProps }) {
   const styles = useStyles(createStyles);
   return (
     <StackedBar
-      isVertical
-      height={height}
+      {...barProps}
       total={counts.planned}
       segments={OUTCOMES.map(({ name, color }) => ({ value: counts[name], color }))}
-      style={[style, counts.planned === 0 && styles.emptyColumn]}
+      style={[styles.outcomeBar, style, counts.planned === 0 && styles.emptyBar]}
     />
   );
 }
 
-/** Returns the figures of a row of columns, for screen readers. */
-export function describeColumns(bucketCounts, { buckets, bucketUnit }) {
+/** Returns the figures of a row of bars, for screen readers. */
+export function describeBuckets(bucketCounts, { buckets, bucketUnit }) {
   const figures = buckets.flatMap(({ label }, index) => {
     const { taken, planned } = bucketCounts[index];
     return planned === 0 ? [] : `${label}, ${taken} of ${planned}`;
