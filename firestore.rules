@@ -185,6 +185,7 @@ service cloud.firestore {
 
       function hasSchedule(plan) {
         return plan.timesOfDay.size() <= 12
+          && plan.timesOfDay.join('').size() == 5 * plan.timesOfDay.size()
           && plan.timesOfDay.concat(['']).join(',').matches('(([01][0-9]|2[0-3]):[0-5][0-9],)*')
           && isDate('startDate')
           && (isNull('endDate') || isDate('endDate'))

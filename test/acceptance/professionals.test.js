@@ -120,7 +120,7 @@ it('check 10: a prescribed plan is proposed until accepted, and then fills the A
   const date = addDays(getLocalDate(Date.now(), TIME_ZONE), 1);
   const now = getInstant({ date, time: '06:00', timeZone: TIME_ZONE });
   await renderEmulatorApp({ account: patient, url: '/home', now });
-  await pressButton(/proposed by Professional A/);
+  await pressButton(/Proposed by Professional A/);
   expect(await screen.findByText('Proposed')).toBeOnTheScreen();
   expect(await listPlans()).toMatchObject([{ status: 'proposed' }]);
 

@@ -59,7 +59,7 @@ export function buildSummaryAlert(overrides) {
     id: `${USER_ID}_alert`,
     severity: 'danger',
     title: 'Over the daily limit',
-    message: 'This dose made 1,600 mg in 24 hours.',
+    drugIds: ['drug-a-400mg-tablet'],
     lastOccurredAt: CREATED_AT,
     isUnviewed: false,
     isShared: false,

@@ -38,6 +38,7 @@ describe('fields', () => {
     ['profiles', 'id', USER_ID, `${USER_ID}_second`],
     ['plans', 'timesOfDay', createTimes(12), createTimes(13)],
     ['plans', 'timesOfDay', ['23:59'], ['24:00']],
+    ['plans', 'timesOfDay', ['08:00', '20:00'], ['08:00,20:00']],
     ['plans', 'note', 'x'.repeat(1000), 'x'.repeat(1001)],
     [
       'plans',

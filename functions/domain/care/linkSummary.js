@@ -31,11 +31,11 @@ function isOpenForHcp(alert, { unviewedAlertIds, sharedAlertIds }) {
 export function createLinkSummary({ link, patient, alerts, proposalCount }) {
   const openAlerts = alerts
     .filter((alert) => isOpenForHcp(alert, link))
-    .map(({ id, severity, title, message, lastOccurredAt }) => ({
+    .map(({ id, severity, title, drugIds, lastOccurredAt }) => ({
       id,
       severity,
       title,
-      message,
+      drugIds,
       lastOccurredAt,
       isUnviewed: link.unviewedAlertIds.includes(id),
       isShared: link.sharedAlertIds.includes(id),

@@ -1,30 +1,31 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import { useState } from 'react';
-import { Column, Screen, SegmentedControl } from '../../components/ui/index.js';
+import { Column, Screen } from '../../components/ui/index.js';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useUnitSystem } from '../../hooks/useUnitSystem.js';
+import { formatProfileLine } from '../../utils/describeProfile.js';
 import { AlertsView } from '../alerts/index.js';
 import { HistoryView } from '../history/index.js';
 import { HomeView } from '../home/index.js';
 import { InsightsView } from '../insights/index.js';
-import { LinkedPatient } from '../patients/index.js';
+import { LinkedPatient, ProfileFlags } from '../patients/index.js';
 import { PatientPlansView, PrescribeButton } from '../prescribe/index.js';
 import { MirrorStatus } from './components/MirrorStatus.js';
 import { ProfileButton } from './components/ProfileButton.js';
+import { SectionTabs } from './components/SectionTabs.js';
 import { UnviewedAlertBar } from './components/UnviewedAlertBar.js';
-import { formatProfileLine } from '../../utils/describeProfile.js';
 import { createStyles } from './MirrorScreen.style.js';
 import { useMarkViewed } from './useMarkViewed.js';
 
-const SECTIONS = [
-  { value: 'home', label: 'Today', View: HomeView },
-  { value: 'plans', label: 'Plans', View: PatientPlansView },
-  { value: 'history', label: 'History', View: HistoryView },
-  { value: 'insights', label: 'Insights', View: InsightsView },
-  { value: 'alerts', label: 'Alerts', View: AlertsView },
-];
+const SECTION_VIEWS = {
+  Today: HomeView,
+  Alerts: AlertsView,
+  Plans: PatientPlansView,
+  History: HistoryView,
+  Insights: InsightsView,
+};
 
 /** A live, read-only copy of the screens of `patientId`. The route's `alertId` opens that alert. */
 export function MirrorScreen() {
@@ -43,9 +44,9 @@ function Mirror({ link, alertId }) {
   const profile = usePatient((patient) => patient.profile);
   const unitSystem = useUnitSystem();
   const now = useNow();
-  const [sectionName, setSectionName] = useState('home');
-  if (alertId && sectionName !== 'alerts') setSectionName('alerts');
-  const { View } = SECTIONS.find(({ value }) => value === sectionName);
+  const [sectionName, setSectionName] = useState('Today');
+  if (alertId && sectionName !== 'Alerts') setSectionName('Alerts');
+  const SectionView = SECTION_VIEWS[sectionName];
   useMarkViewed(link, alertId);
 
   function selectSection(name) {
@@ -61,17 +62,17 @@ function Mirror({ link, alertId }) {
       footer={profile && <PrescribeButton />}
       isScrollable={false}
     >
-      <Column gap="sm" style={styles.toolbar}>
-        <MirrorStatus profile={profile} lastSyncedAt={lastSyncedAt} now={now} />
+      <Column gap="xs" style={styles.toolbar}>
+        <MirrorStatus lastSyncedAt={lastSyncedAt} now={now} />
+        <ProfileFlags numberOfLines={2} />
         <UnviewedAlertBar alerts={alerts} />
-        <SegmentedControl
-          label="Records to show"
-          options={SECTIONS}
-          value={sectionName}
-          onChange={selectSection}
-        />
       </Column>
-      <View />
+      <SectionTabs
+        names={Object.keys(SECTION_VIEWS)}
+        selectedName={sectionName}
+        onSelect={selectSection}
+      />
+      <SectionView />
     </Screen>
   );
 }

@@ -1,11 +1,11 @@
 import { DAY_MS, getCurrentPlans, getOpenProposals } from '@dosewave/domain';
 import { useState } from 'react';
-import { Badge, EmptyState, ListGroup, ScrollContent } from '../../components/ui/index.js';
+import { EmptyState, ScrollContent } from '../../components/ui/index.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useSession } from '../../hooks/useSession.js';
 import { formatElapsedTime } from '../../utils/formatElapsedTime.js';
-import { PlanSummaryRow, PROPOSAL_LABELS } from '../proposals/index.js';
+import { PlanGroup } from './components/PlanGroup.js';
 import { PlanSheet } from './components/PlanSheet.js';
 import { WithdrawSheet } from './components/WithdrawSheet.js';
 
@@ -14,8 +14,8 @@ const DECLINED_VISIBLE_MS = 30 * DAY_MS;
 const getPrescriberName = (plan, uid) => (plan.prescribedBy === uid ? 'you' : plan.prescriberName);
 
 function describeOrigin(plan, uid) {
-  if (plan.prescribedBy) return `prescribed by ${getPrescriberName(plan, uid)}`;
-  return plan.isPrescribed ? 'prescribed outside Dosewave' : 'added by the patient';
+  if (plan.prescribedBy) return `Prescribed by ${getPrescriberName(plan, uid)}`;
+  return plan.isPrescribed ? 'Prescribed outside Dosewave' : 'Added by the patient';
 }
 
 /** The mirrored patient's open proposals, current plans and recently declined proposals. */
@@ -40,8 +40,7 @@ export function PatientPlansView() {
         title="Waiting for the patient"
         plans={proposals}
         getRowProps={(proposal) => ({
-          detail: `proposed by ${getPrescriberName(proposal, uid)}`,
-          trailing: <Badge tone="info" label={PROPOSAL_LABELS[proposal.proposalKind]} />,
+          detail: `Proposed by ${getPrescriberName(proposal, uid)}`,
           onPress: proposal.prescribedBy === uid ? () => setSelectedId(proposal.id) : undefined,
         })}
       />
@@ -64,8 +63,7 @@ export function PatientPlansView() {
         title="Declined"
         plans={declinedProposals}
         getRowProps={(proposal) => ({
-          detail: `declined ${formatElapsedTime(proposal.updatedAt, now)}`,
-          trailing: <Badge label={PROPOSAL_LABELS[proposal.proposalKind]} />,
+          detail: `Declined ${formatElapsedTime(proposal.updatedAt, now)}`,
         })}
       />
       {selectedProposal && <WithdrawSheet proposal={selectedProposal} onClose={closeSheet} />}
@@ -77,16 +75,5 @@ export function PatientPlansView() {
         />
       )}
     </ScrollContent>
-  );
-}
-
-function PlanGroup({ title, plans, getRowProps }) {
-  if (plans.length === 0) return null;
-  return (
-    <ListGroup title={title}>
-      {plans.map((plan) => (
-        <PlanSummaryRow key={plan.id} plan={plan} {...getRowProps(plan)} />
-      ))}
-    </ListGroup>
   );
 }

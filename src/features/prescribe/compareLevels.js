@@ -1,29 +1,27 @@
+import { formatPercent } from '@dosewave/domain';
 import { formatConcentration } from '../../components/chart/index.js';
 
-function formatLevelRange({ samples, mecMgL }) {
-  const levels = samples.map(({ concentrationMgL }) => concentrationMgL);
-  return [Math.min(...levels), Math.max(...levels)]
-    .map((level) => formatConcentration(level, mecMgL))
-    .join(' to ');
+function describeLevels({ samples, peak, mecMgL, timeInBandRatio }) {
+  const troughMgL = Math.min(...samples.map(({ concentrationMgL }) => concentrationMgL));
+  return {
+    peak: formatConcentration(peak.concentrationMgL, mecMgL),
+    trough: formatConcentration(troughMgL, mecMgL),
+    'time in range': formatPercent(timeInBandRatio),
+  };
 }
-
-const formatTimeInBand = ({ timeInBandRatio }) => `${Math.round(timeInBandRatio * 100)}%`;
 
 /** Returns PlanComparison rows for each ingredient that has a curve in both `simulatePlan` results. */
 export function compareLevels(currentSimulation, proposedSimulation) {
-  return proposedSimulation.curves.flatMap((proposed) => {
-    const current = currentSimulation.curves.find(
-      ({ ingredientId }) => ingredientId === proposed.ingredientId,
+  return proposedSimulation.curves.flatMap((curve) => {
+    const currentCurve = currentSimulation.curves.find(
+      ({ ingredientId }) => ingredientId === curve.ingredientId,
     );
-    if (!current) return [];
-    const createRow = (label, formatCurve) => ({
-      label,
-      current: formatCurve(current),
-      proposed: formatCurve(proposed),
-    });
-    return [
-      createRow(`${proposed.name}, trough to peak`, formatLevelRange),
-      createRow(`${proposed.name}, time in range`, formatTimeInBand),
-    ];
+    if (!currentCurve) return [];
+    const currentLevels = describeLevels(currentCurve);
+    return Object.entries(describeLevels(curve)).map(([levelName, proposed]) => ({
+      label: `${curve.name} ${levelName}`,
+      current: currentLevels[levelName],
+      proposed,
+    }));
   });
 }

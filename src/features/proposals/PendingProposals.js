@@ -1,11 +1,10 @@
 import { getOpenProposals } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
-import { Badge, ListGroup } from '../../components/ui/index.js';
+import { ListGroup } from '../../components/ui/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { PlanSummaryRow } from './components/PlanSummaryRow.js';
-import { PROPOSAL_LABELS } from './proposalText.js';
 
 /** Home's card with the proposals that wait for the patient's answer. */
 export function PendingProposals() {
@@ -23,8 +22,7 @@ export function PendingProposals() {
         <PlanSummaryRow
           key={proposal.id}
           plan={proposal}
-          detail={`proposed by ${proposal.prescriberName}`}
-          trailing={<Badge tone="info" label={PROPOSAL_LABELS[proposal.proposalKind]} />}
+          detail={`Proposed by ${proposal.prescriberName}`}
           onPress={() => router.push({ pathname: '/proposal', params: { planId: proposal.id } })}
         />
       ))}

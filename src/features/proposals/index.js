@@ -1,5 +1,4 @@
 export { PlanComparison } from './components/PlanComparison.js';
 export { PlanSummaryRow } from './components/PlanSummaryRow.js';
 export { PendingProposals } from './PendingProposals.js';
-export { PROPOSAL_LABELS } from './proposalText.js';
 export { useDescribePlan } from './useDescribePlan.js';

@@ -1,11 +1,16 @@
-import { formatDrugDose, formatSchedule, getLocalDate } from '@dosewave/domain';
+import { formatDrugDose, formatSchedule, formatTimeZone, getLocalDate } from '@dosewave/domain';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { useNow } from '../../hooks/useNow.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { capitalize } from '../../utils/capitalize.js';
 import { formatPlanDates } from '../plans/index.js';
 
-/** Returns a function that gives a plan's `drug`, and its `dose`, `schedule` and `dates` as text. */
+const PROPOSAL_VERBS = { new: 'Start', change: 'Change to', stop: 'Stop' };
+
+/**
+ * Returns a function that gives a plan's `drug`, and as text its `dose`, `schedule`, `dates` and
+ * `title`, which for a proposal says what to do: 'Stop Ibuprofen 400 mg'.
+ */
 export function useDescribePlan() {
   const catalog = useCatalog();
   const { timeZone, uses24HourClock } = useTimeFormat();
@@ -13,10 +18,14 @@ export function useDescribePlan() {
 
   return (plan) => {
     const drug = catalog.getDrug(plan.drugId);
+    const dose = formatDrugDose({ ...plan, drug });
+    const schedule = formatSchedule(plan, { uses24HourClock });
+    const isOtherZone = plan.timesOfDay.length > 0 && plan.timeZone !== timeZone;
     return {
       drug,
-      dose: formatDrugDose({ ...plan, drug }),
-      schedule: formatSchedule(plan, { uses24HourClock }),
+      dose,
+      title: plan.proposalKind ? `${PROPOSAL_VERBS[plan.proposalKind]} ${dose}` : dose,
+      schedule: isOtherZone ? `${schedule} (${formatTimeZone(plan.timeZone)} time)` : schedule,
       dates: capitalize(formatPlanDates(plan, todayDate)),
     };
   };

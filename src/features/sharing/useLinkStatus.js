@@ -2,37 +2,24 @@ import { formatRelativeDate, getCareLinkState, getLocalDate } from '@dosewave/do
 import { useNow } from '../../hooks/useNow.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 
-const INVITE_BADGES = {
-  sending: { tone: 'neutral', icon: 'paper-plane', label: 'Sending' },
-  sent: { tone: 'info', icon: 'time', label: 'Invited' },
-  failed: { tone: 'caution', icon: 'warning', label: 'Not sent' },
-};
-
-/** Returns the `badge` and one-line `caption` of an active link or an invitation. */
+/** Returns the `label`, `color` and `detail` of an active link, and an invitation's `icon` too. */
 export function useLinkStatus(link) {
   const now = useNow();
   const { timeZone } = useTimeFormat();
   const formatDay = (at) =>
     formatRelativeDate(getLocalDate(at, timeZone), getLocalDate(now, timeZone));
+  const state = getCareLinkState(link, now);
 
-  switch (getCareLinkState(link, now)) {
-    case 'active':
-      return {
-        badge: { tone: 'brand', icon: 'checkmark', label: 'Active' },
-        caption: `${link.hcpSpecialty} · since ${formatDay(link.activatedAt)}`,
-      };
-    case 'expired':
-      return {
-        badge: { tone: 'neutral', icon: 'hourglass', label: 'Expired' },
-        caption: `Expired ${formatDay(link.expiresAt)}`,
-      };
-    default:
-      return {
-        badge: INVITE_BADGES[link.mailStatus],
-        caption:
-          link.mailStatus === 'failed'
-            ? 'The email failed. Send it again.'
-            : `Expires ${formatDay(link.expiresAt)}`,
-      };
-  }
+  if (state === 'active')
+    return { label: 'Active', color: 'brand', detail: `since ${formatDay(link.activatedAt)}` };
+  if (state === 'expired')
+    return { label: 'Expired', color: 'textMuted', icon: 'hourglass', detail: 'tap to send again' };
+  if (link.mailStatus === 'failed')
+    return { label: 'Not sent', color: 'caution', icon: 'warning', detail: 'tap to send again' };
+  return {
+    label: link.mailStatus === 'sent' ? 'Invited' : 'Sending',
+    color: 'info',
+    icon: 'mail',
+    detail: `expires ${formatDay(link.expiresAt)}`,
+  };
 }

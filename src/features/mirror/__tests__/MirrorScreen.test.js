@@ -10,7 +10,7 @@ import {
 } from '../../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
-import { pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import { pressButton, pressTab } from '../../../../test/support/screenActions.js';
 
 const URL = `/hcp/mirror?patientId=${USER_ID}`;
 const OVERDOSE = buildIntake({ at: DEFAULT_NOW, doseMg: 1600 });
@@ -38,7 +38,7 @@ it("shows times in the patient's zone and names it", async () => {
     intakes: [buildIntake({ at: DEFAULT_NOW })],
   });
 
-  await selectOption('History');
+  await pressTab('History');
 
   expect(await screen.findByText(/06:00/)).toBeOnTheScreen();
   expect(screen.getByText(/New York time/)).toBeOnTheScreen();
@@ -76,7 +76,7 @@ it('marks an acknowledged danger alert viewed only when the professional opens i
   });
   const markAlertsViewed = jest.fn();
   services.server.callables.markAlertsViewed = markAlertsViewed;
-  await selectOption('Alerts');
+  await pressTab('Alerts');
   expect(markAlertsViewed).not.toHaveBeenCalled();
 
   await pressButton(/^New: Over the daily limit/);
@@ -91,7 +91,7 @@ it('marks an acknowledged danger alert viewed only when the professional opens i
 it('can leave the Alerts section when the requested alert does not exist', async () => {
   await renderMirror({}, { url: `${URL}&alertId=${USER_ID}_missing` });
 
-  await selectOption('Plans');
+  await pressTab('Plans');
 
   expect(screen.getByText('No current plan')).toBeOnTheScreen();
 });
@@ -120,7 +120,7 @@ it("writes nothing to the professional's storage", async () => {
 
   await act(async () => services.server.writeDocuments('careLinks', [buildCareLink()]));
   await pressButton(/^Patient A/);
-  for (const sectionName of ['Plans', 'History', 'Alerts']) await selectOption(sectionName);
+  for (const sectionName of ['Plans', 'History', 'Alerts']) await pressTab(sectionName);
 
   expect(services.storage.values).toEqual(storedValues);
 });

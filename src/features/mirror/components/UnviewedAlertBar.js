@@ -27,7 +27,7 @@ export function UnviewedAlertBar({ alerts }) {
       onPress={() => navigation.setParams({ alertId: alert.id })}
     >
       <Icon name={TONE_ICONS[alert.severity]} color={foreground} />
-      <Text color={foreground} isBold style={styles.alertBarText}>
+      <Text color={foreground} numberOfLines={2} isBold style={styles.alertBarText}>
         {text}
       </Text>
       <Icon name="chevron-forward" size={16} color={foreground} />

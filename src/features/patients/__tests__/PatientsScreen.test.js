@@ -103,7 +103,7 @@ describe('danger banner', () => {
 
     await pressButton(BANNER_NAME);
 
-    expect(await screen.findByRole('radio', { name: 'Alerts' })).toBeChecked();
+    expect(await screen.findByRole('tab', { name: 'Alerts' })).toBeSelected();
   });
 
   it('can be dismissed', async () => {

@@ -7,7 +7,7 @@ import {
   enterText,
   pickDrug,
   pressButton,
-  selectOption,
+  pressTab,
 } from '../../../../test/support/screenActions.js';
 
 const PLAN = buildPlan();
@@ -17,7 +17,7 @@ async function openPlans(plans) {
     url: `/hcp/mirror?patientId=${USER_ID}`,
     records: { plans },
   });
-  await selectOption('Plans');
+  await pressTab('Plans');
   const callables = Object.assign(services.server.callables, {
     proposePlan: jest.fn(),
     withdrawProposal: jest.fn(),
@@ -65,9 +65,7 @@ it('compares the peak of a changed dose with that of the current plan', async ()
   await enterText('Dose', '800');
 
   // 400 mg peaks at 5.99 mg/L, or 6.04 mg/L with the previous day's dose; the model is linear.
-  expect(
-    await screen.findByLabelText(/trough to peak: from .* to 6 mg\/L to .* to 12 mg\/L/),
-  ).toBeOnTheScreen();
+  expect(await screen.findByLabelText('Drug A peak: from 6 mg/L to 12 mg/L')).toBeOnTheScreen();
 });
 
 it('repeats the request id when a change is sent again after a failure', async () => {
@@ -90,6 +88,15 @@ it('repeats the request id when a change is sent again after a failure', async (
   expect(secondInput).toEqual(firstInput);
 });
 
+it('says that the verdict leaves out another open proposal', async () => {
+  await openPlans([PLAN, buildProposal({ drugId: 'drug-b-400mg-tablet' })]);
+  await openChangeForm();
+
+  await pressButton('Review proposal');
+
+  expect(screen.getByText(/has not accepted yet: Drug B 400 mg/)).toBeOnTheScreen();
+});
+
 it('proposes a stop with a note', async () => {
   const { proposePlan } = await openPlans([PLAN]);
 
@@ -106,7 +113,7 @@ it('proposes a stop with a note', async () => {
 it('withdraws an open proposal', async () => {
   const { withdrawProposal } = await openPlans([buildProposal()]);
 
-  await pressButton(/proposed by you/);
+  await pressButton(/Proposed by you/);
   await pressButton('Withdraw it');
 
   expect(getInputs(withdrawProposal)).toEqual([{ proposalId: `${USER_ID}_proposal` }]);
@@ -115,7 +122,7 @@ it('withdraws an open proposal', async () => {
 it("offers no action on another professional's proposal", async () => {
   await openPlans([buildProposal({ prescribedBy: 'hcp2', prescriberName: 'Professional B' })]);
 
-  expect(screen.getByText(/proposed by Professional B/)).toBeOnTheScreen();
+  expect(screen.getByText(/Proposed by Professional B/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Drug A/ })).toBeNull();
 });
 
@@ -124,5 +131,5 @@ it('shows that the patient declined', async () => {
     buildProposal({ status: 'ended', endReason: 'declined', updatedAt: DEFAULT_NOW }),
   ]);
 
-  expect(screen.getByText(/declined just now/)).toBeOnTheScreen();
+  expect(screen.getByText(/Declined just now/)).toBeOnTheScreen();
 });

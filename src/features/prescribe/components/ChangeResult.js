@@ -18,7 +18,7 @@ export function ChangeResult({ plan, simulation, editedPlan }) {
     <>
       <PlanComparison
         currentPlan={editedPlan}
-        proposedPlan={plan}
+        proposedPlan={{ ...editedPlan, ...plan }}
         extraRows={compareLevels(currentSimulation, simulation)}
       />
       <PlanResult plan={plan} simulation={simulation} />

@@ -1,18 +1,14 @@
 import { planFieldsSchema } from '@dosewave/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
-import {
-  Button,
-  ConfirmSheet,
-  DiscardChangesGuard,
-  FieldError,
-  Screen,
-} from '../../../components/ui/index.js';
-import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
+import { Button, DiscardChangesGuard, FieldError, Screen } from '../../../components/ui/index.js';
+import { ProfileFlags } from '../../patients/index.js';
 import { PlanFields, PlanPreview, usePlanForm } from '../../plans/index.js';
 import { usePropose } from '../usePropose.js';
 import { ChangeResult } from './ChangeResult.js';
-import { PlanDetails } from './PlanDetails.js';
+import { OtherPlans } from './OtherPlans.js';
+import { ReviewSheet } from './ReviewSheet.js';
+import { VerdictLine } from './VerdictLine.js';
 
 /** Proposes a new plan, or a change to `plan`, after showing it on the patient's own model. */
 export function PrescribeForm({ patientName, plan }) {
@@ -39,6 +35,7 @@ export function PrescribeForm({ patientName, plan }) {
 
   const footer = (
     <>
+      <PlanPreview form={form} Result={VerdictLine} />
       <FieldError message={Object.keys(errors).length > 0 && 'Check the marked fields.'} />
       <Button label="Review proposal" isDisabled={isSent} onPress={() => openReview()} />
     </>
@@ -46,11 +43,14 @@ export function PrescribeForm({ patientName, plan }) {
 
   return (
     <Screen title={plan ? 'Change a plan' : 'Prescribe'} overline={patientName} footer={footer}>
+      <ProfileFlags />
       <PlanFields form={form} />
       <PlanPreview form={form} Result={plan ? ChangeResult : undefined} />
+      <OtherPlans editedSeriesId={plan?.seriesId} />
       {review && (
         <ReviewSheet
-          {...review}
+          plan={{ ...review.fields, timeZone: form.timeZone }}
+          preview={review.preview}
           patientName={patientName}
           request={request}
           onConfirm={sendProposal}
@@ -59,32 +59,5 @@ export function PrescribeForm({ patientName, plan }) {
       )}
       <DiscardChangesGuard hasChanges={isDirty} isSaved={isSent} />
     </Screen>
-  );
-}
-
-function ReviewSheet({
-  fields,
-  preview: { verdict, findings },
-  patientName,
-  request,
-  ...sheetProps
-}) {
-  const isDanger = verdict === 'danger';
-  const verdictCard = <VerdictCard verdict={verdict} findings={findings} />;
-  return (
-    <ConfirmSheet
-      title={isDanger ? `This could harm ${patientName}` : `Propose to ${patientName}`}
-      confirmLabel={isDanger ? 'I understand, send anyway' : 'Send proposal'}
-      cancelLabel="Change it"
-      isDestructive={isDanger}
-      isLoading={request.isRunning}
-      {...sheetProps}
-    >
-      <FieldError message={request.errorMessage} />
-      {isDanger && verdictCard}
-      <PlanDetails plan={fields} />
-      <ExpiryBanner />
-      {!isDanger && verdictCard}
-    </ConfirmSheet>
   );
 }

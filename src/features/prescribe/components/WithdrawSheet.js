@@ -2,13 +2,14 @@ import { ConfirmSheet, FieldError } from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useServerAction } from '../../../hooks/useServerAction.js';
 import { showToast } from '../../../utils/toast.js';
-import { PROPOSAL_LABELS } from '../../proposals/index.js';
+import { useDescribePlan } from '../../proposals/index.js';
 import { withdrawProposal } from '../prescribe.api.js';
 import { PlanDetails } from './PlanDetails.js';
 
 /** One of the professional's own open proposals, which they can take back. */
 export function WithdrawSheet({ proposal, onClose }) {
   const { functions } = useServices();
+  const { title } = useDescribePlan()(proposal);
   const withdrawal = useServerAction(async () => {
     await withdrawProposal(functions, proposal.id);
     showToast({ message: 'Proposal withdrawn' });
@@ -16,7 +17,7 @@ export function WithdrawSheet({ proposal, onClose }) {
   });
   return (
     <ConfirmSheet
-      title={`Your proposal: ${PROPOSAL_LABELS[proposal.proposalKind].toLowerCase()}`}
+      title={`Proposed: ${title}`}
       confirmLabel="Withdraw it"
       cancelLabel="Keep waiting"
       isDestructive

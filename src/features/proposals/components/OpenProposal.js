@@ -1,14 +1,6 @@
 import { findCurrentPlan, formatDose, getLocalDate } from '@dosewave/domain';
 import { useMemo } from 'react';
-import {
-  Avatar,
-  Badge,
-  Banner,
-  ListGroup,
-  ListRow,
-  MedicalNotice,
-  Screen,
-} from '../../../components/ui/index.js';
+import { Avatar, Badge, Banner, ListGroup, ListRow, Screen } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePatientRecords } from '../../../hooks/usePatientRecords.js';
@@ -65,11 +57,11 @@ export function OpenProposal({ proposal }) {
             'If you accept, its reminders stop now. The doses that you recorded stay in your history.'
           }
         >
-          <PlanSummaryRow plan={currentPlan ?? proposal} />
+          <PlanSummaryRow plan={{ ...(currentPlan ?? proposal), proposalKind }} />
         </ListGroup>
       )}
       {preview?.nextDose && <NextDoseBanner dose={preview.nextDose} />}
-      {preview ? <PlanResult plan={proposal} simulation={preview} /> : <MedicalNotice />}
+      {preview && <PlanResult plan={proposal} simulation={preview} />}
     </Screen>
   );
 }

@@ -1,20 +1,25 @@
-import { Avatar, Badge, ListRow } from '../../../components/ui/index.js';
+import { Avatar, ListRow, Text } from '../../../components/ui/index.js';
 import { useLinkStatus } from '../useLinkStatus.js';
 
 export function LinkRow({ link, onPress }) {
-  const { badge, caption } = useLinkStatus(link);
-  const isActive = link.status === 'active';
-  const title = isActive ? link.hcpName : link.hcpEmail;
+  const { label, color, icon, detail } = useLinkStatus(link);
+  const title = link.hcpName ?? link.hcpEmail;
   return (
     <ListRow
-      icon={isActive ? undefined : 'mail'}
-      iconColor="textMuted"
+      icon={icon}
+      iconColor={color}
       leading={<Avatar name={title} />}
       title={title}
-      subtitle={caption}
-      trailing={<Badge {...badge} />}
-      aria-label={`${title}. ${badge.label}. ${caption}`}
+      subtitle={link.hcpSpecialty}
+      aria-label={`${title}. ${label}, ${detail}`}
       onPress={onPress}
-    />
+    >
+      <Text variant="caption">
+        <Text variant="caption" color={color} isBold>
+          {label}
+        </Text>
+        {` · ${detail}`}
+      </Text>
+    </ListRow>
   );
 }

@@ -1,2 +1,0 @@
-/** The name of each `proposalKind`. */
-export const PROPOSAL_LABELS = { new: 'New plan', change: 'Change', stop: 'Stop' };
