@@ -26,7 +26,10 @@ function sortComponents({ components, groupDrug, product }) {
     groupDrug
       ? getIngredientIds(groupDrug.ingredients).indexOf(ingredientId)
       : normalizeName(product.genericName).indexOf(normalizeName(shortName));
-  return components.toSorted((first, second) => getIndex(first) - getIndex(second));
+  return components.toSorted(
+    (first, second) =>
+      getIndex(first) - getIndex(second) || first.ingredientId.localeCompare(second.ingredientId),
+  );
 }
 
 /** 'Alogliptin benzoate' alone, and 'Alogliptin + metformin' in a combination. */
