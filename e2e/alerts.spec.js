@@ -25,9 +25,9 @@ test('a patient reads an overdose alert, shares it and acknowledges it', async (
 
 test('a patient applies the schedule that spaces two medicines', async ({ page }) => {
   await page.goto('/recommendations');
-  await pressButton(page, 'See new times');
+  await pressButton(page, 'See times');
   await pressButton(page, 'Apply');
 
   await expect(page.getByText('New times saved')).toBeVisible();
-  await expect(getButton(page, 'See new times')).toBeHidden();
+  await expect(getButton(page, 'See times')).toBeHidden();
 });

@@ -45,9 +45,9 @@ test('Recommendations and symptoms', async ({ page }) => {
   await expect(page.getByText(/This can be serious/)).toBeVisible();
   await captureScreen(page, 'symptom-urgent');
 
-  await openScreen(page, '/recommendations', 'See new times');
+  await openScreen(page, '/recommendations', 'See times');
   await captureScreen(page, 'recommendations', { height: 1100 });
-  await pressButton(page, 'See new times');
+  await pressButton(page, 'See times');
   await captureScreen(page, 'recommendation-times');
 });
 

@@ -4,7 +4,7 @@ import { DAY_MS } from '../time/index.js';
 import { WEEKLY_WINDOW_MS } from '../verdict/checks/weekly.js';
 import { describeFinding } from '../verdict/describeFinding.js';
 import { getFindings } from '../verdict/getFindings.js';
-import { isOnSchedule, isPlannedAmount } from '../verdict/schedule.js';
+import { findAsNeededPlan, isOnSchedule, isPlannedAmount } from '../verdict/schedule.js';
 import { getDosesNear } from '../verdict/totals.js';
 
 const ALERT_KINDS = ['overdose', 'interaction', 'contraindication'];
@@ -22,6 +22,12 @@ function getScheduledPlanIds({ dose, getPlanPeriods }, ingredient) {
     .map(({ plan }) => plan.id);
 }
 
+/** Returns the id of the plan whose amount a dose keeps to, or null for an off-plan dose. */
+function findFollowedPlanId({ plans, getPlanPeriods }, ingredient, dose) {
+  if (isPlannedAmount(plans, dose)) return dose.planId;
+  return findAsNeededPlan(getPlanPeriods(ingredient), dose)?.id ?? null;
+}
+
 /** An excess belongs to the latest dose that left the schedule, or else to the plans themselves. */
 function getExcessOriginIds(context, { ingredient, dose, takenDoses }) {
   const distanceMs = dose.drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
@@ -37,7 +43,7 @@ function getExcessOriginIds(context, { ingredient, dose, takenDoses }) {
  * same origin share one alert, whichever drug of an interacting pair they are for.
  */
 function getOriginIds(context, finding) {
-  const { catalog, plans, exposures, getOtherDoses } = context;
+  const { catalog, exposures, getOtherDoses } = context;
   const [ingredientId, otherIngredientId] = finding.ingredientIds;
   const exposure = exposures.find(({ ingredient }) => ingredient.id === ingredientId);
   // A cream or eye drop has no exposure, and only an allergy as a finding.
@@ -45,15 +51,17 @@ function getOriginIds(context, finding) {
   const { dose } = exposure;
   if (finding.kind === 'overdose' || finding.aboveDailyMg)
     return getExcessOriginIds(context, exposure);
-  if (!isPlannedAmount(plans, dose)) return [dose.id];
+  const planId = findFollowedPlanId(context, exposure.ingredient, dose);
+  if (!planId) return [dose.id];
 
-  const planIds = [dose.planId, ...getScheduledPlanIds(context, exposure.ingredient)];
+  const planIds = [planId, ...getScheduledPlanIds(context, exposure.ingredient)];
   if (!otherIngredientId) return planIds;
   const otherIngredient = catalog.getIngredient(otherIngredientId);
   const otherPlanIds = getScheduledPlanIds(context, otherIngredient);
   const otherDose = getOtherDoses(otherIngredient).at(-1);
   if (otherPlanIds.length > 0 || !otherDose) return [...planIds, ...otherPlanIds];
-  return isPlannedAmount(plans, otherDose) ? [...planIds, otherDose.planId] : [otherDose.id];
+  const otherPlanId = findFollowedPlanId(context, otherIngredient, otherDose);
+  return otherPlanId ? [...planIds, otherPlanId] : [otherDose.id];
 }
 
 /** Returns one cause for each overdose, interaction or contraindication of a taken dose. */

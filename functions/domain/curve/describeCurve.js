@@ -11,7 +11,7 @@ export function roundEstimatedTime(at) {
 function describeCumulativeCurve({ samples, windows }) {
   if (windows.length === 0) return 'Builds up with regular use';
   const isAlwaysInRange = windows[0].startAt === samples[0].at && windows[0].endAt === null;
-  return isAlwaysInRange ? 'In the usual range all day' : 'Steady with regular use';
+  return isAlwaysInRange ? 'In the usual range all day' : 'Works with regular use';
 }
 
 function describeOtherDay({ samples, windows }, formatEstimate) {

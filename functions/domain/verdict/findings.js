@@ -27,7 +27,7 @@ export function createFinding({ ingredient, dose }, { sourceRefs = [], ...fields
 }
 
 /** Returns a key that is equal for two findings that report the same problem. */
-export function getFindingKey({ rule, ingredientIds, drugIds, conditionIndex = '' }) {
+function getFindingKey({ rule, ingredientIds, drugIds, conditionIndex = '' }) {
   const subjectIds = ingredientIds.length > 0 ? ingredientIds : drugIds;
   return [`${rule}${conditionIndex}`, ...[...subjectIds].sort()].join('+');
 }

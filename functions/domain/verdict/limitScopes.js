@@ -1,5 +1,4 @@
-import { containsInstant } from '../curve/planPeriods.js';
-import { findPlan } from './schedule.js';
+import { findAsNeededPlan, findPlan } from './schedule.js';
 import { exceedsLimit } from './totals.js';
 
 const DEFAULT_ADULT_AGE_YEARS = 18;
@@ -65,17 +64,8 @@ function getIngredientScope(exposure) {
   return { ...exposure, name: 'ingredient', limits: exposure.ingredient.limits };
 }
 
-/** An as-needed dose has no occurrence, so it is matched to its plan by drug, time and amount. */
 function isPrescribed({ plans }, { dose, planPeriods }) {
-  const plan =
-    findPlan(plans, dose) ??
-    planPeriods.find(
-      (period) =>
-        !period.isScheduled &&
-        period.drug === dose.drug &&
-        containsInstant(period, dose.at) &&
-        !exceedsLimit(dose.unitCount, period.unitCount),
-    )?.plan;
+  const plan = findPlan(plans, dose) ?? findAsNeededPlan(planPeriods, dose);
   return Boolean(plan?.prescribedBy || plan?.isPrescribed);
 }
 

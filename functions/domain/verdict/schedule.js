@@ -1,4 +1,5 @@
 import { getUnitCount } from '../curve/doses.js';
+import { containsInstant } from '../curve/planPeriods.js';
 import { expandPlans } from '../plans/index.js';
 import { HOUR_MS } from '../time/index.js';
 import { exceedsLimit } from './totals.js';
@@ -9,6 +10,18 @@ export const ON_TIME_TOLERANCE_MS = 2 * HOUR_MS;
 /** Returns the plan version that an ingredient dose names, if it is for the same drug. */
 export function findPlan(plans, dose) {
   return plans.find(({ id, drugId }) => id === dose.planId && drugId === dose.drug.id) ?? null;
+}
+
+/** Returns the as-needed plan that covers a dose by drug, time and amount, or null. */
+export function findAsNeededPlan(planPeriods, dose) {
+  const matchingPeriod = planPeriods.find(
+    (period) =>
+      !period.isScheduled &&
+      period.drug === dose.drug &&
+      containsInstant(period, dose.at) &&
+      !exceedsLimit(dose.unitCount, period.unitCount),
+  );
+  return matchingPeriod?.plan ?? null;
 }
 
 /** True if a dose names a plan and is no larger than that plan's dose. */

@@ -69,6 +69,17 @@ describe('verdict alerts', () => {
     expect(derive({ plans, intakes: [buildEarlierIntake(1)] })).toEqual([]);
   });
 
+  it('keeps one alert for the doses of an as-needed plan, also when they do not name it', () => {
+    const scheduledPlan = buildPlan({ drugId: DRUG_B });
+    const plans = [scheduledPlan, buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })];
+    const alerts = derive({
+      catalog: buildFixtureCatalog({ interactions: [buildInteraction({ severity: 'moderate' })] }),
+      plans,
+      intakes: [...buildPlanIntakes(plans), buildEarlierIntake(9), buildEarlierIntake(1)],
+    });
+    expect(alerts).toMatchObject([{ kind: 'interaction', repeatCount: 3 }]);
+  });
+
   it('stays silent for a plan that is followed', () => {
     const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
     expect(derive({ plans, intakes: buildPlanIntakes(plans) })).toEqual([]);

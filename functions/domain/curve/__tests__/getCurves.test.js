@@ -111,7 +111,7 @@ describe('describeCurve', () => {
   it('never says that a cumulative drug has worn off', () => {
     const catalog = buildFixtureCatalog({ drugs: [buildDrug({ effectType: 'cumulative' })] });
     expect(describeFirstCurve({ catalog, intakes: [buildEarlierIntake(10)] })).toBe(
-      'Steady with regular use',
+      'Works with regular use',
     );
   });
 

@@ -34,16 +34,18 @@ export function checkWeeklyRepeat({ plans }, exposure) {
   const { dose, takenDoses } = exposure;
   if (dose.drug.frequency !== 'weekly') return null;
   const nearbyDoses = getDosesNear(takenDoses, dose.at, getWeeklyWindowMs(exposure));
-  const gapMs = Math.max(...nearbyDoses.map(({ at }) => Math.abs(at - dose.at)));
-  const isDivided = gapMs < DIVIDED_WEEKLY_DOSE_MS;
+  const gapsMs = nearbyDoses
+    .map(({ at }) => Math.abs(at - dose.at))
+    .filter((gapMs) => gapMs >= SINGLE_DOSE_WINDOW_MS);
+  const isDivided = Math.max(...gapsMs) < DIVIDED_WEEKLY_DOSE_MS;
   const isPlannedDivision =
     isDivided && nearbyDoses.every((other) => isPlannedAmount(plans, other));
-  if (gapMs < SINGLE_DOSE_WINDOW_MS || isPlannedDivision) return null;
+  if (gapsMs.length === 0 || isPlannedDivision) return null;
   return createFinding(exposure, {
     kind: 'overdose',
     rule: 'weeklyRepeat',
     severity: isDivided ? 'caution' : 'danger',
-    gapH: gapMs / HOUR_MS,
+    gapH: Math.min(...gapsMs) / HOUR_MS,
     sourceRefs: [dose.drug.sourceRef],
   });
 }

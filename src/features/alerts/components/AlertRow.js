@@ -9,11 +9,6 @@ function getStatusLabel({ resolvedAt, acknowledged }) {
   return acknowledged ? 'Acknowledged' : null;
 }
 
-/** A zero-width space lets a combination's name wrap between its ingredients, not inside one. */
-function allowBreakAfterSlash(text) {
-  return text.replace(/\/(?=[a-z]{3})/g, '/\u200B');
-}
-
 export function AlertRow({ alert, onPress }) {
   const catalog = useCatalog();
   const { formatDayTime } = useTimeFormat();
@@ -32,7 +27,7 @@ export function AlertRow({ alert, onPress }) {
       icon={TONE_ICONS[severity]}
       iconColor={color}
       title={title}
-      subtitle={allowBreakAfterSlash(subtitle)}
+      subtitle={subtitle}
       aria-label={[`${SEVERITY_LABELS[severity]}: ${title}`, subtitle, ...details].join('. ')}
       onPress={onPress}
     >

@@ -29,7 +29,7 @@ it('gives a recommendation’s reason and source', async () => {
 
 it('previews the new times and the next dose before saving', async () => {
   const { services } = await renderRecommendations();
-  await pressButton('See new times');
+  await pressButton('See times');
   expect(await screen.findByLabelText('From 08:00 to 12:00')).toBeOnTheScreen();
   expect(screen.getByText('Next dose: tomorrow 12:00')).toBeOnTheScreen();
   expect(services.server.listDocuments('plans')).toHaveLength(2);
@@ -37,7 +37,7 @@ it('previews the new times and the next dose before saving', async () => {
 
 it('saves the new times on Apply', async () => {
   const { services } = await renderRecommendations();
-  await pressButton('See new times');
+  await pressButton('See times');
   await pressButton('Apply');
   expect(await screen.findByText('No recommendations')).toBeOnTheScreen();
   expect(
@@ -52,13 +52,13 @@ it('asks for an explicit confirmation when a moved plan is dangerous', async () 
   await renderRecommendations({
     plans: [buildPlan(), buildPlan({ drugId: DRUG_C, doseMg: 1600 })],
   });
-  await pressButton('See new times');
+  await pressButton('See times');
   expect(await screen.findByRole('button', { name: 'Apply despite the danger' })).toBeOnTheScreen();
 });
 
 it('keeps the preview open when the save fails', async () => {
   const { services } = await renderRecommendations();
-  await pressButton('See new times');
+  await pressButton('See times');
   services.storage.setQuota(0);
   await pressButton('Apply');
   expect(await screen.findByText(/^That was not saved/)).toBeOnTheScreen();
@@ -94,7 +94,7 @@ it('opens Simulate with the drug of a next dose', async () => {
 it('leads from Home’s top recommendation to the list', async () => {
   await renderRecommendations({ url: '/home' });
   await pressButton(new RegExp(`^${SPACING_TEXT}`));
-  expect(await screen.findByRole('button', { name: 'See new times' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'See times' })).toBeOnTheScreen();
 });
 
 it('asks for a profile first', async () => {

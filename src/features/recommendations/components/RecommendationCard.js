@@ -16,7 +16,7 @@ import { ScheduleChangeSheet } from './ScheduleChangeSheet.js';
 
 /** An action with no `pathname` opens the schedule preview. */
 const ACTIONS_BY_TYPE = {
-  changeTimes: { label: 'See new times' },
+  changeTimes: { label: 'See times' },
   simulate: { label: 'Simulate', pathname: '/simulate' },
   openAgenda: { label: 'Open Agenda', pathname: '/agenda' },
   openDrug: { label: 'See medicine', pathname: '/drug' },
