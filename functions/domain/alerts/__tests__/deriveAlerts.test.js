@@ -1,4 +1,9 @@
-import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
+import {
+  buildDrug,
+  buildIngredient,
+  buildInteraction,
+  buildModel,
+} from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import {
