@@ -9,6 +9,7 @@ test('an admin imports labels and reads the result', async ({ page }) => {
 
   await pressButton(page, 'Start import');
 
+  await expect(page.getByText('Importing', { exact: true })).toBeVisible();
   await expect(page.getByText('Import finished')).toBeVisible({ timeout: 90_000 });
   await expect(page.getByText('4 imported')).toBeVisible();
   await expect(page.getByRole('link', { name: /Rifapentine/ })).toContainText('Version 1 to 2');

@@ -43,3 +43,8 @@ export function getStaging(db, run) {
 export async function deleteStaging(db, run) {
   for (const collection of Object.values(getStaging(db, run))) await db.recursiveDelete(collection);
 }
+
+/** Returns the write that records why `run` skipped a label. It replaces an earlier run's. */
+export function createSkipWrite({ db, run, source, skipReason }) {
+  return [db.doc(`skippedLabels/${source.id}`), { ...source, runId: run.id, skipReason }];
+}

@@ -16,7 +16,7 @@ import {
 } from '../ui/index.js';
 import { SourceLinks } from './SourceLinks.js';
 
-const AMOUNT_PATTERN = /(\d[\d,.]* (?:mg|mcg)(?:\/L|\/kg)?)/;
+const AMOUNT_PATTERN = /(\d[\d,./]* (?:mg|mcg)(?:\/L|\/kg)?)/;
 
 /**
  * A verdict and its findings, worst first. `children` follow the findings. Renders nothing for a

@@ -109,11 +109,16 @@ function CoverageNote({ drug, ingredients }) {
     const unknownNames = drug.ingredients
       .filter(({ ingredientId }) => !ingredients.some(({ id }) => id === ingredientId))
       .map(({ name }) => formatInSentence(name));
+    const knownNames = ingredients.map(({ name }) => formatInSentence(name));
+    const scopeText =
+      unknownNames.length > 0 && knownNames.length > 0
+        ? ` The side effects and warnings below are for ${formatList(knownNames)} only.`
+        : '';
     return (
       <Banner
         tone="caution"
         title={unknownNames.length > 0 && `No information on ${formatList(unknownNames)} yet`}
-        message="You can record and plan this medicine, but Dosewave cannot fully check it. Ask a pharmacist about its dose and interactions."
+        message={`You can record and plan this medicine, but Dosewave cannot fully check it. Ask a pharmacist about its dose and interactions.${scopeText}`}
       />
     );
   }

@@ -1,14 +1,15 @@
 import { formatCount } from '@dosewave/domain';
 
 export const SKIP_REASONS = {
+  notFound: { title: 'Not on openFDA', description: 'The stored version is kept' },
   alreadyListed: {
     title: 'Already in the catalog',
     description: 'No new strength or form',
   },
-  repackager: { title: 'Repackaged', description: 'A copy of another company’s label' },
+  repackager: { title: 'Repackaged', description: 'A copy of the maker’s label' },
   notOral: {
     title: 'Not taken by mouth',
-    description: 'Injections, creams, inhalers and the like',
+    description: 'Such as injections or creams',
   },
   homeopathic: { title: 'Homeopathic', description: 'Never added to the catalog' },
   notHumanDrug: {
@@ -17,7 +18,7 @@ export const SKIP_REASONS = {
   },
   noProductData: { title: 'Missing details', description: 'The label gives no route or type' },
   noProducts: { title: 'No products', description: 'Nothing in the NDC directory' },
-  unsupportedForm: { title: 'Form not supported', description: 'Kits, films, sprays and the like' },
+  unsupportedForm: { title: 'Form not supported', description: 'Such as kits, films or sprays' },
   unsupportedStrength: {
     title: 'Strength not supported',
     description: 'No usable amount in mg',

@@ -69,7 +69,7 @@ describe('a complete run', () => {
     expect(await loadSource(CITED_SOURCE.id)).toEqual({ ...CITED_SOURCE, ...revision });
   });
 
-  it('keeps and counts the cited labels that openFDA lacks, over several pages', async () => {
+  it('keeps and reports the cited labels that openFDA lacks, over several pages', async () => {
     const sources = [...Array(60).keys()].map((index) => ({
       ...CITED_SOURCE,
       id: createSetId(index),
@@ -80,6 +80,9 @@ describe('a complete run', () => {
 
     expect(refresh).toMatchObject({ readCount: 61, missingCount: 60 });
     expect(await list('sources')).toHaveLength(61);
+    expect(await read(`skippedLabels/${createSetId(59)}`)).toMatchObject({
+      skipReason: 'notFound',
+    });
   });
 
   it('stores a reason for each skipped label, over several pages', async () => {

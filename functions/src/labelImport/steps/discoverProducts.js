@@ -4,7 +4,7 @@ import { ImportError } from '../ImportError.js';
 import { parseLabel } from '../parseLabel.js';
 import { buildCandidates, getLabelSkipReason, selectNewDrugs } from '../products/selectNewDrugs.js';
 import { formatSentenceCase } from '../products/substanceNames.js';
-import { getStaging } from '../runDocument.js';
+import { createSkipWrite, getStaging } from '../runDocument.js';
 
 /** The generic name of a homeopathic product lists dozens of substances. */
 const MAX_TITLE_LENGTH = 120;
@@ -62,7 +62,7 @@ function listWrites({ db, run, changedDrugs, outcomes }) {
     .map(({ label, skipReason }) => {
       const source = createSource(label);
       return skipReason
-        ? [db.doc(`skippedLabels/${source.id}`), { ...source, runId: run.id, skipReason }]
+        ? createSkipWrite({ db, run, source, skipReason })
         : [staging.sources.doc(source.id), source];
     });
   return [...labelWrites, ...changedDrugs.map((drug) => [staging.drugs.doc(drug.id), drug])];

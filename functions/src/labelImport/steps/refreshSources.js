@@ -3,7 +3,7 @@ import { getQueryData } from '../../support/documents.js';
 import { LABEL_PAGE_SIZE } from '../createLabelSource.js';
 import { ImportError } from '../ImportError.js';
 import { parseLabel } from '../parseLabel.js';
-import { getStaging } from '../runDocument.js';
+import { createSkipWrite, getStaging } from '../runDocument.js';
 
 /** Asks for one page of the catalog's labels by set id, and stages those with a newer version. */
 export async function refreshSources({ db, labelSource }, run) {
@@ -14,15 +14,15 @@ export async function refreshSources({ db, labelSource }, run) {
   const records = await labelSource.getLabels(sources.map(({ id }) => id));
   const labels = records.map(parseLabel).filter(Boolean);
   const labelsBySetId = new Map(labels.map((label) => [label.setId, label]));
-  const foundSources = sources.filter(({ id }) => labelsBySetId.has(id));
-  const changedSources = foundSources
-    .filter(({ id, version }) => labelsBySetId.get(id).version > version)
+  const missingSources = sources.filter(({ id }) => !labelsBySetId.has(id));
+  const changedSources = sources
+    .filter(({ id, version }) => labelsBySetId.get(id)?.version > version)
     .map((source) => applyLabelRevision(source, labelsBySetId.get(source.id)));
 
   const refresh = {
     totalCount: (await labelSources.count().get()).data().count,
     readCount: run.refresh.readCount + sources.length,
-    missingCount: run.refresh.missingCount + sources.length - foundSources.length,
+    missingCount: run.refresh.missingCount + missingSources.length,
     changedCount: run.refresh.changedCount + changedSources.length,
   };
   const isLastPage = sources.length < LABEL_PAGE_SIZE;
@@ -36,6 +36,11 @@ export async function refreshSources({ db, labelSource }, run) {
     : { cursor: sources.at(-1).id };
   return {
     changes: { refresh, ...position },
-    writes: changedSources.map((source) => [getStaging(db, run).sources.doc(source.id), source]),
+    writes: [
+      ...changedSources.map((source) => [getStaging(db, run).sources.doc(source.id), source]),
+      ...missingSources.map((source) =>
+        createSkipWrite({ db, run, source, skipReason: 'notFound' }),
+      ),
+    ],
   };
 }

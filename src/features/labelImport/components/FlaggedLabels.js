@@ -29,7 +29,7 @@ export function FlaggedLabels() {
     <>
       <ListGroup
         title={TITLE}
-        footnote="Limits and interactions still follow the older version. A label leaves this list when the catalog is published with the newer one."
+        footnote="Dose checks follow the older version until the catalog is reviewed and published again."
       >
         {sources.slice(0, PREVIEW_COUNT).map((source) => (
           <LabelRow key={source.id} source={source} />

@@ -75,7 +75,7 @@ function RunDetails({ run, status, now }) {
           ? formatFailure(run.failure)
           : `It last made progress ${formatElapsedTime(run.updatedAt, now)}.`}
       </Text>
-      <Text variant="caption">Patients keep the current catalog until an import finishes.</Text>
+      <Text variant="caption">Patients keep the current catalog.</Text>
     </Column>
   );
 }
@@ -84,11 +84,10 @@ function listResults({ refresh, discovery }) {
   const foundCount = refresh.readCount - refresh.missingCount;
   return [
     {
-      label: 'Catalog labels found',
+      label: 'Labels checked',
       value: `${formatNumber(foundCount)} of ${formatNumber(refresh.readCount)}`,
     },
     { label: 'Labels revised', value: formatNumber(refresh.changedCount) },
-    { label: 'Labels searched', value: formatNumber(discovery.readCount) },
     { label: 'Products added', value: formatNumber(discovery.addedDrugCount) },
   ];
 }

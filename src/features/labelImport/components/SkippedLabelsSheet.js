@@ -7,13 +7,12 @@ import { SKIP_REASONS } from '../importText.js';
 import { createSkippedLabelsQuery } from '../labelImport.api.js';
 import { LabelRow } from './LabelRow.js';
 
-export function SkippedLabelsSheet({ run, skipReason, onClose }) {
+export function SkippedLabelsSheet({ runId, skipReason, labelCount, onClose }) {
   const sources = useLiveQuery(
-    useMemo(() => createSkippedLabelsQuery({ runId: run.id, skipReason }), [run.id, skipReason]),
+    useMemo(() => createSkippedLabelsQuery({ runId, skipReason }), [runId, skipReason]),
   );
   const { title, description } = SKIP_REASONS[skipReason];
   const listedCount = sources?.length ?? 0;
-  const labelCount = run.discovery.skipCounts[skipReason];
 
   const header = listedCount > 0 && (
     <Text variant="caption">
