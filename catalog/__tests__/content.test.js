@@ -56,6 +56,8 @@ describe('search', () => {
     ['metformin er 500', 'metformin-500mg-extended-tablet'],
     ['Aleve', 'naproxen-220mg-tablet'],
     ['tylenol pm', 'acetaminophen-diphenhydramine-500-25mg-tablet'],
+    ['excedrin', 'acetaminophen-aspirin-caffeine-250-250-65mg-tablet'],
+    ['excedrin migraine', 'acetaminophen-aspirin-caffeine-migraine-250-250-65mg-tablet'],
     ['levothyroxine 50 mcg', 'levothyroxine-50mcg-tablet'],
     ['hydrocodone/acetaminophen 5/325', 'hydrocodone-acetaminophen-5-325mg-tablet'],
     ['st johns wort', 'st-johns-wort-capsule'],

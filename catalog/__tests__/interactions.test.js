@@ -66,6 +66,10 @@ describe('a dose after another drug', () => {
     ['calcium-carbonate-500mg-chewable-tablet', 3, 'ciprofloxacin-500mg-tablet', 'no finding'],
     ['simvastatin-20mg-tablet', 1, 'amlodipine-5mg-tablet', 'info'],
     ['simvastatin-40mg-tablet', 1, 'amlodipine-5mg-tablet', 'danger'],
+    ['meloxicam-rizatriptan-20-10mg-tablet', 4, 'propranolol-40mg-tablet', 'danger'],
+    ['propranolol-40mg-tablet', 4, 'meloxicam-rizatriptan-20-10mg-tablet', 'danger'],
+    ['meloxicam-15mg-tablet', 4, 'propranolol-40mg-tablet', 'caution'],
+    ['rizatriptan-5mg-tablet', 4, 'propranolol-40mg-tablet', 'caution'],
     ['simvastatin-20mg-tablet', 1, 'ketoconazole-2-cream', 'no finding'],
   ])('%s %d h after %s gives %s', (drugId, gapH, earlierDrugId, expectedSeverity) => {
     const intakes = [buildIntake({ ...buildUnitDose(earlierDrugId), at: NOW - gapH * HOUR_MS })];

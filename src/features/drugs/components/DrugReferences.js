@@ -55,7 +55,11 @@ export function DrugReferences({ drug, ingredients }) {
             role="link"
             icon="document-text"
             title="Full label"
-            subtitle={`DailyMed · revised ${formatDate(label.date, 'D MMMM YYYY')}`}
+            subtitle={
+              label.version === 0
+                ? 'DailyMed'
+                : `DailyMed · revised ${formatDate(label.date, 'D MMMM YYYY')}`
+            }
             trailing={<Icon name="open-outline" />}
             hasChevron={false}
             onPress={() => openLink(label.url)}
