@@ -35,8 +35,16 @@ describe('every drug', () => {
     expect(listViolations(findIneffectiveRegimens)).toEqual([]);
   });
 
-  it('has a window that agrees with its labelled duration, if its effect is immediate', () => {
+  it('has a window within 2-fold of its labelled duration at its usual dose', () => {
     expect(listViolations(findImplausibleWindows)).toEqual([]);
+  });
+
+  it('has such a window at its lowest dose, unless no mec satisfies both doses', () => {
+    const deviatingFiles = ingredientFiles.filter(
+      (file) => findImplausibleWindows(catalog, file, 'lowest').length > 0,
+    );
+
+    expect(deviatingFiles.map(({ id }) => id)).toEqual(['caffeine', 'methylphenidate', 'naproxen']);
   });
 });
 

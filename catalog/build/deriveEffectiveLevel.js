@@ -1,16 +1,20 @@
-import { getAmountMg, getConcentrationMgL, getDurationH, getMedian } from './figures.js';
+import { getAmountMg, getConcentrationMgL } from './figures.js';
 import {
   getLevelMg,
   getPeakLevelMg,
   getTimeToPeakH,
+  getWindowStartH,
   REFERENCE_WEIGHT_KG,
 } from './oneCompartment.js';
-import { resolveRegimen } from './regimens.js';
+import { getEffectDurationsH, resolveRegimen } from './regimens.js';
 
 /** A curve includes doses for 10 half-lives, so it cannot resolve a smaller share of its peak. */
 const MIN_PEAK_FRACTION = 2 ** -10;
 
 const HEAVY_ADULT_WEIGHT_KG = 100;
+
+/** Keeps a window inside its bounds although a curve is sampled every 10 min. */
+const WINDOW_MARGIN_H = 1 / 6;
 
 function listRegimensOfKind(file, fits, kind) {
   return (file.regimens ?? [])
@@ -28,27 +32,35 @@ function getResolvableLevelMgL(fit, regimen, elapsedH) {
   return levelMg / (fit.apparentVolumeLPerKg * REFERENCE_WEIGHT_KG);
 }
 
-function getSingleDoseLevelMgL({ fit, regimen }, getElapsedH) {
-  if (!fit.effectDuration) throw new TypeError(`The ${fit.release} model requires effectDuration`);
-  return getResolvableLevelMgL(fit, { doseMg: regimen.doseMg }, getElapsedH(fit));
+/** Any mec from `minMecMgL` to `maxMecMgL` gives one dose a window within 2-fold of its label's. */
+function getSingleDoseLevels({ fit, regimen }) {
+  const { labelledH, shortestH, longestH } = getEffectDurationsH(regimen, fit);
+  const getLevelMgL = (elapsedH) =>
+    getResolvableLevelMgL(fit, { doseMg: regimen.doseMg }, elapsedH);
+  return {
+    endMgL: getLevelMgL(labelledH),
+    heavyAdultPeakMgL:
+      (getLevelMgL(getTimeToPeakH(fit)) * REFERENCE_WEIGHT_KG) / HEAVY_ADULT_WEIGHT_KG,
+    minMecMgL: getLevelMgL(getWindowStartH(fit, longestH - WINDOW_MARGIN_H)),
+    maxMecMgL: getLevelMgL(getWindowStartH(fit, shortestH + WINDOW_MARGIN_H)),
+  };
+}
+
+function clampMec(mecMgL, { minMecMgL, maxMecMgL }) {
+  return Math.min(Math.max(mecMgL, minMecMgL), maxMecMgL);
 }
 
 /**
- * The level of one lowest dose when its labelled effect ends, kept between two bounds that a long
- * half-life can put in either order: that dose should still reach the mec in a heavy adult, and a
- * usual dose should fall below it by twice the labelled duration.
+ * Starts from the weakest dose's level when its labelled effect ends, or its peak in a heavy adult
+ * if that is lower, and clamps it to each regimen's range in turn. The result is in all ranges if
+ * they intersect; otherwise the later regimens take precedence.
  */
 function getImmediateMecMgL(regimens) {
-  const getLevelsMgL = (getElapsedH) =>
-    regimens.map((entry) => getSingleDoseLevelMgL(entry, getElapsedH));
-  const endLevelsMgL = getLevelsMgL((fit) => getDurationH(fit.effectDuration, 'centre'));
-  const lateLevelsMgL = getLevelsMgL((fit) => 2 * getDurationH(fit.effectDuration, 'high'));
-  const lowestPeakMgL = Math.min(...getLevelsMgL(getTimeToPeakH));
-  return getMedian([
-    Math.min(...endLevelsMgL),
-    Math.max(...lateLevelsMgL),
-    (lowestPeakMgL * REFERENCE_WEIGHT_KG) / HEAVY_ADULT_WEIGHT_KG,
-  ]);
+  const doseLevels = regimens.map(getSingleDoseLevels);
+  const initialMecMgL = Math.min(
+    ...doseLevels.flatMap(({ endMgL, heavyAdultPeakMgL }) => [endMgL, heavyAdultPeakMgL]),
+  );
+  return doseLevels.reduce(clampMec, initialMecMgL);
 }
 
 function getTroughMgL({ fit, regimen }) {

@@ -24,6 +24,20 @@ export function getBioavailability(kinetics) {
   return kinetics.bioavailability ? Math.min(1, getFraction(kinetics.bioavailability)) : 1;
 }
 
+/** Returns the mg of analyte in 1 mg of the salt or ester that a dose is weighed as. */
+function getAnalyteFraction({ dosedCompound, molecularWeight }) {
+  if (!dosedCompound) return 1;
+  if (!molecularWeight) throw new TypeError('dosedCompound requires kinetics.molecularWeight');
+  const { analyteCount = 1 } = dosedCompound;
+  return (analyteCount * molecularWeight.value) / dosedCompound.molecularWeight.value;
+}
+
+function getStatedVolumeLPerKg(kinetics) {
+  if (!kinetics.volume) return null;
+  const absorbedFraction = getBioavailability(kinetics) * getAnalyteFraction(kinetics);
+  return getVolumeLPerKg(kinetics.volume, REFERENCE_WEIGHT_KG) / absorbedFraction;
+}
+
 /**
  * Estimates the apparent volume (V/F, in L/kg) of one release in three independent ways. An
  * estimate is `null` where the file lacks its figures.
@@ -39,8 +53,6 @@ export function estimateVolumes({ kinetics, studies = [], rates }) {
       studies.filter((study) => study.exposure),
       (study) => study.doseMg / (rates.ke * getMgL(study.exposure)),
     ),
-    stated: kinetics.volume
-      ? getVolumeLPerKg(kinetics.volume, REFERENCE_WEIGHT_KG) / getBioavailability(kinetics)
-      : null,
+    stated: getStatedVolumeLPerKg(kinetics),
   };
 }

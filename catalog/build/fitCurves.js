@@ -5,10 +5,10 @@ import { solveAbsorptionRate } from './oneCompartment.js';
 const MIN_RATE_RATIO = 1.05;
 
 /**
- * A level peaks before the drug has filled its stated volume. This is the median ratio of the
- * volume from a label's peak to the stated volume, over the 88 ingredients that had both.
+ * A level peaks before the drug has distributed, so the other two estimates of its volume are too
+ * large. Each factor is the median ratio of the volume from a label's peak to that estimate.
  */
-const PEAK_VOLUME_FRACTION = 0.84;
+const PEAK_VOLUME_FACTORS = { exposure: 0.72, stated: 0.83 };
 
 /**
  * Only an extended release may absorb more slowly than it is eliminated. For any other, a peak
@@ -21,29 +21,32 @@ function fitRates(file, { release, halfLife = file.halfLife, timeToPeak }) {
   return { ke, ka: release === 'extended' ? ka : Math.max(ka, MIN_RATE_RATIO * ke) };
 }
 
-function getStudyVolume({ volumes }) {
-  return volumes.peak ?? volumes.exposure;
+function hasStudy({ volumes }) {
+  return Boolean(volumes.peak ?? volumes.exposure);
 }
 
 /**
  * A release without a study takes the clearance of a faster release that has one, else the stated
- * volume. An extended release lends its volume to none: it is up to 4 times the immediate one's.
+ * volume. An extended release's peak predicts a faster one's no better than the stated volume.
  */
-function selectVolume({ fit, fits, statedVolumeFraction }) {
+function selectVolume({ fit, fits, volumeFactors }) {
   const fastFits = fits.filter(({ release }) => release !== 'extended');
-  const studiedFit = [fit, ...fastFits].find(getStudyVolume);
-  if (studiedFit) return (getStudyVolume(studiedFit) * studiedFit.ke) / fit.ke;
+  const studiedFit = [fit, ...fastFits].find(hasStudy);
+  if (studiedFit) {
+    const { peak, exposure } = studiedFit.volumes;
+    return ((peak ?? volumeFactors.exposure * exposure) * studiedFit.ke) / fit.ke;
+  }
   if (!fit.volumes.stated) {
     throw new TypeError(`The ${fit.release} model requires studies or kinetics.volume`);
   }
-  return (statedVolumeFraction * fit.volumes.stated * (fastFits[0] ?? fit).ke) / fit.ke;
+  return (volumeFactors.stated * fit.volumes.stated * (fastFits[0] ?? fit).ke) / fit.ke;
 }
 
 /**
  * Fits each release of an ingredient file. Returns its model entries with `ka`, `ke`, the three
  * `volumes` estimates and the selected `apparentVolumeLPerKg`.
  */
-export function fitCurves(file, { statedVolumeFraction = PEAK_VOLUME_FRACTION } = {}) {
+export function fitCurves(file, volumeFactors = PEAK_VOLUME_FACTORS) {
   const { kinetics } = file;
   const fits = kinetics.models.map((model) => {
     const rates = fitRates(file, model);
@@ -52,6 +55,6 @@ export function fitCurves(file, { statedVolumeFraction = PEAK_VOLUME_FRACTION } 
   });
   return fits.map((fit) => ({
     ...fit,
-    apparentVolumeLPerKg: selectVolume({ fit, fits, statedVolumeFraction }),
+    apparentVolumeLPerKg: selectVolume({ fit, fits, volumeFactors }),
   }));
 }

@@ -41,3 +41,8 @@ export function getPeakLevelMg({ ka, ke }, regimen) {
   const peakH = Math.log(getSlope(ka) / getSlope(ke)) / (ka - ke);
   return getLevelMg({ ka, ke }, regimen, peakH);
 }
+
+/** Returns the time after one dose at which its level equals the level `windowH` later. */
+export function getWindowStartH({ ka, ke }, windowH) {
+  return Math.log(Math.expm1(-ka * windowH) / Math.expm1(-ke * windowH)) / (ka - ke);
+}

@@ -1,10 +1,9 @@
 import { HOUR_MS, sampleConcentration } from '@dosewave/domain';
-import { getDurationH } from '../build/figures.js';
+import { getEffectDurationsH } from '../build/regimens.js';
 import { listLabelledRegimens } from './labelledRegimens.js';
 import { createReferencePatient, simulateRegimen, START_AT } from './referencePatient.js';
 
 const SAMPLES_PER_HOUR = 6;
-const MAX_FOLD_ERROR = 2;
 
 function listModelledRegimens(catalog, file, kind) {
   if (!file.kinetics) return [];
@@ -41,31 +40,13 @@ function getWindowH(catalog, { model, amountMg }) {
 }
 
 /** Lists the regimens of `kind` whose single dose has a window not within 2-fold of the label's. */
-export function listWindowDeviations(catalog, file, kind) {
+export function findImplausibleWindows(catalog, file, kind = 'usual') {
   if (file.effectType !== 'immediate') return [];
   return listModelledRegimens(catalog, file, kind).flatMap((regimen) => {
-    const { description, release } = regimen;
-    const { effectDuration } = file.kinetics.models.find((model) => model.release === release);
-    const [shortestH, longestH] = ['low', 'high'].map((bound) =>
-      getDurationH(effectDuration, bound),
-    );
+    const modelEntry = file.kinetics.models.find(({ release }) => release === regimen.release);
+    const { shortestH, longestH } = getEffectDurationsH(regimen, modelEntry);
     const windowH = getWindowH(catalog, regimen);
-    const isTooShort = windowH < shortestH / MAX_FOLD_ERROR;
-    if (!isTooShort && windowH <= longestH * MAX_FOLD_ERROR) return [];
-    const message = `${description} works for ${windowH.toFixed(1)} h, labelled ${shortestH}-${longestH} h`;
-    return { isTooShort, message };
+    if (windowH >= shortestH && windowH <= longestH) return [];
+    return `${regimen.description} has a window of ${windowH.toFixed(1)} h, expected ${shortestH}-${longestH} h`;
   });
-}
-
-/**
- * A label gives one duration for all doses, although each doubling adds a half-life. So the 2-fold
- * bound must hold for the weakest of the lowest doses, and any other dose may only last longer.
- */
-export function findImplausibleWindows(catalog, file) {
-  const lowestDeviations = listWindowDeviations(catalog, file, 'lowest');
-  const lowestCount = listModelledRegimens(catalog, file, 'lowest').length;
-  return [
-    ...(lowestDeviations.length === lowestCount ? lowestDeviations : []),
-    ...listWindowDeviations(catalog, file, 'usual').filter(({ isTooShort }) => isTooShort),
-  ].map(({ message }) => message);
 }

@@ -1,7 +1,7 @@
 import { getDurationH, getFoldDifference } from '../build/figures.js';
 import { fitCurves } from '../build/fitCurves.js';
 import { getTimeToPeakH } from '../build/oneCompartment.js';
-import { listWindowDeviations } from './curveProperties.js';
+import { findImplausibleWindows } from './curveProperties.js';
 
 const MAX_FOLD_DIFFERENCE = 2;
 
@@ -29,7 +29,7 @@ export function findModelWarnings(catalog, file) {
         getDurationH(fit.timeToPeak, 'centre'),
       ),
     ]),
-    ...listWindowDeviations(catalog, file, 'usual').map(({ message }) => message),
+    ...findImplausibleWindows(catalog, file, 'lowest'),
     ...(isToxicLevelUnused ? ['toxicLevel is unused, because a labelled regimen exceeds it'] : []),
   ];
 }

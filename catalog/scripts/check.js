@@ -1,6 +1,7 @@
 import { createCatalog } from '@dosewave/domain';
 import { buildCatalog } from '../build/buildCatalog.js';
 import { readCatalogFiles } from '../build/readCatalogFiles.js';
+import { crossValidateVolumes } from '../check/crossValidateVolumes.js';
 import { findImplausibleWindows, findIneffectiveRegimens } from '../check/curveProperties.js';
 import { findModelWarnings } from '../check/findModelWarnings.js';
 import {
@@ -17,6 +18,15 @@ const PROPERTY_CHECKS = [
   findImplausibleWindows,
 ];
 
+function printCrossValidation(ingredientFiles, estimateName) {
+  const result = crossValidateVolumes(ingredientFiles, estimateName);
+  console.log(
+    `Peaks predicted from the ${estimateName} volume: factor ${result.factor.toFixed(2)}, ` +
+      `${result.withinTwofoldCount} of ${result.ingredientCount} within 2-fold, ` +
+      `geometric mean fold error ${result.meanFoldError.toFixed(2)}.`,
+  );
+}
+
 const ids = process.argv.slice(2);
 const files = readCatalogFiles();
 const { snapshot, errors: buildErrors } = buildCatalog(files);
@@ -32,5 +42,9 @@ const runCheck = (check) =>
 const errors = [...buildErrors.filter(isSelected), ...PROPERTY_CHECKS.flatMap(runCheck)];
 runCheck(findModelWarnings).forEach((message) => console.log(`warning ${message}`));
 errors.forEach((message) => console.log(`error ${message}`));
+if (ids.length === 0 && buildErrors.length === 0) {
+  printCrossValidation(files.ingredientFiles, 'exposure');
+  printCrossValidation(files.ingredientFiles, 'stated');
+}
 console.log(`Checked ${selectedFiles.length} files: ${errors.length} errors.`);
 process.exitCode = errors.length === 0 ? 0 : 1;

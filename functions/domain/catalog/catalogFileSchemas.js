@@ -17,7 +17,10 @@ const sentenceSchema = z.string().min(10).max(320);
 const releaseSchema = z.enum(['immediate', 'delayed', 'extended']);
 const effectTypeSchema = z.enum(['immediate', 'cumulative']);
 
-/** The labels that a file cites, by a local key. `main` is the one that Drug detail links to. */
+/**
+ * The labels that a file cites, by a local key. `main` is the one that Drug detail links to.
+ * `version` is 0 for a copy that records none; `date` is then the date of that copy.
+ */
 const labelsSchema = z.record(
   z.string(),
   z.strictObject({ setId: z.guid(), title: z.string(), version: z.int(), date: z.iso.date() }),
@@ -92,6 +95,14 @@ const modelSchema = z.strictObject({
 const kineticsSchema = z.strictObject({
   analyte: z.string(),
   molecularWeight: molecularWeightSchema.optional(),
+  // The salt or ester that doses are weighed as, where it is not the analyte itself.
+  dosedCompound: z
+    .strictObject({
+      molecularWeight: molecularWeightSchema,
+      // The molecules of analyte in one of the compound; 1 if absent.
+      analyteCount: z.int().positive().optional(),
+    })
+    .optional(),
   volume: volumeSchema.optional(),
   // Absent when `volume` is an apparent oral volume (V/F).
   bioavailability: fractionSchema.optional(),
@@ -109,6 +120,8 @@ const regimenSchema = z.strictObject({
   release: releaseSchema.optional(),
   dose: amountSchema,
   intervalH: positiveNumber,
+  // Only where the label gives this dose another duration than its model's.
+  effectDuration: durationSchema.optional(),
   // The length of a course that ends before steady state; absent for continuous use.
   doseCount: z.int().positive().optional(),
   crClMlMin: positiveNumber.optional(),
