@@ -58,7 +58,7 @@ function Mirror({ link, alertId }) {
     <Screen
       title={patientName}
       overline={profile && formatProfileLine(profile, { unitSystem, now })}
-      actions={profile && <ProfileButton profile={profile} />}
+      actions={profile && <ProfileButton patientName={patientName} profile={profile} />}
       footer={profile && <PrescribeButton />}
       isScrollable={false}
     >

@@ -2,6 +2,7 @@ import { Icon, Row, Text, TONE_ICONS } from '../../components/ui/index.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { getProfileFlags } from '../../utils/describeProfile.js';
+import { keepUnitsAttached } from '../../utils/keepUnitsAttached.js';
 
 /** The mirrored patient's allergies and conditions that restrict what can be prescribed. */
 export function ProfileFlags({ numberOfLines }) {
@@ -13,7 +14,7 @@ export function ProfileFlags({ numberOfLines }) {
     <Row gap="xs" align="flex-start">
       <Icon name={TONE_ICONS.caution} size={16} color="caution" />
       <Text variant="caption" color="caution" numberOfLines={numberOfLines} isBold>
-        {flags.join(' · ')}
+        {keepUnitsAttached(flags.join(' · '))}
       </Text>
     </Row>
   );

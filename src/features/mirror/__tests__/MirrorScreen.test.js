@@ -130,7 +130,7 @@ it('says that it is not live while the professional is offline', async () => {
 
   await act(async () => services.network.setOnline(false));
 
-  expect(screen.getByText(/This view is not live/)).toBeOnTheScreen();
+  expect(screen.getByText(/Offline, not live/)).toBeOnTheScreen();
 });
 
 it('says when the device has expired', async () => {

@@ -20,7 +20,7 @@ export function MirrorStatus({ lastSyncedAt, now }) {
         color={isOnline ? 'brand' : 'caution'}
       />
       <Text variant="caption" color={isOnline ? 'textMuted' : 'caution'}>
-        {isOnline ? formatLastSync(lastSyncedAt, now) : 'You are offline. This view is not live'}
+        {isOnline ? formatLastSync(lastSyncedAt, now) : 'Offline, not live'}
         {isOtherZone && ` · ${formatTimeZone(timeZone)} time`}
       </Text>
     </Row>

@@ -4,14 +4,14 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useUnitSystem } from '../../../hooks/useUnitSystem.js';
 import { getProfileDetails } from '../../../utils/describeProfile.js';
 
-export function ProfileButton({ profile }) {
+export function ProfileButton({ patientName, profile }) {
   const catalog = useCatalog();
   const unitSystem = useUnitSystem();
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <IconButton icon="person-outline" label="Patient profile" onPress={() => setIsOpen(true)} />
-      <BottomSheet title="Profile" isVisible={isOpen} onClose={() => setIsOpen(false)}>
+      <BottomSheet title={patientName} isVisible={isOpen} onClose={() => setIsOpen(false)}>
         <DetailList details={getProfileDetails(profile, { catalog, unitSystem })} />
         <Text variant="caption">The patient entered these values.</Text>
       </BottomSheet>

@@ -1,5 +1,6 @@
 import { Fragment } from 'react';
 import { Card, Column, Divider, Row, Text } from '../../../components/ui/index.js';
+import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 import { useDescribePlan } from '../useDescribePlan.js';
 
 const PLAN_ROW_LABELS = { dose: 'Dose', schedule: 'When', dates: 'Dates' };
@@ -53,10 +54,10 @@ function ComparisonRow({ label, current, proposed }) {
   );
 }
 
-function Cell(textProps) {
+function Cell({ children, ...textProps }) {
   return (
     <Column isFlexible>
-      <Text {...textProps} />
+      <Text {...textProps}>{keepUnitsAttached(children)}</Text>
     </Column>
   );
 }

@@ -51,7 +51,7 @@ function AccessSheet({ link, revocation, onClose }) {
 }
 
 function InvitationSheet({ link, revocation, onClose }) {
-  const { badge } = useLinkStatus(link);
+  const { label } = useLinkStatus(link);
   const invitation = useInvite(onClose);
   const footer = (
     <>
@@ -76,7 +76,7 @@ function InvitationSheet({ link, revocation, onClose }) {
       <DetailList
         details={[
           { label: 'Email', value: link.hcpEmail },
-          { label: 'Status', value: badge.label },
+          { label: 'Status', value: label },
         ]}
       />
       <Text color="textMuted">
