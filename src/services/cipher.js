@@ -1,5 +1,5 @@
 import { AESEncryptionKey, AESSealedData, aesDecryptAsync, aesEncryptAsync } from 'expo-crypto';
-import { strFromU8, strToU8 } from 'fflate';
+import { strToU8 } from 'fflate';
 
 const importKey = (key) => AESEncryptionKey.import(key, 'base64');
 
@@ -19,6 +19,8 @@ export const cipher = {
   async decrypt(ciphertext, key) {
     // On Android, fromCombined accepts bytes only, although its type also allows base64.
     const sealedData = AESSealedData.fromCombined(strToU8(atob(ciphertext), true));
-    return strFromU8(await aesDecryptAsync(sealedData, await importKey(key)));
+    const base64 = await aesDecryptAsync(sealedData, await importKey(key), { output: 'base64' });
+    // Decodes UTF-8 with built-ins: Expo's TextDecoder is JavaScript, and ten times slower.
+    return decodeURIComponent(escape(atob(base64)));
   },
 };

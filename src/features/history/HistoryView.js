@@ -21,9 +21,15 @@ export function HistoryView() {
 
   return (
     <>
-      <Row gap="sm" isWrapping style={styles.filters}>
-        <DrugFilter drugId={filter.drugId} onChange={updateFilter} />
-        <DateFilter startDate={filter.startDate} endDate={filter.endDate} onChange={updateFilter} />
+      <Row gap="xs" align="flex-start" style={styles.filters}>
+        <Row gap="sm" isWrapping isFlexible>
+          <DrugFilter drugId={filter.drugId} onChange={updateFilter} />
+          <DateFilter
+            startDate={filter.startDate}
+            endDate={filter.endDate}
+            onChange={updateFilter}
+          />
+        </Row>
         <Row style={styles.exportButton}>
           <HistoryExportButton
             selection={{ drugId: filter.drugId, ...getFilterRange(filter, timeZone) }}

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ spacing }) =>
   StyleSheet.create({
     filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-    exportButton: { marginLeft: 'auto', marginRight: -spacing.md },
+    exportButton: { marginRight: -spacing.md },
     dayButton: {
       minHeight: 44,
       flexDirection: 'row',

@@ -4,26 +4,8 @@ import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
-import { mergeRecords } from '../../sync/patientState.js';
 import { loadHistoryPage, PAGE_SIZE } from './history.api.js';
-import { getFilterRange, groupRecordsByDate } from './historyRecords.js';
-
-function selectRecords({ patient, pages, drugId, startAt, endAt, loadedStartAt }) {
-  const getRecords = (collection) =>
-    mergeRecords({
-      loadedRecords: pages.flatMap((page) => page[collection]),
-      storedRecords: patient[collection],
-      deletedIds: patient.deletedIds,
-    });
-  // The store has a few records from before the loaded period; listing them would hide a gap.
-  const isLoaded = (record) => record.at >= loadedStartAt || patient.pendingIds.has(record.id);
-  const matchesFilter = (record) =>
-    record.at >= startAt && record.at < endAt && (drugId === null || record.drugId === drugId);
-
-  return [...getRecords('intakes'), ...getRecords('symptoms')].filter(
-    (record) => record.status !== 'snoozed' && isLoaded(record) && matchesFilter(record),
-  );
-}
+import { getFilterRange, groupRecordsByDate, selectRecords } from './historyRecords.js';
 
 /**
  * Returns the intakes and symptoms that match `filter`, by day: at once from the cache, and then

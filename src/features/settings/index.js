@@ -1,2 +1,1 @@
 export { SignOutButton } from './components/SignOutButton.js';
-export { useSignOut } from './useSignOut.js';

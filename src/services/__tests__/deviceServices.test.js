@@ -37,8 +37,8 @@ jest.mock('expo-crypto', () => {
         combined: async (encoding) => Buffer.concat([iv, Buffer.from(data)]).toString(encoding),
       };
     },
-    aesDecryptAsync: async ({ iv, data }, key) =>
-      new Uint8Array(await subtle.decrypt({ name: 'AES-GCM', iv }, key, data)),
+    aesDecryptAsync: async ({ iv, data }, key, { output }) =>
+      Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv }, key, data)).toString(output),
   };
 });
 
