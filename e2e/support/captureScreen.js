@@ -19,6 +19,8 @@ async function expectNoSeriousViolation(page, name) {
     .withTags(['wcag2a', 'wcag2aa', 'wcag22aa'])
     // In a browser, the navigator hides inactive tabs from screen readers but not from the keyboard.
     .disableRules(['aria-hidden-focus'])
+    // react-native-web removes the role, but not aria-modal, from a sheet under another one.
+    .exclude('[aria-modal]:not([role])')
     .analyze();
   const summaries = violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')

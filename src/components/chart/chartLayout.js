@@ -8,6 +8,7 @@ const VALUE_AXIS_WIDTH = 34;
 /** Space above the highest curve, which keeps curves clear of the band's label. */
 const HEADROOM = 22;
 const MIN_TOP_RATIO = 1.5;
+const MAX_RATIO_IN_MEC_UNIT = 20;
 /** A toxic line further above the peak than this would flatten the curve. */
 const MAX_TOXIC_TO_PEAK_RATIO = 2.5;
 
@@ -43,7 +44,8 @@ function getVisibleToxicRatio(curve, peakRatio) {
 }
 
 function getValueAxis({ mecMgL }, topRatio) {
-  const unit = getConcentrationUnit(mecMgL);
+  // Far above the mec, the mec's own unit would give labels that are wider than the axis.
+  const unit = getConcentrationUnit(mecMgL * Math.max(1, topRatio / MAX_RATIO_IN_MEC_UNIT));
   const mec = mecMgL * unit.factor;
   const values = scaleLinear([0, topRatio * mec], [0, 1]).ticks(3);
   return { unitName: unit.name, ticks: values.map((value) => ({ value, ratio: value / mec })) };
