@@ -2,7 +2,9 @@ import { DAY_MS } from '@dosewave/domain';
 import { expect, test } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { DEMO_ACCOUNTS } from '../../dev/seed/demoAccounts.js';
-import { enterText, getButton, pressButton, signIn } from '../support/appActions.js';
+import { buildInventory } from '../../test/factories/records.js';
+import { writeDocuments } from '../../test/support/emulatorDocuments.js';
+import { enterText, getButton, openTab, pressButton, signIn } from '../support/appActions.js';
 import { captureScreen } from '../support/captureScreen.js';
 import { createPatientWithPatterns, PATTERNS_NOW } from '../support/createPatientWithPatterns.js';
 import { createPlannedPatient } from '../support/plannedPatient.js';
@@ -40,7 +42,7 @@ test('Insights over 30 and 90 days', async ({ page }) => {
 test('Insights in the Mirror view', async ({ page }) => {
   await signIn(page, DEMO_ACCOUNTS.hcp);
   await page.goto(`/hcp/mirror?patientId=${DEMO_ACCOUNTS.patientC.uid}`);
-  await selectOption(page, 'Insights');
+  await openTab(page, 'Insights');
   await waitForText(page, 'Doses taken');
   await captureScreen(page, 'mirror-insights');
 });
@@ -64,9 +66,26 @@ test('Supply', async ({ page, context }) => {
   await captureScreen(page, 'supply-pending');
 });
 
+test('Supply with a count that is older than the cache, offline', async ({ page, context }) => {
+  const drugId = 'lisinopril-10mg-tablet';
+  const { account } = await createPlannedPatient([{ drugId, doseMg: 10 }]);
+  await signIn(page, account);
+  await openScreen(page, '/inventory', 'Not counted yet');
+  // The count arrives through an open listener, and the query for its intakes gets no answer.
+  await page.route('**/Listen/channel*', async (route) => {
+    if (!route.request().postData()?.includes(drugId)) await route.continue();
+  });
+  await writeDocuments('inventories', [
+    buildInventory({ userId: account.uid, drugId, countedAt: PATTERNS_NOW - 365 * DAY_MS }),
+  ]);
+  await waitForText(page, 'Count not available');
+  await context.setOffline(true);
+  await captureScreen(page, 'supply-offline');
+});
+
 test('Export', async ({ page, context }) => {
   await signInWithPatterns(page);
-  await openScreen(page, '/history', 'All dates');
+  await openScreen(page, '/history', 'See curve');
   await pressButton(page, 'Export this list');
   await captureScreen(page, 'export-history');
 

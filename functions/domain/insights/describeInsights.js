@@ -87,10 +87,9 @@ export function describeUnscheduledUse({ count, dayCount, dailyCounts }) {
   return `${frequency}${maximum}.`;
 }
 
-export function describeSymptom({ count, dayCount, dailyCounts }, { dates }) {
+export function describeSymptom({ dayCount, dailyCounts }, { dates }) {
   const lastDate = formatDate(dates.filter((_, index) => dailyCounts[index] > 0).at(-1), 'D MMM');
-  const times = count === 1 ? 'once' : `${formatNumber(count)} times`;
   return dayCount === 1
-    ? `Logged ${times}, on ${lastDate}.`
-    : `Logged ${times} on ${dayCount} days, last on ${lastDate}.`;
+    ? `Logged on ${lastDate}.`
+    : `Logged on ${dayCount} days, last on ${lastDate}.`;
 }

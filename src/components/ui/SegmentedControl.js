@@ -3,7 +3,7 @@ import { useStyles } from '../../contexts/ThemeContext.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** One choice among two to five short `options`, which are `[{ value, label }]`. */
+/** One choice among two to four short `options`, which are `[{ value, label }]`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
   return (
@@ -16,11 +16,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             hitSlop={3}
-            style={[
-              styles.segment,
-              options.length > 4 && styles.narrowSegment,
-              isSelected && styles.selectedSegment,
-            ]}
+            style={[styles.segment, isSelected && styles.selectedSegment]}
             onPress={() => onChange(option.value)}
           >
             <Text color={isSelected ? 'brand' : 'text'} align="center" style={styles.label}>
@@ -49,7 +45,6 @@ const createStyles = ({ colors, spacing, radius }) =>
       paddingHorizontal: spacing.md,
       borderRadius: radius.button - 3,
     },
-    narrowSegment: { paddingHorizontal: spacing.xs },
     selectedSegment: { backgroundColor: colors.surface },
     label: { fontSize: 14, fontWeight: '600' },
   });

@@ -15,7 +15,12 @@ import {
 import { buildPlanIntakes, DRUG_B } from '../../../../test/factories/simulation.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
-import { pickDateTime, pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import {
+  pickDateTime,
+  pressButton,
+  pressTab,
+  selectOption,
+} from '../../../../test/support/screenActions.js';
 
 const now = getParisAt('02-10 12:00');
 const OLD_AT = now - 400 * DAY_MS;
@@ -92,7 +97,7 @@ describe('the report', () => {
       'Every day at 08:00',
       'Band 2 mg/L to 30 mg/L',
       'Over the daily limit',
-      'Logged once, on 10 Feb.',
+      'Logged on 10 Feb.',
       'FDA label: Fixture',
       'not a substitute',
     ];
@@ -188,7 +193,7 @@ describe('the spreadsheet', () => {
 
   it('is not offered in the Mirror view', async () => {
     await renderHcpApp({ url: `/hcp/mirror?patientId=${USER_ID}` });
-    await selectOption('History');
+    await pressTab('History');
     await screen.findByRole('button', { name: /^Filter by date/ });
 
     expect(screen.queryByRole('button', { name: 'Export this list' })).toBeNull();

@@ -121,6 +121,10 @@ function renderSources({ sources, catalog: { deviceInfo } }) {
       ${
         sources.length > 0 &&
         html`<h2>Sources</h2>
+          <p class="caption spaced">
+            This is not a list of the patient’s medicines: some figures come from the labels of
+            related ones.
+          </p>
           <ul class="caption">
             ${sources.map(renderSource)}
           </ul>`

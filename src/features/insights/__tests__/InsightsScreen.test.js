@@ -5,7 +5,7 @@ import { buildIntake, buildPlan, USER_ID } from '../../../../test/factories/reco
 import { buildPlanIntakes, DRUG_D } from '../../../../test/factories/simulation.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
-import { selectOption } from '../../../../test/support/screenActions.js';
+import { pressTab, selectOption } from '../../../../test/support/screenActions.js';
 
 // The clock reads 1 February, 12:00. Every daily dose since 1 January was taken, except today's.
 const plans = [buildPlan()];
@@ -84,6 +84,6 @@ it('says that an expired device may be wrong', async () => {
 
 it('shows the same figures in the Mirror view', async () => {
   await renderHcpApp({ url: `/hcp/mirror?patientId=${USER_ID}`, records });
-  await selectOption('Insights');
+  await pressTab('Insights');
   expect(await screen.findByText(WEEK_SUMMARY)).toBeOnTheScreen();
 });
