@@ -105,8 +105,7 @@ describe('mec', () => {
     expect(deriveModel({ kinetics: { models } }).mecMgL).toBeCloseTo(5.99 * 0.7, 2);
   });
 
-  // 400 mg stays above 2.8 mg/L for about 5.8 h.
-  it('keeps the usual dose within twice its duration even if the lowest dose then misses it', () => {
+  it('lets the lowest dose work even if the usual dose then exceeds twice its duration', () => {
     const { mecMgL } = deriveModel({
       kinetics: { models: [buildModelEntry({ effectDuration: buildFigure(3, 'h') })] },
       regimens: [
@@ -115,7 +114,7 @@ describe('mec', () => {
       ],
     });
 
-    expect(mecMgL).toBeCloseTo(2.8, 1);
+    expect(mecMgL).toBeCloseTo((5.99 / 4) * 0.7, 2);
   });
 
   it('uses the effectDuration of a regimen instead of that of its model', () => {

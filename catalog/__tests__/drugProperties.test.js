@@ -35,13 +35,13 @@ describe('every drug', () => {
     expect(listViolations(findIneffectiveRegimens)).toEqual([]);
   });
 
-  it('has a window within 2-fold of its labelled duration at its usual dose', () => {
+  it('has a window within 2-fold of its labelled duration at its lowest dose', () => {
     expect(listViolations(findImplausibleWindows)).toEqual([]);
   });
 
-  it('has such a window at its lowest dose, unless no mec satisfies both doses', () => {
+  it('has such a window at its usual dose, unless no mec satisfies both doses', () => {
     const deviatingFiles = ingredientFiles.filter(
-      (file) => findImplausibleWindows(catalog, file, 'lowest').length > 0,
+      (file) => findImplausibleWindows(catalog, file, 'usual').length > 0,
     );
 
     expect(deviatingFiles.map(({ id }) => id)).toEqual(['caffeine', 'methylphenidate', 'naproxen']);

@@ -51,16 +51,21 @@ function clampMec(mecMgL, { minMecMgL, maxMecMgL }) {
 }
 
 /**
- * Starts from the weakest dose's level when its labelled effect ends, or its peak in a heavy adult
- * if that is lower, and clamps it to each regimen's range in turn. The result is in all ranges if
- * they intersect; otherwise the later regimens take precedence.
+ * Starts from the weakest dose's level when its labelled effect ends. Each later step takes
+ * precedence, because a labelled dose that seems not to work invites an extra one.
  */
-function getImmediateMecMgL(regimens) {
-  const doseLevels = regimens.map(getSingleDoseLevels);
-  const initialMecMgL = Math.min(
-    ...doseLevels.flatMap(({ endMgL, heavyAdultPeakMgL }) => [endMgL, heavyAdultPeakMgL]),
+function getImmediateMecMgL({ lowestRegimens, usualRegimens }) {
+  const lowestLevels = lowestRegimens.map(getSingleDoseLevels);
+  const usualLevels = usualRegimens.map(getSingleDoseLevels);
+  const allLevels = [...lowestLevels, ...usualLevels];
+
+  const labelledMgL = Math.min(...allLevels.map((levels) => levels.endMgL));
+  const usualDoseMgL = usualLevels.reduce(clampMec, labelledMgL);
+  const reachableMgL = Math.min(
+    usualDoseMgL,
+    ...allLevels.map((levels) => levels.heavyAdultPeakMgL),
   );
-  return doseLevels.reduce(clampMec, initialMecMgL);
+  return lowestLevels.reduce(clampMec, reachableMgL);
 }
 
 function getTroughMgL({ fit, regimen }) {
@@ -73,11 +78,12 @@ function getTroughMgL({ fit, regimen }) {
  */
 export function deriveEffectiveLevel(file, fits) {
   const lowestRegimens = listRegimensOfKind(file, fits, 'lowest');
-  const regimens = [...lowestRegimens, ...listRegimensOfKind(file, fits, 'usual')];
+  const usualRegimens = listRegimensOfKind(file, fits, 'usual');
+  const regimens = [...lowestRegimens, ...usualRegimens];
   if (regimens.length === 0) throw new TypeError('A model requires a lowest or usual regimen');
 
   if (file.effectType === 'immediate') {
-    return { mecMgL: getImmediateMecMgL(regimens), isMecDerived: true };
+    return { mecMgL: getImmediateMecMgL({ lowestRegimens, usualRegimens }), isMecDerived: true };
   }
   const { therapeuticLevel, molecularWeight } = file.kinetics;
   const publishedMgL = therapeuticLevel

@@ -40,7 +40,7 @@ function getWindowH(catalog, { model, amountMg }) {
 }
 
 /** Lists the regimens of `kind` whose single dose has a window not within 2-fold of the label's. */
-export function findImplausibleWindows(catalog, file, kind = 'usual') {
+export function findImplausibleWindows(catalog, file, kind = 'lowest') {
   if (file.effectType !== 'immediate') return [];
   return listModelledRegimens(catalog, file, kind).flatMap((regimen) => {
     const modelEntry = file.kinetics.models.find(({ release }) => release === regimen.release);

@@ -29,7 +29,7 @@ export function findModelWarnings(catalog, file) {
         getDurationH(fit.timeToPeak, 'centre'),
       ),
     ]),
-    ...findImplausibleWindows(catalog, file, 'lowest'),
+    ...findImplausibleWindows(catalog, file, 'usual'),
     ...(isToxicLevelUnused ? ['toxicLevel is unused, because a labelled regimen exceeds it'] : []),
   ];
 }

@@ -9,7 +9,9 @@ import { createStyles } from '../SimulateScreen.style.js';
 function getNoWindowReason({ effect, effectType }) {
   if (effectType === 'cumulative')
     return 'This medicine works through regular use, not dose by dose.';
-  return effect.onsetAt === null ? 'This dose does not reach the effective level.' : null;
+  return effect.onsetAt === null
+    ? 'By this estimate, the dose does not reach the effective level. That is no reason to take more.'
+    : null;
 }
 
 export function EffectTimes({ effect, effectType, doseAt }) {
