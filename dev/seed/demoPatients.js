@@ -28,8 +28,8 @@ export const DEMO_PATIENTS = [
       { drugId: 'ibuprofen-200mg-tablet', doseMg: 400, recurrence: { type: 'asNeeded' } },
     ],
     intakes: [
-      { drugId: 'ibuprofen-200mg-tablet', doseMg: 400, hoursAgo: [410, 404, 46, 40, 35, 30, 1.5] },
-      { drugId: 'acetaminophen-500mg-tablet', doseMg: 1000, hoursAgo: [650, 220] },
+      { drugId: 'ibuprofen-200mg-tablet', doseMg: 400, hoursAgo: [46, 40, 35, 30, 1.5] },
+      { drugId: 'acetaminophen-500mg-tablet', doseMg: 1000, hoursAgo: [650, 410, 404, 220] },
     ],
     inventories: [
       { drugId: 'metformin-500mg-tablet', unitCount: 120, hoursAgo: 480 },
