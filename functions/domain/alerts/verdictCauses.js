@@ -1,8 +1,9 @@
 import { getUniqueValues, groupBy } from '../collections.js';
 import { containsInstant } from '../curve/planPeriods.js';
-import { DAY_MS } from '../time/index.js';
+import { DAY_MS, getLocalDate } from '../time/index.js';
 import { WEEKLY_WINDOW_MS } from '../verdict/checks/weekly.js';
 import { describeFinding } from '../verdict/describeFinding.js';
+import { isDanger } from '../verdict/findings.js';
 import { getFindings } from '../verdict/getFindings.js';
 import { findAsNeededPlan, isOnSchedule, isPlannedAmount } from '../verdict/schedule.js';
 import { getDosesNear } from '../verdict/totals.js';
@@ -39,6 +40,14 @@ function getExcessOriginIds(context, { ingredient, dose, takenDoses }) {
 }
 
 /**
+ * Each off-plan danger has its own alert. Off-plan cautions on one topic share an alert for the
+ * calendar month (UTC), or a user with no plans would get a new one at every dose.
+ */
+function getOffPlanOriginIds({ dose }, finding, offPlanDose) {
+  return [isDanger(finding) ? offPlanDose.id : getLocalDate(dose.at, 'UTC').slice(0, 7)];
+}
+
+/**
  * Returns the ids of the intake or the plan versions that a finding stems from. Doses with the
  * same origin share one alert, whichever drug of an interacting pair they are for.
  */
@@ -49,10 +58,10 @@ function getOriginIds(context, finding) {
   // A cream or eye drop has no exposure, and only an allergy as a finding.
   if (!exposure) return [context.dose.planId ?? context.dose.id];
   const { dose } = exposure;
-  if (finding.kind === 'overdose' || finding.aboveDailyMg)
+  if (finding.kind === 'overdose' || (finding.aboveDailyMg && isDanger(finding)))
     return getExcessOriginIds(context, exposure);
   const planId = findFollowedPlanId(context, exposure.ingredient, dose);
-  if (!planId) return [dose.id];
+  if (!planId) return getOffPlanOriginIds(context, finding, dose);
 
   const planIds = [planId, ...getScheduledPlanIds(context, exposure.ingredient)];
   if (!otherIngredientId) return planIds;
@@ -61,7 +70,7 @@ function getOriginIds(context, finding) {
   const otherDose = getOtherDoses(otherIngredient).at(-1);
   if (otherPlanIds.length > 0 || !otherDose) return [...planIds, ...otherPlanIds];
   const otherPlanId = findFollowedPlanId(context, otherIngredient, otherDose);
-  return otherPlanId ? [...planIds, otherPlanId] : [otherDose.id];
+  return otherPlanId ? [...planIds, otherPlanId] : getOffPlanOriginIds(context, finding, otherDose);
 }
 
 /** Returns one cause for each overdose, interaction or contraindication of a taken dose. */

@@ -2,6 +2,7 @@ import { findInteractions } from '../catalog/index.js';
 import { getSystemicIngredients } from '../curve/doses.js';
 import { expandPlan } from '../plans/index.js';
 import { DAY_MS, getTimeOfDayMs, getZoneOffsetMs, HOUR_MS } from '../time/index.js';
+import { getEvenIntervalMs } from '../verdict/schedule.js';
 
 const COMPARISON_RANGE_MS = 28 * DAY_MS;
 
@@ -82,9 +83,8 @@ function getSamePlanConstraints(catalog, slots) {
         catalog.getDrug(plan.drugId),
         ...getPlanIngredients(catalog, plan),
       ].map((record) => (record?.limits?.minIntervalH ?? 0) * HOUR_MS);
-      const evenIntervalMs = DAY_MS / plan.timesOfDay.length;
       const intervalMs = Math.max(
-        Math.round(EVEN_INTERVAL_FRACTION * evenIntervalMs),
+        Math.round(EVEN_INTERVAL_FRACTION * getEvenIntervalMs(plan)),
         ...labelIntervalsMs,
       );
       return {

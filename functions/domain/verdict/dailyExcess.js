@@ -1,10 +1,12 @@
 import { groupBy } from '../collections.js';
-import { DAY_MS, HOUR_MS } from '../time/index.js';
+import { DAY_MS, getLocalDate, HOUR_MS } from '../time/index.js';
 import {
   findPlan,
+  getEvenIntervalMs,
   getScheduledDoses,
   isOnSchedule,
   isPlannedAmount,
+  isPlannedDose,
   ON_TIME_TOLERANCE_MS,
 } from './schedule.js';
 import {
@@ -23,6 +25,10 @@ const SHORTEST_DAY_MS = 23 * HOUR_MS;
 
 /** Covers the day of a missed dose, the day of its catch-up dose and the day after. */
 const CATCH_UP_PERIOD_MS = 3 * DAY_MS;
+
+/** The shares of their planned gap and of an even interval that two shifted doses must keep. */
+const PLANNED_GAP_FRACTION = 1 / 2;
+const EVEN_INTERVAL_FRACTION = 1 / 3;
 
 function followsPlansWithinLimit({ plans, timeline }, doses, limitMg) {
   if (!doses.every((dose) => isOnSchedule(plans, dose))) return false;
@@ -65,17 +71,78 @@ export function isAllowedCatchUp({ timeline }, { dose, takenDoses, limits }) {
   return !exceedsLimit(takenMg, getTotalMg(getScheduledDoses({ timeline, dose, startAt, endAt })));
 }
 
+function keepsGap(plans, earlierDose, dose) {
+  const plannedGapMs = Math.abs(dose.plannedAt - earlierDose.plannedAt);
+  if (plannedGapMs === 0) return dose.drug !== earlierDose.drug;
+  const minGapMs = Math.max(
+    PLANNED_GAP_FRACTION * plannedGapMs,
+    EVEN_INTERVAL_FRACTION * getEvenIntervalMs(findPlan(plans, dose)),
+  );
+  return dose.at - earlierDose.at >= minGapMs;
+}
+
+/** Returns the total of a full day of each series in `doses`, at its highest amount among them. */
+function getPlannedDailyMg(plans, doses) {
+  const getDailyMg = (dose) => dose.amountMg * findPlan(plans, dose).timesOfDay.length;
+  return [...groupBy(doses, (dose) => findPlan(plans, dose).seriesId).values()]
+    .map((seriesDoses) => Math.max(...seriesDoses.map(getDailyMg)))
+    .reduce((totalMg, dailyMg) => totalMg + dailyMg, 0);
+}
+
+/** True if a late dose or new plan times move one more planned time into the window. */
+function hasOneShiftedTime(plans, doses, limitMg) {
+  const totalsMg = [doses[0], doses.at(-1)].map((outerDose) =>
+    getTotalMg(doses.filter(({ plannedAt }) => plannedAt !== outerDose.plannedAt)),
+  );
+  return (
+    !exceedsLimit(Math.max(...totalsMg), limitMg) &&
+    doses.slice(1).every((dose, index) => keepsGap(plans, doses[index], dose))
+  );
+}
+
+/** Returns the highest total of any 22 h and of any calendar date. */
+function getHighestDayMg(doses, timeZone) {
+  const dosesByDate = groupBy(doses, ({ at }) => getLocalDate(at, timeZone));
+  return Math.max(
+    getHighestTotalMg(doses, DAY_MS - ON_TIME_TOLERANCE_MS),
+    ...[...dosesByDate.values()].map(getTotalMg),
+  );
+}
+
+/** True if a window exceeds the limit only because the next day's doses start early. */
+function isShifted({ plans, profile }, { doses }, limitMg) {
+  const plannedDoses = doses.filter((dose) => isPlannedDose(plans, dose));
+  if (exceedsLimit(getPlannedDailyMg(plans, plannedDoses), limitMg)) return false;
+  if (!exceedsLimit(getHighestDayMg(doses, profile?.timeZone ?? 'UTC'), limitMg)) return true;
+  return plannedDoses.length === doses.length && hasOneShiftedTime(plans, doses, limitMg);
+}
+
+function getWindowsOverLimit(context, exposure, limitMg) {
+  const doses = exposure.takenDoses.filter(({ amountMg }) => amountMg !== null);
+  const windows = getRollingWindows({ doses, at: exposure.dose.at, durationMs: DAY_MS }).filter(
+    (window) =>
+      exceedsLimit(window.totalMg, limitMg) &&
+      !isOnceDailyOnTwoDays(context, window.doses, limitMg) &&
+      !followsPlansWithinLimit(context, window.doses, limitMg),
+  );
+  return windows.length > 0 && isAllowedCatchUp(context, exposure) ? [] : windows;
+}
+
 /**
  * Returns the highest 24 h window `{ doses, totalMg }` that contains the dose and exceeds
  * `limitMg`, or null. A window that exceeds it through timing alone does not count.
  */
 export function findDailyExcess(context, exposure, limitMg) {
-  const doses = exposure.takenDoses.filter(({ amountMg }) => amountMg !== null);
-  const window = getRollingWindows({ doses, at: exposure.dose.at, durationMs: DAY_MS }).find(
-    (candidate) =>
-      exceedsLimit(candidate.totalMg, limitMg) &&
-      !isOnceDailyOnTwoDays(context, candidate.doses, limitMg) &&
-      !followsPlansWithinLimit(context, candidate.doses, limitMg),
-  );
-  return window && !isAllowedCatchUp(context, exposure) ? window : null;
+  const windows = getWindowsOverLimit(context, exposure, limitMg);
+  return windows.find((window) => !isShifted(context, window, limitMg)) ?? null;
+}
+
+/**
+ * Returns the highest 24 h window that exceeds `limitMg` through timing alone, but with doses that
+ * are not on schedule. Returns null if there is none, or if `findDailyExcess` finds a window.
+ */
+export function findShiftedExcess(context, exposure, limitMg) {
+  const windows = getWindowsOverLimit(context, exposure, limitMg);
+  const areShifted = windows.every((window) => isShifted(context, window, limitMg));
+  return areShifted ? (windows[0] ?? null) : null;
 }

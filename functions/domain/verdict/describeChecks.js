@@ -7,7 +7,13 @@ const CHECKS = [
   {
     name: 'limits',
     text: 'Dose limits, across all products with the same ingredient',
-    blockingRules: ['incompleteHistory', 'otherUnknownDrug', 'noDoseLimit', 'noChildLimit'],
+    blockingRules: [
+      'incompleteHistory',
+      'otherUnknownDrug',
+      'noDoseLimit',
+      'noChildLimit',
+      'noChildSingleLimit',
+    ],
   },
   {
     name: 'interactions',

@@ -15,6 +15,7 @@ const SEARCH_STEP_MS = 15 * MINUTE_MS;
 const RESOLVING_DELAYS_MS = {
   dailyLimit: () => [ONCE_DAILY_GAP_MS, DAY_MS],
   usualLimit: () => [ONCE_DAILY_GAP_MS, DAY_MS],
+  shiftedDose: () => [ONCE_DAILY_GAP_MS, DAY_MS],
   weeklyLimit: () => [WEEKLY_WINDOW_MS],
   // A weekly drug is next due after a full week, although the check tolerates an earlier dose.
   weeklyPlanAmount: () => [7 * DAY_MS],
@@ -26,6 +27,15 @@ const RESOLVING_DELAYS_MS = {
   toxicPeak: () => [],
 };
 
+/** Cautions that no label limit times, so that a suggested time would endorse the dose. */
+const BLOCKING_RULES = [
+  'plannedOverLimit',
+  'courseLength',
+  'repeatedDose',
+  'doubledDose',
+  'recentOverdose',
+];
+
 function isTimingFinding({ rule }) {
   return rule in RESOLVING_DELAYS_MS;
 }
@@ -33,9 +43,7 @@ function isTimingFinding({ rule }) {
 /** A time is never suggested for a dose that would still be dangerous or unchecked then. */
 function preventsSuggestion(finding) {
   const isUnchecked = finding.kind === 'unchecked' && finding.severity !== 'info';
-  return (
-    isDanger(finding) || isUnchecked || ['plannedOverLimit', 'courseLength'].includes(finding.rule)
-  );
+  return isDanger(finding) || isUnchecked || BLOCKING_RULES.includes(finding.rule);
 }
 
 /** Returns the first instant after the dose at which `finding` can end. */

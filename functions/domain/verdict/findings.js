@@ -1,7 +1,9 @@
 import { getUniqueValues } from '../collections.js';
 
 const SEVERITY_RANKS = { info: 0, caution: 1, danger: 2 };
-const KIND_ORDER = ['overdose', 'contraindication', 'interaction', 'overlap', 'unchecked'];
+
+/** A problem with this dose's amount or time precedes those that come with every dose. */
+const KIND_ORDER = ['overdose', 'overlap', 'contraindication', 'interaction', 'unchecked'];
 
 /** Orders records that have a `severity`, most severe first. */
 export function compareSeverity(first, second) {

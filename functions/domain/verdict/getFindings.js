@@ -4,6 +4,8 @@ import { checkDuplicateTherapy, checkInteractions } from './checks/interaction.j
 import { checkDoseLimits, checkPeak } from './checks/overdose.js';
 import { checkDoubledDose, checkMinInterval, checkSharedIngredient } from './checks/overlap.js';
 import { checkPlannedDoses } from './checks/plannedDoses.js';
+import { checkRecentOverdose } from './checks/recentOverdose.js';
+import { checkRepeatedDose, checkShiftedDose } from './checks/timing.js';
 import {
   checkChildCoverage,
   checkClearanceCoverage,
@@ -22,10 +24,13 @@ const INGREDIENT_CHECKS = [
   checkCourseLength,
   checkConditions,
   checkInteractions,
+  checkRecentOverdose,
+  checkDoubledDose,
   checkMinInterval,
+  checkRepeatedDose,
+  checkShiftedDose,
   checkSharedIngredient,
   checkDuplicateTherapy,
-  checkDoubledDose,
   checkPlannedDoses,
   checkLimitCoverage,
   checkChildCoverage,

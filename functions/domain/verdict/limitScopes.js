@@ -1,10 +1,10 @@
 import { findAsNeededPlan, findPlan } from './schedule.js';
 import { exceedsLimit } from './totals.js';
 
-const DEFAULT_ADULT_AGE_YEARS = 18;
+export const DEFAULT_ADULT_AGE_YEARS = 18;
 
-/** Prescribers round a child's dose to a measurable amount. */
-const PRESCRIBER_ROUNDING_FACTOR = 1.1;
+/** Prescribers and package charts round a child's dose to a measurable amount. */
+const CHILD_ROUNDING_FACTOR = 1.1;
 
 /** Returns the age from which the label gives the adult dose. */
 export function getAdultAgeYears({ ingredient, dose }) {
@@ -48,7 +48,8 @@ function getChildScope(context, exposure) {
     }),
     sourceRefs: { maxSingleMg: band.sourceRef, maxDailyMg: band.sourceRef },
   };
-  const cautionFactor = isPrescribed(context, exposure) ? PRESCRIBER_ROUNDING_FACTOR : 1;
+  const isRounded = exposure.dose.drug.isOverTheCounter || isPrescribed(context, exposure);
+  const cautionFactor = isRounded ? CHILD_ROUNDING_FACTOR : 1;
   return { ...exposure, name: 'child', limits, cautionFactor };
 }
 

@@ -1,7 +1,7 @@
 import { getUnitCount } from '../curve/doses.js';
 import { containsInstant } from '../curve/planPeriods.js';
 import { expandPlans } from '../plans/index.js';
-import { HOUR_MS } from '../time/index.js';
+import { DAY_MS, HOUR_MS } from '../time/index.js';
 import { exceedsLimit } from './totals.js';
 
 /** The largest distance from its occurrence at which a dose is on time. */
@@ -30,13 +30,19 @@ export function isPlannedAmount(plans, dose) {
   return plan !== null && !exceedsLimit(dose.unitCount, getUnitCount(dose.drug, plan));
 }
 
-/** True if a dose answers an occurrence within 2 h, at no more than the planned amount. */
+/** True if a dose answers an occurrence, at any time, at no more than the planned amount. */
+export function isPlannedDose(plans, dose) {
+  return dose.plannedAt !== null && isPlannedAmount(plans, dose);
+}
+
+/** True for a planned dose within 2 h of its occurrence. */
 export function isOnSchedule(plans, dose) {
-  return (
-    dose.plannedAt !== null &&
-    Math.abs(dose.at - dose.plannedAt) <= ON_TIME_TOLERANCE_MS &&
-    isPlannedAmount(plans, dose)
-  );
+  return Math.abs(dose.at - dose.plannedAt) <= ON_TIME_TOLERANCE_MS && isPlannedDose(plans, dose);
+}
+
+/** Returns the interval between a scheduled plan's doses if they were spread evenly over a day. */
+export function getEvenIntervalMs(plan) {
+  return DAY_MS / plan.timesOfDay.length;
 }
 
 /** Returns the occurrences of a dose's drug in `[startAt, endAt)`, in the basis of its `amountMg`. */

@@ -111,6 +111,20 @@ function selectDosesToCheck({ timeline }, doses) {
   );
 }
 
+/**
+ * Marks with `isPlanStart` the totals of a longer course's first day. Ranking keeps such a finding
+ * only if no later dose has it, which shows that doses from before the plan cause it.
+ */
+function getPlanFindings(context, doses) {
+  const firstAt = doses[0].at;
+  const isFirstDay = context.dose.at < firstAt + DAY_MS && doses.at(-1).at >= firstAt + 2 * DAY_MS;
+  return [...getFindings(context), ...checkDuplicatePlan(context)].map((finding) => ({
+    ...finding,
+    isPlan: true,
+    isPlanStart: isFirstDay && Boolean(finding.totalMg ?? finding.aboveDailyMg),
+  }));
+}
+
 function getTimeInBandRatio({ samples, mecMgL, mtcMgL }) {
   const samplesInBand = samples.filter(
     ({ concentrationMgL }) =>
@@ -143,9 +157,7 @@ export function simulatePlan({ plan, ...records }) {
     .map((dose) => createDoseContext(patient, dose, { assumesAdherence: true }))
     // Of equally severe findings the first is kept, and the latest has the steady-state numbers.
     .reverse();
-  const findings = rankFindings(
-    contexts.flatMap((context) => [...getFindings(context), ...checkDuplicatePlan(context)]),
-  ).map((finding) => ({ ...finding, isPlan: true }));
+  const findings = rankFindings(contexts.flatMap((context) => getPlanFindings(context, doses)));
 
   return {
     ...createResult(contexts[0], findings),

@@ -85,6 +85,19 @@ describe('verdict alerts', () => {
     expect(alerts).toMatchObject([{ kind: 'interaction', repeatCount: 3 }]);
   });
 
+  it.each([
+    ['moderate', [3]],
+    ['major', [1, 1, 1]],
+  ])('groups three off-plan doses with a %s interaction as %j', (severity, expectedCounts) => {
+    const alerts = derive({
+      catalog: buildFixtureCatalog({ interactions: [buildInteraction({ severity })] }),
+      intakes: [DRUG_A, DRUG_B, DRUG_A, DRUG_B].map((drugId, index) =>
+        buildEarlierIntake(3 * index, { drugId }),
+      ),
+    });
+    expect(alerts.map(({ repeatCount }) => repeatCount)).toEqual(expectedCounts);
+  });
+
   it('stays silent for a plan that is followed', () => {
     const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
     expect(derive({ plans, intakes: buildPlanIntakes(plans) })).toEqual([]);

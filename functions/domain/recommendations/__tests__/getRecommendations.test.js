@@ -8,6 +8,7 @@ import {
   buildPlanIntakes,
   DRUG_A,
   DRUG_C,
+  DRUG_D,
   NOW,
 } from '../../../../test/factories/simulation.js';
 import { DAY_MS, getLocalTime, getRecommendations, MINUTE_MS } from '../../index.js';
@@ -78,6 +79,19 @@ describe('after a missed dose', () => {
     expect(recommend({ plans })[0].reason).toContain('ask your pharmacist');
   });
 
+  it('names together the drugs that have the same time and advice', () => {
+    expect(getTexts({ plans: [...plans, buildPlan({ drugId: DRUG_D })] })).toEqual([
+      'If you missed your Drug A and Drug D',
+    ]);
+  });
+
+  it('gives no advice once another strength of the drug was taken', () => {
+    const drug = buildDrug({ strengthMg: 200 });
+    const catalog = buildFixtureCatalog({ drugs: [drug] });
+    const intakes = [buildEarlierIntake(1, { drugId: drug.id })];
+    expect(recommend({ catalog, plans, intakes })).toEqual([]);
+  });
+
   it('gives no advice once the next dose is due', () => {
     expect(recommend({ plans: [buildPlan({ timesOfDay: ['08:00', '11:30'] })] })).toEqual([]);
   });
@@ -118,6 +132,12 @@ describe('a reminder time', () => {
 
 describe('a profile value', () => {
   const intakes = [buildEarlierIntake(30)];
+
+  it('is not a child’s clearance', () => {
+    const catalog = buildFixtureCatalog({ drugModels: [buildModel({ renalAdjust: true })] });
+    const profile = buildProfile({ birthDate: '2022-01-01' });
+    expect(recommend({ catalog, intakes, profile })).toEqual([]);
+  });
 
   it.each([
     [null, ['Add your kidney function']],

@@ -1,8 +1,9 @@
 import { formatInSentence } from '../../catalog/index.js';
-import { groupBy } from '../../collections.js';
+import { getUniqueValues, groupBy } from '../../collections.js';
 import { getAgendaDoses } from '../../plans/index.js';
 import { DAY_MS, getLocalDate } from '../../time/index.js';
 import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
+import { formatList } from '../../verdict/text/names.js';
 
 const DEFAULT_ADVICE = 'Dosewave has no label advice on a missed dose, so ask your pharmacist.';
 
@@ -12,38 +13,40 @@ function getLabelAdvice(catalog, { ingredients }) {
   return catalog.getIngredient(ingredients[0].ingredientId)?.missedDose ?? null;
 }
 
-/** Advice to take a missed dose would double one that was recorded outside the plan. */
-function isTakenUnplanned(intakes, dose) {
-  return intakes.some(
-    ({ drugId, status, at }) =>
-      at >= dose.at - ON_TIME_TOLERANCE_MS && drugId === dose.drugId && status === 'taken',
-  );
+/** Advice to take a missed dose would double one that was recorded off plan, in any strength. */
+function isTakenUnplanned({ catalog, intakes }, dose) {
+  const { groupId } = catalog.getDrug(dose.drugId);
+  return intakes
+    .filter(({ status, at }) => at >= dose.at - ON_TIME_TOLERANCE_MS && status === 'taken')
+    .some(({ drugId }) => catalog.getDrug(drugId)?.groupId === groupId);
 }
 
-/** Gives the label's advice for each plan whose latest dose in the last 24 h is missed. */
-export function recommendAfterMissedDose({
-  catalog,
-  profile,
-  plans,
-  currentPlans,
-  intakes,
-  now,
-  formatDayTime,
-}) {
+/** Returns each plan's latest dose of the last 24 h, if it is missed, with its drug and advice. */
+function getMissedDoses({ catalog, plans, currentPlans, intakes, now }) {
   const doses = getAgendaDoses({ plans, intakes, startAt: now - DAY_MS, endAt: now, now });
   const dosesBySeriesId = groupBy(doses, ({ seriesId }) => seriesId);
-
   return currentPlans.flatMap(({ seriesId }) => {
     const dose = dosesBySeriesId.get(seriesId)?.at(-1);
     const drug = dose?.status === 'missed' && catalog.getDrug(dose.drugId);
-    if (!drug?.isReviewed || isTakenUnplanned(intakes, dose)) return [];
+    if (!drug?.isReviewed || isTakenUnplanned({ catalog, intakes }, dose)) return [];
+    return { ...dose, drug, advice: getLabelAdvice(catalog, drug) ?? DEFAULT_ADVICE };
+  });
+}
+
+/** Gives the label's advice on missed doses, once for all that have the same time and advice. */
+export function recommendAfterMissedDose(records) {
+  const { profile, formatDayTime } = records;
+  const groups = groupBy(getMissedDoses(records), ({ at, advice }) => `${at} ${advice}`);
+  return [...groups.values()].map((doses) => {
+    const [{ at, advice }] = doses;
+    const names = getUniqueValues(doses.map(({ drug }) => formatInSentence(drug.name)));
     return {
-      idParts: [dose.id],
+      idParts: doses.map(({ id }) => id).sort(),
       rule: 'missedDose',
-      text: `If you missed your ${formatInSentence(drug.name)}`,
-      reason: `No dose is recorded for ${formatDayTime(dose.at)}. ${getLabelAdvice(catalog, drug) ?? DEFAULT_ADVICE}`,
-      sourceRefs: [drug.sourceRef],
-      action: { type: 'openAgenda', date: getLocalDate(dose.at, profile.timeZone) },
+      text: `If you missed your ${formatList(names)}`,
+      reason: `No dose is recorded for ${formatDayTime(at)}. ${advice}`,
+      sourceRefs: doses.map(({ drug }) => drug.sourceRef),
+      action: { type: 'openAgenda', date: getLocalDate(at, profile.timeZone) },
     };
   });
 }

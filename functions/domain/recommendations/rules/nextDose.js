@@ -31,7 +31,7 @@ export function recommendNextDose(records) {
     const { drugId, doseMg, unitCount, planId } = intake;
     const dose = { drugId, doseMg, unitCount, planId, at: Math.max(now, intake.at) };
     const finding = evaluateDose({ ...records, dose }).findings.find(
-      ({ kind, rule }) => kind === 'overdose' || rule === 'minInterval',
+      ({ kind, rule }) => kind === 'overdose' || ['minInterval', 'shiftedDose'].includes(rule),
     );
     const earliestAt = finding && findEarliestDoseTime({ ...records, dose });
     if (!earliestAt || evaluateDose({ ...records, dose: intake }).verdict === 'danger') return [];

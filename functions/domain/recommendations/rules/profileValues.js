@@ -1,10 +1,10 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { getUniqueValues } from '../../collections.js';
-import { DAY_MS } from '../../time/index.js';
+import { DAY_MS, getAgeYears } from '../../time/index.js';
 import { dependsOnClearance } from '../../verdict/checks/unchecked.js';
 import { createDoseContext } from '../../verdict/doseContext.js';
 import { indexPatient } from '../../verdict/evaluateDose.js';
-import { isChild } from '../../verdict/limitScopes.js';
+import { DEFAULT_ADULT_AGE_YEARS, isChild } from '../../verdict/limitScopes.js';
 import { formatList } from '../../verdict/text/names.js';
 
 const RECENT_USE_MS = 7 * DAY_MS;
@@ -35,9 +35,11 @@ function formatNames(ingredients) {
   return formatList(ingredients.map(({ name }) => formatInSentence(name)));
 }
 
-/** Asks for a creatinine clearance when a drug in use depends on it. */
+/** Asks an adult for a creatinine clearance when a drug in use depends on it. */
 export function recommendClearance(records) {
-  if (Number.isFinite(records.profile.crClMlMin)) return [];
+  const { profile, now } = records;
+  const isAdult = getAgeYears(profile.birthDate, now) >= DEFAULT_ADULT_AGE_YEARS;
+  if (!isAdult || Number.isFinite(profile.crClMlMin)) return [];
   const ingredients = selectIngredients(records, (_, exposure) => dependsOnClearance(exposure));
   if (ingredients.length === 0) return [];
   return [

@@ -45,6 +45,38 @@ describe('a child’s dose', () => {
     });
   });
 
+  it.each([
+    [154, 'caution'],
+    [155, 'danger'],
+  ])('of %s mg, over the counter against a limit of 140 mg, is a %s', (doseMg, severity) => {
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits({ paediatric: [band] }, { isOverTheCounter: true }),
+        profile: buildProfile({ birthDate: '2022-01-01', weightKg: 14 }),
+        dose: { doseMg },
+      }),
+    ).toEqual({ singleLimit: severity });
+  });
+
+  it.each([
+    [279, {}],
+    [280, {}],
+    [281, { noChildSingleLimit: 'caution' }],
+  ])('of %s mg, against only 560 mg a day in divided doses, gives %j', (doseMg, expected) => {
+    const limits = {
+      usualMaxSingleMg: 400,
+      maxDailyMg: 1200,
+      paediatric: [{ maxDailyMgPerKg: 40 }],
+    };
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits(limits),
+        profile: buildProfile({ birthDate: '2022-01-01', weightKg: 14 }),
+        dose: { doseMg },
+      }),
+    ).toEqual(expected);
+  });
+
   it('is unchecked for a product whose own label starts at a higher age', () => {
     expect(
       getSeveritiesByRule({

@@ -22,10 +22,13 @@ describe('the 24 h total', () => {
   });
 
   it.each([
-    [23.99, { dailyLimit: 'danger' }],
+    [21.99, { dailyLimit: 'danger' }],
+    [22, { shiftedDose: 'caution' }],
+    [23.99, { shiftedDose: 'caution' }],
     [24, {}],
     [24.01, {}],
-    [-23.99, { dailyLimit: 'danger' }],
+    [-21.99, { dailyLimit: 'danger' }],
+    [-23.99, { shiftedDose: 'caution' }],
     [-24, {}],
   ])('with 1000 mg %s h earlier gives %j', (elapsedH, expected) => {
     const intakes = [buildEarlierIntake(elapsedH, { doseMg: 1000 })];
@@ -115,8 +118,8 @@ describe('a single dose', () => {
 
   it.each([
     [14, { singleLimit: 'danger' }],
-    [15, {}],
-    [16, {}],
+    [15, { repeatedDose: 'caution' }],
+    [16, { repeatedDose: 'caution' }],
   ])('with a second entry %s min earlier gives %j', (elapsedMin, expected) => {
     const intakes = [buildEarlierIntake(elapsedMin / 60)];
     expect(getSeveritiesByRule({ catalog, intakes })).toEqual(expected);

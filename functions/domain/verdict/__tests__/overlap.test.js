@@ -1,4 +1,5 @@
 import { buildDrug, buildIngredient } from '../../../../test/factories/catalog.js';
+import { getParisAt } from '../../../../test/factories/instants.js';
 import { buildOccurrenceIntake, buildPlan } from '../../../../test/factories/records.js';
 import {
   buildEarlierIntake,
@@ -112,4 +113,46 @@ describe('a coming planned dose of 800 mg', () => {
     const intakes = [buildOccurrenceIntake(occurrence, { status: 'skipped' })];
     expect(getSeveritiesByRule({ plans: [plan], intakes, dose: { doseMg: 401 } })).toEqual({});
   });
+});
+
+describe('an unplanned repeat of a drug whose label states no interval', () => {
+  it.each([
+    [2.9, { repeatedDose: 'caution' }],
+    [3, {}],
+    [3.1, {}],
+  ])('after %s h gives %j', (elapsedH, expected) => {
+    expect(getSeveritiesByRule({ intakes: [buildEarlierIntake(elapsedH)] })).toEqual(expected);
+  });
+
+  it.each([
+    [17.9, { repeatedDose: 'caution' }],
+    [18, {}],
+    [18.1, {}],
+  ])('of a once-daily product after %s h gives %j', (elapsedH, expected) => {
+    const catalog = buildFixtureCatalog({ drugs: [buildDrug({ frequency: 'onceDaily' })] });
+    const intakes = [buildEarlierIntake(elapsedH)];
+    expect(getSeveritiesByRule({ catalog, intakes })).toEqual(expected);
+  });
+
+  it('is a caution in the evening after the morning dose of a once-a-day plan', () => {
+    const plans = [buildPlan()];
+    const now = getParisAt('01-12 21:00');
+    expect(getSeveritiesByRule({ plans, intakes: buildPlanIntakes(plans), now })).toEqual({
+      repeatedDose: 'caution',
+    });
+  });
+
+  it('is no finding for an over-the-counter product', () => {
+    const catalog = buildFixtureCatalog({ drugs: [buildDrug({ isOverTheCounter: true })] });
+    expect(getSeveritiesByRule({ catalog, intakes: [buildEarlierIntake(1)] })).toEqual({});
+  });
+});
+
+it.each([
+  [71.9, { recentOverdose: 'caution' }],
+  [72, {}],
+  [72.1, {}],
+])('judges a usual dose %s h after an overdose as %j', (elapsedH, expected) => {
+  const intakes = [buildEarlierIntake(elapsedH, { doseMg: 2000 })];
+  expect(getSeveritiesByRule({ intakes })).toEqual(expected);
 });

@@ -114,7 +114,7 @@ describe('an unchecked dose', () => {
     ],
     [
       'a repeat with only a single-dose limit',
-      { catalog: buildCatalogWithLimits({ maxSingleMg: 400 }), intakes: [buildEarlierIntake(1)] },
+      { catalog: buildCatalogWithLimits({ maxSingleMg: 400 }), intakes: [buildEarlierIntake(6)] },
       'noDoseLimit',
     ],
     [

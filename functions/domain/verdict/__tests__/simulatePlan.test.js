@@ -9,7 +9,7 @@ import {
   DRUG_B,
   DRUG_C,
 } from '../../../../test/factories/simulation.js';
-import { simulatePlan } from '../../index.js';
+import { describeFinding, simulatePlan } from '../../index.js';
 
 const THREE_TIMES = ['06:00', '14:00', '22:00'];
 
@@ -79,6 +79,15 @@ it('replaces the stored version of its series', () => {
   const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
   const plan = { ...plans[0], timesOfDay: ['07:00', '15:00', '23:00'] };
   expect(simulate({ plans, intakes: buildPlanIntakes(plans), plan }).verdict).toBe('ok');
+});
+
+it('attributes to earlier doses an excess that a reduced plan has only on its first day', () => {
+  const plans = [buildPlan({ doseMg: 800, timesOfDay: THREE_TIMES })];
+  const plan = { ...plans[0], doseMg: 400 };
+  const [finding] = simulate({ plans, intakes: buildPlanIntakes(plans), plan }).findings;
+  expect(describeFinding({ catalog: buildFixtureCatalog(), finding }).message).toMatch(
+    /^With the doses before it, the first day of this plan makes/,
+  );
 });
 
 it('adds to another plan for the same drug', () => {

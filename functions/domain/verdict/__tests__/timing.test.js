@@ -1,6 +1,6 @@
 import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildPlan } from '../../../../test/factories/records.js';
+import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
 import {
   buildDoseArguments,
   buildEarlierIntake,
@@ -12,7 +12,7 @@ import {
   getSeveritiesByRule,
   NOW,
 } from '../../../../test/factories/simulation.js';
-import { DAY_MS, findEarliestDoseTime, MINUTE_MS } from '../../index.js';
+import { DAY_MS, findEarliestDoseTime, MINUTE_MS, movePlanToTimeZone } from '../../index.js';
 
 /** Every dose was taken on time, and today's 12:00 dose is checked `earlyMin` early. */
 function getEarlyDoseArguments({ plan, earlyMin, doseMg = plan.doseMg }) {
@@ -27,7 +27,9 @@ describe('a plan at the daily limit', () => {
   it.each([
     [119, {}],
     [120, {}],
-    [121, { dailyLimit: 'danger' }],
+    [121, { shiftedDose: 'caution' }],
+    [240, { shiftedDose: 'caution' }],
+    [241, { dailyLimit: 'danger', doubledDose: 'caution' }],
   ])('with a dose %s min early gives %j', (earlyMin, expected) => {
     expect(getSeveritiesByRule(getEarlyDoseArguments({ plan, earlyMin }))).toEqual(expected);
   });
@@ -59,6 +61,30 @@ it('does not exempt a plan that is itself over the limit', () => {
   const plan = buildPlan({ timesOfDay: ['00:00', '06:00', '12:00', '18:00'] });
   expect(getSeveritiesByRule(getEarlyDoseArguments({ plan, earlyMin: 0 }))).toEqual({
     dailyLimit: 'danger',
+  });
+});
+
+it('does not excuse an excess within one calendar day as an early dose', () => {
+  const intakes = [buildIntake({ at: getParisAt('01-12 00:30'), doseMg: 1000 })];
+  expect(getSeveritiesByRule({ intakes, now: getParisAt('01-12 23:30') })).toEqual({
+    dailyLimit: 'danger',
+  });
+});
+
+it('gives no danger for a plan at the limit that moves six zones east', () => {
+  const plan = buildPlan({ doseMg: 600, timesOfDay: ['08:00', '20:00'] });
+  const { documents: plans, firstLocalDose } = movePlanToTimeZone({
+    plans: [plan],
+    seriesId: plan.seriesId,
+    id: 'moved',
+    timeZone: 'Asia/Bangkok',
+    intakes: [],
+    now: NOW,
+  });
+  const now = firstLocalDose.at;
+  const dose = { ...firstLocalDose, plannedAt: now };
+  expect(getSeveritiesByRule({ plans, intakes: buildPlanIntakes(plans, now), dose, now })).toEqual({
+    shiftedDose: 'caution',
   });
 });
 
@@ -172,6 +198,11 @@ describe('findEarliestDoseTime', () => {
     [
       'a plan that leaves no room',
       { intakes, plans: [buildPlan({ timesOfDay: ['06:00', '14:00', '22:00'] })] },
+    ],
+    ['the day after an overdose', { intakes: [buildEarlierIntake(2, { doseMg: 2000 })] }],
+    [
+      'a limit that ends minutes after the last dose',
+      { intakes: [23.9, 12, 0.1].map((elapsedH) => buildEarlierIntake(elapsedH)) },
     ],
     ['an incomplete history', { intakes, isHistoryComplete: false }],
     ['an expired device', { intakes, catalog: buildExpiredCatalog() }],

@@ -7,7 +7,7 @@ import {
   getSeveritiesByRule,
   NOW,
 } from '../../../../test/factories/simulation.js';
-import { simulateDose } from '../../index.js';
+import { HOUR_MS, simulateDose } from '../../index.js';
 
 describe('a weekly product', () => {
   const catalog = buildCatalogWithLimits({ maxWeeklyMg: 1200 }, { frequency: 'weekly' });
@@ -37,22 +37,26 @@ describe('a weekly product', () => {
 
   it.each([
     [71.9, 'danger'],
-    [72, 'ok'],
-    [72.1, 'ok'],
-  ])('whose label allows 72 h between doses, after %s h, is %s', (elapsedH, expectedVerdict) => {
-    const input = buildDoseArguments({
-      catalog: buildCatalogWithLimits(
-        { maxWeeklyMg: 400, minIntervalH: 72 },
-        { frequency: 'weekly' },
-      ),
-      intakes: [buildEarlierIntake(elapsedH)],
-    });
-    expect(simulateDose(input).verdict).toBe(expectedVerdict);
-  });
+    [72, 'caution'],
+    [119.9, 'caution'],
+    [120, 'ok'],
+  ])(
+    'whose label allows 72 h between doses, off plan after %s h, is %s',
+    (elapsedH, expectedVerdict) => {
+      const input = buildDoseArguments({
+        catalog: buildCatalogWithLimits(
+          { maxWeeklyMg: 400, minIntervalH: 72 },
+          { frequency: 'weekly' },
+        ),
+        intakes: [buildEarlierIntake(elapsedH)],
+      });
+      expect(simulateDose(input).verdict).toBe(expectedVerdict);
+    },
+  );
 
   it.each([
-    [[3, 6], { weeklyFrequency: 'danger' }],
-    [[4, 8], { weeklyFrequency: 'danger' }],
+    [[3, 6], { weeklyFrequency: 'danger', weeklyRepeat: 'caution' }],
+    [[4, 8], { weeklyFrequency: 'danger', weeklyRepeat: 'caution' }],
     [[7, 10], {}],
   ])('whose label allows 72 h, with doses %j days earlier, gives %j', (elapsedDays, expected) => {
     expect(
@@ -90,5 +94,32 @@ describe('a weekly product', () => {
   it('is not ok on the day after an assumed dose', () => {
     const plans = [{ ...mondayPlan, takenSinceDate: '2027-01-01', validFrom: NOW }];
     expect(getSeveritiesByRule({ catalog, plans })).toEqual({ plannedOverLimit: 'caution' });
+  });
+});
+
+describe('a weekly product whose label forbids only two doses on one day', () => {
+  const catalog = buildCatalogWithLimits(
+    { maxWeeklyMg: 400, minIntervalH: 24 },
+    { frequency: 'weekly' },
+  );
+
+  function getPlanArguments(weekdays) {
+    const plans = [buildPlan({ timesOfDay: ['12:00'], recurrence: { type: 'weekly', weekdays } })];
+    const dose = { planId: plans[0].id, plannedAt: NOW };
+    return { catalog, plans, intakes: buildPlanIntakes(plans), dose };
+  }
+
+  it.each([
+    [17.9, 'danger'],
+    [18, 'ok'],
+    [72, 'ok'],
+  ])('%s h after last week’s late dose is %s', (elapsedH, expectedVerdict) => {
+    const input = getPlanArguments([2]);
+    input.intakes.at(-1).at = NOW - elapsedH * HOUR_MS;
+    expect(simulateDose(buildDoseArguments(input)).verdict).toBe(expectedVerdict);
+  });
+
+  it('is a danger on a plan for two days a week', () => {
+    expect(getSeveritiesByRule(getPlanArguments([2, 5])).weeklyLimit).toBe('danger');
   });
 });

@@ -2,7 +2,7 @@ import { getEliminationRate } from '../../curve/eliminationRate.js';
 import { getPeak, HORIZON_MS, sampleIngredient } from '../../curve/samples.js';
 import { HOUR_MS } from '../../time/index.js';
 import { findDailyExcess, isAllowedCatchUp } from '../dailyExcess.js';
-import { createFinding } from '../findings.js';
+import { createFinding, isDanger } from '../findings.js';
 import { getLimitScopes, isChild } from '../limitScopes.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
 import { checkChildCoverage } from './unchecked.js';
@@ -102,4 +102,9 @@ export function checkPeak(context, exposure) {
       sourceRefs: model.sourceRefs,
     }),
   ];
+}
+
+/** True if a dose limit or the toxic level makes the exposure a danger. */
+export function isOverdose(context, exposure) {
+  return [checkDoseLimits, checkPeak].some((check) => check(context, exposure).some(isDanger));
 }

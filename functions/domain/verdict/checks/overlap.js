@@ -3,7 +3,7 @@ import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { ONCE_DAILY_GAP_MS } from '../dailyExcess.js';
 import { createFinding, getDrugIds } from '../findings.js';
 import { getLimitScopes } from '../limitScopes.js';
-import { isOnSchedule, isPlannedAmount } from '../schedule.js';
+import { getEvenIntervalMs, isOnSchedule, isPlannedAmount } from '../schedule.js';
 import { exceedsLimit, getDosesNear } from '../totals.js';
 
 /** The share of a minimum interval that two on-schedule doses must keep. */
@@ -21,7 +21,8 @@ function isPlannedSpacing({ plans, dose, otherDose, intervalMs }) {
 function checkScopeInterval({ plans }, scope) {
   const { dose, takenDoses, limits } = scope;
   if (!limits.minIntervalH) return [];
-  const longestIntervalMs = dose.drug.frequency === 'onceDaily' ? ONCE_DAILY_GAP_MS : Infinity;
+  // Longer intervals of a weekly product are the subject of the weekly checks.
+  const longestIntervalMs = dose.drug.frequency ? ONCE_DAILY_GAP_MS : Infinity;
   const intervalMs = Math.min(limits.minIntervalH * HOUR_MS, longestIntervalMs);
   const closeDoses = getDosesNear(takenDoses, dose.at, intervalMs).filter(
     (otherDose) => otherDose !== dose && !isPlannedSpacing({ plans, dose, otherDose, intervalMs }),
@@ -70,7 +71,7 @@ export function checkSharedIngredient({ plans }, exposure) {
 /** Returns the doses of the drug that fall in one dosing slot of `plan` together with the dose. */
 function getSlotDoses({ plans }, { dose, takenDoses }, { plan, isScheduled }) {
   if (!isScheduled) return [dose];
-  const halfIntervalMs = DAY_MS / plan.timesOfDay.length / 2;
+  const halfIntervalMs = getEvenIntervalMs(plan) / 2;
   const isOtherSlot = (otherDose) =>
     isOnSchedule(plans, dose) && isOnSchedule(plans, otherDose) && otherDose !== dose;
   return getDosesNear(takenDoses, dose.at, halfIntervalMs).filter(

@@ -1,12 +1,8 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
-import { createFinding, getDrugIds, isDanger } from '../findings.js';
+import { createFinding, getDrugIds } from '../findings.js';
 import { getDosesNear } from '../totals.js';
-import { checkDoseLimits, checkPeak } from './overdose.js';
+import { isOverdose } from './overdose.js';
 import { WEEKLY_WINDOW_MS } from './weekly.js';
-
-function isOverdose(context, exposure) {
-  return [checkDoseLimits, checkPeak].some((check) => check(context, exposure).some(isDanger));
-}
 
 /** Returns the exposure as it would be with `addedDoses` taken too. */
 function addTakenDoses(exposure, addedDoses) {

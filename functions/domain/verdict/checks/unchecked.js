@@ -3,7 +3,10 @@ import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { findDailyExcess } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
 import { getAdultAgeYears, getLimitScopes, getProductScope, isChild } from '../limitScopes.js';
-import { getDosesNear } from '../totals.js';
+import { exceedsLimit, getDosesNear } from '../totals.js';
+
+/** A child's day can have two doses where an adult's highest amount needs more. */
+const MIN_SINGLE_DOSE_FRACTION = 0.5;
 
 function createUncheckedFinding({ rule, drugId, severity = 'caution' }) {
   return {
@@ -66,7 +69,17 @@ export function checkLimitCoverage(context, exposure) {
     (getLimitScopes(context, exposure).some(limitsDailyTotal) ||
       isWithinProductLimit(context, exposure));
   if (hasLimit || !exposure.dose.drug.isReviewed) return [];
-  return [createFinding(exposure, { kind: 'unchecked', rule: 'noDoseLimit', severity: 'caution' })];
+  return [createUncheckedFinding({ rule: 'noDoseLimit', drugId: exposure.dose.drug.id })];
+}
+
+/** Where the label divides an adult's day, a child's daily limit covers the same share of it. */
+function coversSingleDose({ ingredient, dose }, childLimits) {
+  if (childLimits.maxSingleMg || dose.drug.frequency) return true;
+  const { maxSingleMg, usualMaxSingleMg, maxDailyMg, usualMaxDailyMg } = ingredient.limits;
+  const [singleMg, dailyMg] = [maxSingleMg ?? usualMaxSingleMg, usualMaxDailyMg ?? maxDailyMg];
+  if (!singleMg || !dailyMg) return true;
+  const fraction = Math.max(MIN_SINGLE_DOSE_FRACTION, singleMg / dailyMg);
+  return !exceedsLimit(dose.amountMg, fraction * childLimits.maxDailyMg);
 }
 
 /**
@@ -80,11 +93,12 @@ export function checkChildCoverage(context, exposure) {
   const limits = { ...scope?.limits, minIntervalH: ingredient.limits.minIntervalH };
   const isAdultProduct =
     dose.drug.release === 'extended' || Boolean(dose.drug.limits?.adultAgeYears);
-  if (!isAdultProduct && limitsDailyTotal({ ...exposure, limits })) return [];
+  const hasLimit = !isAdultProduct && limitsDailyTotal({ ...exposure, limits });
+  if (hasLimit && coversSingleDose(exposure, limits)) return [];
   return [
     createFinding(exposure, {
       kind: 'unchecked',
-      rule: 'noChildLimit',
+      rule: hasLimit ? 'noChildSingleLimit' : 'noChildLimit',
       severity: 'caution',
       adultAgeYears: getAdultAgeYears(exposure),
       sourceRefs: [dose.drug.sourceRef],

@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { ONCE_DAILY_GAP_MS } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
-import { getScheduledDoses, isPlannedAmount } from '../schedule.js';
+import { getScheduledDoses, isPlannedDose } from '../schedule.js';
 import { getDosesNear, getHighestTotalMg, getRollingWindows } from '../totals.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
 
@@ -12,13 +13,25 @@ const DIVIDED_WEEKLY_DOSE_MS = 2 * DAY_MS;
 const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
 const TIME_OF_DAY_TOLERANCE_MS = 16 * HOUR_MS;
 
+/** A label's short interval allows for a late dose, not for a plan with closer doses. */
+function hasClosePlannedDose({ dose, takenDoses }) {
+  return takenDoses.some(
+    (other) =>
+      other !== dose &&
+      other.plannedAt !== null &&
+      other.planId === dose.planId &&
+      Math.abs(other.plannedAt - dose.plannedAt) < WEEKLY_WINDOW_MS,
+  );
+}
+
 /** Returns the shortest time between two weekly doses: the label's if it gives days, else 5 days. */
-function getWeeklyWindowMs({ ingredient, dose }) {
+function getWeeklyWindowMs(exposure) {
+  const { ingredient, dose } = exposure;
   const intervalMs =
     (dose.drug.limits?.minIntervalH ?? ingredient.limits.minIntervalH ?? 0) * HOUR_MS;
-  return intervalMs >= DIVIDED_WEEKLY_DOSE_MS
-    ? Math.min(intervalMs, WEEKLY_WINDOW_MS)
-    : WEEKLY_WINDOW_MS;
+  if (intervalMs < DAY_MS || hasClosePlannedDose(exposure)) return WEEKLY_WINDOW_MS;
+  // An interval of one day stands for "not on the same day".
+  return intervalMs === DAY_MS ? ONCE_DAILY_GAP_MS : Math.min(intervalMs, WEEKLY_WINDOW_MS);
 }
 
 /** Compares the total of a weekly window with `maxWeeklyMg`. */
@@ -29,22 +42,26 @@ export function checkWeeklyTotal(scope) {
   return createLimitFinding(scope, { rule: 'weeklyLimit', limitName: 'maxWeeklyMg', window });
 }
 
-/** A repeat is a danger from 2 days on, and before that a caution unless a plan divides the dose. */
+/**
+ * A repeat within 5 days is a danger from 2 days up to the label's shortest interval. Any other is
+ * a caution unless all doses are planned: a plan can divide a dose, and a label allow a late one.
+ */
 export function checkWeeklyRepeat({ plans }, exposure) {
   const { dose, takenDoses } = exposure;
   if (dose.drug.frequency !== 'weekly') return null;
-  const nearbyDoses = getDosesNear(takenDoses, dose.at, getWeeklyWindowMs(exposure));
+  const nearbyDoses = getDosesNear(takenDoses, dose.at, WEEKLY_WINDOW_MS);
   const gapsMs = nearbyDoses
     .map(({ at }) => Math.abs(at - dose.at))
     .filter((gapMs) => gapMs >= SINGLE_DOSE_WINDOW_MS);
-  const isDivided = Math.max(...gapsMs) < DIVIDED_WEEKLY_DOSE_MS;
-  const isPlannedDivision =
-    isDivided && nearbyDoses.every((other) => isPlannedAmount(plans, other));
-  if (gapsMs.length === 0 || isPlannedDivision) return null;
+  const isTooSoon = gapsMs.some(
+    (gapMs) => gapMs >= DIVIDED_WEEKLY_DOSE_MS && gapMs < getWeeklyWindowMs(exposure),
+  );
+  const arePlanned = nearbyDoses.every((other) => isPlannedDose(plans, other));
+  if (gapsMs.length === 0 || (arePlanned && !isTooSoon)) return null;
   return createFinding(exposure, {
     kind: 'overdose',
     rule: 'weeklyRepeat',
-    severity: isDivided ? 'caution' : 'danger',
+    severity: isTooSoon ? 'danger' : 'caution',
     gapH: Math.min(...gapsMs) / HOUR_MS,
     sourceRefs: [dose.drug.sourceRef],
   });

@@ -1,6 +1,9 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { formatAmount, formatNumber } from '../../input/index.js';
+import { getLabelAdvice } from './labelAdvice.js';
 import { formatList } from './names.js';
+
+const PLAN_START_NOTE = ' Only the first day of this plan is over it, with the doses before it.';
 
 function describeClearance({ crClMlMin }, comparison) {
   const ownValue = formatNumber(crClMlMin, { maxDecimalCount: 1 });
@@ -34,7 +37,7 @@ const CONDITION_WORDS = {
   sex: { topic: 'your profile', describe: (sex) => `by ${sex === 'female' ? 'women' : 'men'}` },
 };
 
-function describeCondition({ finding, ingredient, name }) {
+function describeCondition({ finding, ingredient, name, isTaken }) {
   const testNames = Object.keys(CONDITION_WORDS).filter((testName) => testName in finding.when);
   const phrases = testNames
     .map((testName) => CONDITION_WORDS[testName].describe(finding.when[testName], finding))
@@ -44,9 +47,9 @@ function describeCondition({ finding, ingredient, name }) {
     : 'use';
   const statement = finding.severity === 'info' ? 'has a note on' : 'warns about';
   return {
-    title: `${name} and ${CONDITION_WORDS[testNames[0]]?.topic ?? 'its label'}`,
-    message: `${['The label', statement, use, formatList(phrases)].join(' ').trim()}.`,
-    advice: finding.advice,
+    title: `${name} and ${CONDITION_WORDS[testNames[0]]?.topic ?? 'the daily amount'}`,
+    message: `${['The label', statement, use, formatList(phrases)].join(' ').trim()}.${finding.isPlanStart ? PLAN_START_NOTE : ''}`,
+    advice: getLabelAdvice({ finding, isTaken }),
   };
 }
 

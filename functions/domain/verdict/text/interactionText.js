@@ -1,4 +1,5 @@
 import { formatInSentence } from '../../catalog/index.js';
+import { getLabelAdvice } from './labelAdvice.js';
 import { formatHours } from './names.js';
 
 function describeActivity({ catalog, finding, name, otherName }) {
@@ -28,11 +29,11 @@ export const INTERACTION_DESCRIBERS = {
   interaction: (subject) => ({
     title: `${subject.name} with ${formatInSentence(subject.otherName)}`,
     message: `${subject.finding.summary}. ${subject.finding.mechanism} ${describeActivity(subject)}`,
-    advice: subject.finding.advice,
+    advice: getLabelAdvice(subject),
   }),
   spacing: (subject) => ({
     title: `${subject.name} too close to ${formatInSentence(subject.otherName)}`,
     message: `${subject.finding.summary}. ${describeGap(subject)}`,
-    advice: subject.finding.advice,
+    advice: getLabelAdvice(subject),
   }),
 };

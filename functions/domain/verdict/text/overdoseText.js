@@ -29,11 +29,23 @@ function getAdvice(subject) {
     : 'Ask your prescriber or pharmacist before you take it. If it is already taken, call your local emergency number or poison centre now.';
 }
 
+function getShiftAdvice({ finding, isTaken }) {
+  if (finding.isPlan) return 'Ask your prescriber or pharmacist when to take the first dose.';
+  return isTaken
+    ? 'Take no extra dose, and leave the full gap before the next one. If you feel unwell, call your pharmacist or poison centre.'
+    : 'Take it a little later if you can, or ask your pharmacist.';
+}
+
 /** A combination's own limit is shown in units, since its mg describe only one ingredient. */
 function formatLimitAmount({ finding, drug, ingredient }, amountMg) {
   return finding.scope === 'product' && drug?.ingredients.length > 1
     ? formatUnitCount({ drug, unitCount: amountMg / drug.strengthMg })
     : formatAmount(Number(amountMg.toPrecision(5)), ingredient?.displayUnit);
+}
+
+function describeCause({ isPlan, isPlanStart }) {
+  if (isPlanStart) return 'With the doses before it, the first day of this plan';
+  return isPlan ? 'This plan' : 'This dose';
 }
 
 /** Names the ingredient and its products wherever the amount is not simply that of one product. */
@@ -42,7 +54,7 @@ function describeTotal(subject, period) {
   const hasSeveralProducts = drugNames.length > 1;
   const isPartOfProduct = finding.scope !== 'product' && drug?.name !== name;
   return [
-    finding.isPlan ? 'This plan makes' : 'This dose makes',
+    `${describeCause(finding)} makes`,
     formatLimitAmount(subject, finding.totalMg),
     (hasSeveralProducts || isPartOfProduct) && `of ${formatInSentence(name)}`,
     hasSeveralProducts ? `${period}, from ${formatList(drugNames)}.` : `${period}.`,
@@ -98,6 +110,17 @@ export const OVERDOSE_DESCRIBERS = {
     title: 'A weekly medicine, taken too often',
     message: `${subject.name} is taken once a week. This makes ${subject.finding.doseCount} doses within ${subject.finding.dayCount} days.`,
     advice: getAdvice(subject),
+  }),
+  shiftedDose: (subject) => ({
+    title: 'Doses closer together than usual',
+    message: `${describeTotal(subject, 'in 24 hours')} That is over the daily ${formatLimitAmount(subject, subject.finding.limitMg)} because one day’s doses run into the next.`,
+    advice: getShiftAdvice(subject),
+  }),
+  recentOverdose: (subject) => ({
+    title: 'Over the limit in the last 3 days',
+    message: `Your history shows ${formatLimitAmount(subject, subject.finding.totalMg)} of ${formatInSentence(subject.name)} in 24 hours. ${describeLimit(subject)}`,
+    advice:
+      'Harm can take days to show. Call your poison centre or a doctor before you take more, unless you already have.',
   }),
   courseLength: ({ finding, drugNames }) => ({
     title: 'Longer than the label allows',

@@ -2,13 +2,17 @@ import { formatInSentence } from '../../catalog/index.js';
 import { formatUnitCount } from '../../input/index.js';
 import { formatHours, formatList, getDrugName } from './names.js';
 
-function describeDoubledDose({ finding, drug }) {
+const MISTAKE_ADVICE = 'If this was a mistake, call your pharmacist or poison centre now.';
+
+function describeDoubledDose({ finding, drug, isTaken }) {
   const formatUnits = (unitCount) => (drug ? formatUnitCount({ drug, unitCount }) : unitCount);
   const start = finding.doseCount > 1 ? 'With the dose close to it, this makes' : 'This is';
   return {
     title: 'At least twice your planned dose',
     message: `${start} ${formatUnits(finding.unitCount)}. Your plan is for ${formatUnits(finding.plannedUnitCount)} at a time.`,
-    advice: 'Check the amount. Ask your pharmacist before making up for a missed dose.',
+    advice: isTaken
+      ? MISTAKE_ADVICE
+      : 'Check the amount. Ask your pharmacist before making up for a missed dose.',
   };
 }
 
@@ -31,6 +35,13 @@ export const OVERLAP_DESCRIBERS = {
     advice: 'Ask your prescriber or pharmacist whether both are meant to be taken.',
   }),
   doubledDose: describeDoubledDose,
+  repeatedDose: ({ finding, drugNames, isTaken }) => ({
+    title: 'Another dose is already recorded',
+    message: `This puts two doses of ${drugNames[0]} ${formatHours(finding.gapH)} apart.`,
+    advice: isTaken
+      ? MISTAKE_ADVICE
+      : 'Take it again only if your prescription says so. If unsure, ask your pharmacist.',
+  }),
   plannedOverLimit: ({ catalog, finding }) => ({
     title: 'Over a limit with your planned doses',
     message: `Together with the ${getDrugName(catalog, finding.plannedDrugId)} planned ${formatHours(Math.abs(finding.offsetH))} ${finding.offsetH < 0 ? 'earlier' : 'later'}, this dose would go over a limit.`,

@@ -1,6 +1,8 @@
 import { formatInSentence } from '../../catalog/index.js';
 
 const ASK_PHARMACIST = 'Follow the package or your prescription, and ask a pharmacist if unsure.';
+const CHILD_ADVICE =
+  'Ask a doctor or pharmacist for the right dose. If the child has already had it without that advice, call your poison centre now.';
 
 export const UNCHECKED_DESCRIBERS = {
   noProfile: () => ({
@@ -26,7 +28,12 @@ export const UNCHECKED_DESCRIBERS = {
   noChildLimit: ({ finding, drugNames }) => ({
     title: 'Not checked for a child',
     message: `The adult dose of ${drugNames[0]} applies from age ${finding.adultAgeYears}, and Dosewave has no limit for this age and weight.`,
-    advice: 'Ask a doctor or pharmacist for the right dose.',
+    advice: CHILD_ADVICE,
+  }),
+  noChildSingleLimit: ({ name }) => ({
+    title: 'A large single dose for a child',
+    message: `This is more than half of a child’s daily limit for ${formatInSentence(name)} at once, and Dosewave has no limit for one dose.`,
+    advice: CHILD_ADVICE,
   }),
   noPregnancyData: ({ name }) => ({
     title: 'Not checked for pregnancy',
