@@ -61,8 +61,12 @@ function selectWarnings({ records, results, shownAlertIds }) {
   return { warnings, shownAlertIds: [...knownIds].slice(-MAX_SHOWN_ALERT_COUNT) };
 }
 
+/** These rules report a mistake in one dose, which the check of its plan cannot have shown. */
+const DOSING_MISTAKE_RULES = ['doubledDose', 'minInterval', 'repeatedDose', 'recentOverdose'];
+
 /** The findings of a plan were shown when it was saved; only an overdose is worth repeating. */
-function isNoteworthy({ kind, severity }, intake) {
+function isNoteworthy({ kind, rule, severity }, intake) {
+  if (DOSING_MISTAKE_RULES.includes(rule)) return true;
   if (intake.planId !== null) return kind === 'overdose' && severity === 'danger';
   return severity === 'caution' && kind !== 'unchecked';
 }

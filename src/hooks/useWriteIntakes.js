@@ -4,11 +4,11 @@ import { showToast } from '../utils/toast.js';
 
 /** Returns the writes that restore what `writes` replace, or null if the phone does not hold it. */
 function getUndoWrites(writes, intakes) {
-  const undoWrites = writes.map(({ id, data }) => {
+  const undoWrites = writes.map(({ id, data, preservesTaken }) => {
     const previousIntake = intakes.find((intake) => intake.id === id);
-    if (previousIntake) return { type: 'set', id, data: previousIntake };
+    if (previousIntake) return { type: 'set', id, data: previousIntake, preservesTaken };
     const isOlderThanCache = data?.updatedAt !== undefined;
-    return isOlderThanCache ? null : { type: 'delete', id };
+    return isOlderThanCache ? null : { type: 'delete', id, preservesTaken };
   });
   return undoWrites.includes(null) ? null : undoWrites;
 }

@@ -19,15 +19,15 @@ export function expandPlans({ plans, startAt, endAt }) {
 
 /** Returns the first occurrence of `plans` at or after `at`, or null. */
 export function findNextOccurrence({ plans, at }) {
-  const latestStartAt = plans.reduce(
-    (latestAt, plan) => Math.max(latestAt, getDayRange(plan.startDate, plan.timeZone).startAt),
-    at,
-  );
   for (const rangeMs of SEARCH_RANGES_MS) {
-    const [occurrence] = expandPlans({ plans, startAt: at, endAt: latestStartAt + rangeMs });
+    const [occurrence] = expandPlans({ plans, startAt: at, endAt: at + rangeMs });
     if (occurrence) return occurrence;
   }
-  return null;
+  const laterStartTimes = plans
+    .map((plan) => getDayRange(plan.startDate, plan.timeZone).startAt)
+    .filter((startAt) => startAt > at);
+  if (laterStartTimes.length === 0) return null;
+  return findNextOccurrence({ plans, at: Math.min(...laterStartTimes) });
 }
 
 /** Returns the last occurrence of `plans` at or before `at`, or null. */

@@ -20,7 +20,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
     periodCard: { padding: 0, overflow: 'hidden' },
     duePeriodCard: { borderColor: colors.brand },
     divider: { marginHorizontal: spacing.lg },
-    slotButtons: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
+    slotButtons: { padding: spacing.lg, paddingTop: spacing.xs },
     slotButton: { paddingHorizontal: spacing.sm },
     swipeableRow: { backgroundColor: colors.surface },
     swipeAction: { width: SWIPE_ACTION_WIDTH, alignItems: 'center', justifyContent: 'center' },

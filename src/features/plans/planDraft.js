@@ -1,8 +1,11 @@
 import {
   createPlan,
   endPlan,
+  expandPlan,
   findNextOccurrence,
   getCurrentPlans,
+  getDayRange,
+  getLocalDate,
   MINUTE_MS,
   revisePlan,
   simulatePlan,
@@ -35,6 +38,16 @@ export function createDraft(
   };
 }
 
+/** True for a new course that starts today after one of its times, and so is a dose short. */
+function isShortenedCourse(plan) {
+  const { previousPlanId, startDate, endDate, validFrom, timeZone } = plan;
+  if (previousPlanId || !endDate || startDate !== getLocalDate(validFrom, timeZone)) return false;
+  const { startAt } = getDayRange(startDate, timeZone);
+  return (
+    expandPlan({ plan: { ...plan, validFrom: startAt }, startAt, endAt: validFrom }).length > 0
+  );
+}
+
 /**
  * Describes the patient's regimen as it would be once `steps` are saved: the `simulatePlan` result
  * of the step with the worst verdict, the plan's `nextDose`, and the number of current plans.
@@ -58,6 +71,7 @@ export function previewDraft(options, records) {
   return {
     ...simulation,
     nextDose: findNextOccurrence({ plans: draftPlans, at: now - (now % MINUTE_MS) }),
+    isShortenedCourse: isShortenedCourse(versions[0]),
     currentPlanCount: getCurrentPlans({ plans, now }).length,
   };
 }

@@ -127,6 +127,11 @@ describe('findNextOccurrence', () => {
     expect(findNextOccurrence({ plans, at }).at).toBe(getParisAt('07-01 08:00'));
   });
 
+  it('finds the first dose of a plan that starts years later', () => {
+    const plans = [buildPlan({ startDate: '2030-01-01' })];
+    expect(findNextOccurrence({ plans, at }).at).toBe(Date.parse('2030-01-01T08:00+01:00'));
+  });
+
   it('returns null after the last dose', () => {
     expect(findNextOccurrence({ plans: [buildPlan({ endDate: '2027-01-12' })], at })).toBeNull();
   });

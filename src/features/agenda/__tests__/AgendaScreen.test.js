@@ -83,6 +83,15 @@ describe('a due dose', () => {
     expect(getIntakes()).toEqual([]);
   });
 
+  it('stays taken by another phone when its skip is undone', async () => {
+    const { services, getIntakes } = await renderAt('08:20');
+    await pressButton('Skip Drug A 400 mg');
+    const intake = buildOccurrenceIntake(morningDose, { updatedAt: getParisAt('02-01 08:21') });
+    await act(async () => services.server.writeDocuments('intakes', [intake]));
+    await pressButton('Undo');
+    expect(getIntakes()).toMatchObject([{ status: 'taken' }]);
+  });
+
   it('shows as pending when taken offline', async () => {
     const { services } = await renderAt('08:20');
     await act(async () => services.network.setOnline(false));

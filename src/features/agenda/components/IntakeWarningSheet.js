@@ -37,7 +37,7 @@ export function IntakeWarningSheet() {
         return (
           <Column key={index} gap="sm">
             <Text>
-              Recorded as taken: <Text isBold>{name}</Text>, {formatDayTime(intake.at)}.
+              You recorded <Text isBold>{name}</Text> as taken ({formatDayTime(intake.at)}).
             </Text>
             <VerdictCard verdict="danger" findings={findings} isTaken />
             <Button

@@ -1,10 +1,12 @@
 import { isAnswered } from '@dosewave/domain';
 import { useRef } from 'react';
+import { View } from 'react-native';
 import ReanimatedSwipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
 import { Icon, Row, Text, Touchable } from '../../../components/ui/index.js';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.js';
 import { playSelectionHaptic } from '../../../utils/haptics.js';
 import { createStyles, SWIPE_ACTION_WIDTH } from '../AgendaScreen.style.js';
+import { DoseRow } from './DoseRow.js';
 
 /** Hidden from screen readers, which get the same actions on the row. */
 function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
@@ -26,9 +28,21 @@ function SwipeAction({ label, icon, color, backgroundColor, onPress }) {
 }
 
 /** A swipe to the right takes `dose`; one to the left reveals Snooze and Skip. */
-export function SwipeableDose({ dose, controls, children }) {
+export function SwipeableDose({ dose, timeText, controls }) {
   const styles = useStyles(createStyles);
   const swipeableRef = useRef(null);
+  const hasDraggedRef = useRef(false);
+
+  function handleTouchStart() {
+    hasDraggedRef.current = false;
+    return false;
+  }
+
+  // The row moves with the finger, so the release that ends a swipe can also arrive as a press.
+  function openUnlessDragged(doses) {
+    if (!hasDraggedRef.current) controls.openDoses(doses);
+    hasDraggedRef.current = false;
+  }
 
   function runAction(action) {
     swipeableRef.current.close();
@@ -68,11 +82,20 @@ export function SwipeableDose({ dose, controls, children }) {
       childrenContainerStyle={styles.swipeableRow}
       renderLeftActions={renderTakeAction}
       renderRightActions={renderOtherActions}
+      onSwipeableOpenStartDrag={() => {
+        hasDraggedRef.current = true;
+      }}
       onSwipeableWillOpen={(direction) =>
         direction === 'right' ? runAction(controls.takeDoses) : playSelectionHaptic()
       }
     >
-      {children}
+      <View onStartShouldSetResponderCapture={handleTouchStart}>
+        <DoseRow
+          dose={dose}
+          timeText={timeText}
+          controls={{ ...controls, openDoses: openUnlessDragged }}
+        />
+      </View>
     </ReanimatedSwipeable>
   );
 }

@@ -6,7 +6,6 @@ import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { createStyles } from '../AgendaScreen.style.js';
 import { isAwaitingAnswer, isEarly, isLate } from '../doseStatus.js';
-import { DoseRow } from './DoseRow.js';
 import { SwipeableDose } from './SwipeableDose.js';
 
 /** The buttons under a slot: all three while it is due, otherwise one for several open doses. */
@@ -54,18 +53,17 @@ function SlotButtons({ doses, timeText, now, controls }) {
   );
 }
 
-/** The doses planned for one instant. */
+/** The doses planned for one instant. Open ones come last, next to the buttons that answer them. */
 export function TimeSlot({ doses, now, controls }) {
   const styles = useStyles(createStyles);
   const timeText = useTimeFormat().formatTime(doses[0].at);
+  const orderedDoses = [...doses.filter(isAnswered), ...doses.filter((dose) => !isAnswered(dose))];
   return (
     <>
-      {doses.map((dose, index) => (
+      {orderedDoses.map((dose, index) => (
         <Fragment key={dose.id}>
           {index > 0 && <Divider style={styles.divider} />}
-          <SwipeableDose dose={dose} controls={controls}>
-            <DoseRow dose={dose} timeText={timeText} controls={controls} />
-          </SwipeableDose>
+          <SwipeableDose dose={dose} timeText={timeText} controls={controls} />
         </Fragment>
       ))}
       <SlotButtons doses={doses} timeText={timeText} now={now} controls={controls} />

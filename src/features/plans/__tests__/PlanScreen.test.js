@@ -74,6 +74,13 @@ describe('a new plan', () => {
     ]);
   });
 
+  it('says that a course which starts today leaves out a time that has passed', async () => {
+    await renderScreen(NEW_PLAN_URL);
+    await toggleCheckbox('Ends on a set day');
+    await pressButton('Review plan');
+    expect(screen.getByText(/earlier times have passed/)).toBeOnTheScreen();
+  });
+
   it('stores since when the medicine has been taken', async () => {
     const { getPlans } = await renderScreen(NEW_PLAN_URL);
     await toggleCheckbox('I am already taking it');

@@ -41,6 +41,9 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
           message={`${formatDay(getLocalDate(nextDose.at, timeZone))} at ${formatTime(nextDose.at)}, ${formatDose({ ...nextDose, drug })}`}
         />
       )}
+      {preview.isShortenedCourse && (
+        <Banner message="Today’s earlier times have passed and are left out. If you have not taken those doses, start tomorrow or end later to plan the whole course." />
+      )}
       <ExpiryBanner />
       {!isDanger && <VerdictCard verdict={verdict} findings={findings} />}
     </ConfirmSheet>
