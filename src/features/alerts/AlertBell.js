@@ -1,12 +1,11 @@
 import { isAlertOpen } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { IconButton } from '../../components/ui/index.js';
-import { useAlerts } from './useAlerts.js';
 
 /** Home's header button, with the number of open alerts. */
-export function AlertBell() {
+export function AlertBell({ alerts }) {
   const router = useRouter();
-  const openCount = useAlerts().filter(isAlertOpen).length;
+  const openCount = alerts.filter(isAlertOpen).length;
   return (
     <IconButton
       icon="notifications-outline"

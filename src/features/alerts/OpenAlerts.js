@@ -5,15 +5,13 @@ import { ListGroup, ListRow } from '../../components/ui/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { AlertRow } from './components/AlertRow.js';
 import { AlertSheet } from './components/AlertSheet.js';
-import { useAlerts } from './useAlerts.js';
 
 const MAX_ROW_COUNT = 3;
 
 /** Home's card with the most severe open alerts. */
-export function OpenAlerts() {
+export function OpenAlerts({ alerts }) {
   const router = useRouter();
   const { isReadOnly } = usePatientSource();
-  const alerts = useAlerts();
   const [selectedId, setSelectedId] = useState(null);
   const openAlerts = alerts.filter(isAlertOpen);
   const selectedAlert = alerts.find(({ id }) => id === selectedId);

@@ -2,15 +2,20 @@ import { MedicalNotice, ScrollContent } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { DueDoses, NextDoses } from '../agenda/index.js';
-import { OpenAlerts } from '../alerts/index.js';
+import { OpenAlerts, useAlerts } from '../alerts/index.js';
 import { TimeZonePrompt } from '../plans/index.js';
 import { PendingProposals } from '../proposals/index.js';
 import { TopRecommendation } from '../recommendations/index.js';
 import { Shortcuts } from './components/Shortcuts.js';
 import { TodayLevels } from './components/TodayLevels.js';
 
-/** The content of Home, for the patient and for the Mirror view. */
+/** Home without its header, for the Mirror view. */
 export function HomeView() {
+  return <HomeContent alerts={useAlerts()} />;
+}
+
+/** Takes `alerts` from its parent, so that the header's bell shares one derivation with it. */
+export function HomeContent({ alerts }) {
   const { isReadOnly } = usePatientSource();
   return (
     <ScrollContent>
@@ -19,7 +24,7 @@ export function HomeView() {
       <DueDoses />
       <PendingProposals />
       <TodayLevels />
-      <OpenAlerts />
+      <OpenAlerts alerts={alerts} />
       <NextDoses />
       <TopRecommendation />
       {!isReadOnly && <Shortcuts />}
