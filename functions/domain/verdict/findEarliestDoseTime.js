@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/index.js';
+import { checkDoubledDose, checkMinInterval } from './checks/overlap.js';
 import { WEEKLY_WINDOW_MS } from './checks/weekly.js';
 import { ONCE_DAILY_GAP_MS } from './dailyExcess.js';
 import { createDoseContext } from './doseContext.js';
@@ -46,6 +47,19 @@ function preventsSuggestion(finding) {
   return isDanger(finding) || isUnchecked || BLOCKING_RULES.includes(finding.rule);
 }
 
+/** A label condition can ask for longer gaps than its limits, as tramadol's does for the kidneys. */
+function overridesLimits({ kind, severity }, dose) {
+  return kind === 'contraindication' && severity !== 'info' && !dose.plannedAt;
+}
+
+/** Waiting must not move a dose next to a planned one that has not been taken yet. */
+function isCloseToPlannedDose(patient, dose) {
+  const context = createDoseContext(patient, dose, { assumesAdherence: true });
+  return context.exposures.some((exposure) =>
+    [checkDoubledDose, checkMinInterval].some((check) => check(context, exposure).length > 0),
+  );
+}
+
 /** Returns the first instant after the dose at which `finding` can end. */
 function getNextCandidateAt({ catalog, dose, getOtherDoses }, finding) {
   const delaysMs = RESOLVING_DELAYS_MS[finding.rule](finding);
@@ -68,7 +82,7 @@ export function findEarliestDoseTime({ dose, ...records }) {
     createDoseContext(patient, dose, { includesDose: () => false }),
   );
   const failsAlone = findingsAlone.some(
-    (item) => isTimingFinding(item) || preventsSuggestion(item),
+    (item) => isTimingFinding(item) || preventsSuggestion(item) || overridesLimits(item, dose),
   );
   if (patient.isExpired || failsAlone) return null;
 
@@ -80,7 +94,8 @@ export function findEarliestDoseTime({ dose, ...records }) {
       .filter(isTimingFinding)
       .map((finding) => getNextCandidateAt(context, finding));
     if (candidates.length === 0) {
-      return at === dose.at || findings.some(preventsSuggestion) ? null : at;
+      if (at === dose.at || findings.some(preventsSuggestion)) return null;
+      return isCloseToPlannedDose(patient, context.dose) ? null : at;
     }
     at = Math.ceil(Math.max(...candidates) / MINUTE_MS) * MINUTE_MS;
   }

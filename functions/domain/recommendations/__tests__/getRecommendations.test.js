@@ -25,6 +25,7 @@ const getTexts = (overrides) => recommend(overrides).map(({ text }) => text);
 
 describe('the next as-needed dose', () => {
   const intakes = [14, 8, 2].map((elapsedH) => buildEarlierIntake(elapsedH));
+  const conditions = [{ when: { crClBelow: 30 }, severity: 'caution', advice: 'Wait 12 hours.' }];
 
   it('gets its earliest time, a reason, a source and an action', () => {
     expect(recommend({ intakes })).toMatchObject([
@@ -48,6 +49,14 @@ describe('the next as-needed dose', () => {
       'for a once-daily drug',
       { intakes, catalog: buildFixtureCatalog({ drugs: [buildDrug({ frequency: 'onceDaily' })] }) },
     ],
+    [
+      'when a label condition applies',
+      {
+        intakes,
+        profile: buildProfile({ crClMlMin: 25 }),
+        catalog: buildFixtureCatalog({ ingredients: [buildIngredient({ conditions })] }),
+      },
+    ],
     ['without a profile', { intakes, profile: null }],
     ['with an incomplete history', { intakes, isHistoryComplete: false }],
     ['on an expired device', { intakes, catalog: buildExpiredCatalog() }],
@@ -61,6 +70,12 @@ it('delays a planned dose that a late dose of another drug comes too close to', 
   expect(getTexts({ plans, intakes: [buildEarlierIntake(2.5)] })).toEqual([
     'Wait until 13:30 for Drug C',
   ]);
+});
+
+it('does not delay a planned dose until just before the plan’s next one', () => {
+  const timesOfDay = ['12:00', '16:00'];
+  const plans = [buildPlan({ drugId: DRUG_C, timesOfDay, startDate: '2027-01-12' })];
+  expect(getTexts({ plans, intakes: [buildEarlierIntake(0.5)] })).toEqual([]);
 });
 
 describe('after a missed dose', () => {

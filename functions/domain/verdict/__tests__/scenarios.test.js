@@ -165,6 +165,20 @@ describe('with the real catalog', () => {
     expectNoOverdose(simulateMethotrexate({ type: 'weekly', weekdays: [1] }));
   });
 
+  const alendronate = { drugId: 'alendronate-70mg-tablet', doseMg: 70 };
+
+  it('finds no problem in weekly alendronate 3 days after last week’s late dose', () => {
+    const plans = [buildPlan({ ...alendronate, recurrence: { type: 'weekly', weekdays: [2] } })];
+    const [previousDose, dose] = buildPlanIntakes(plans);
+    const intakes = [{ ...previousDose, at: getParisAt('01-09 08:00') }];
+    expect(evaluate({ catalog, plans, intakes, dose }).verdict).toBe('ok');
+  });
+
+  it('gives danger for weekly alendronate planned daily', () => {
+    const plan = buildPlan(alendronate);
+    expect(simulatePlan({ ...buildPatientRecords({ catalog }), plan }).verdict).toBe('danger');
+  });
+
   it('gives danger for sertraline 4 days after phenelzine', () => {
     const intakes = [buildEarlierIntake(96, { drugId: 'phenelzine-15mg-tablet', doseMg: 15 })];
     const dose = { drugId: 'sertraline-50mg-tablet', doseMg: 50 };

@@ -8,8 +8,8 @@ import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFi
 /** Shorter than a week, so that a weekly dose can move by up to two days. */
 export const WEEKLY_WINDOW_MS = 5 * DAY_MS;
 
-/** A weekly dose can be divided over less than two days. */
-const DIVIDED_WEEKLY_DOSE_MS = 2 * DAY_MS;
+/** A weekly dose can be divided over two days. A third day's dose can come 6 h before 48 h. */
+const DIVIDED_WEEKLY_DOSE_MS = DAY_MS + ONCE_DAILY_GAP_MS;
 const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
 const TIME_OF_DAY_TOLERANCE_MS = 16 * HOUR_MS;
 
@@ -43,7 +43,7 @@ export function checkWeeklyTotal(scope) {
 }
 
 /**
- * A repeat within 5 days is a danger from 2 days up to the label's shortest interval. Any other is
+ * A repeat within 5 days is a danger from 42 h up to the label's shortest interval. Any other is
  * a caution unless all doses are planned: a plan can divide a dose, and a label allow a late one.
  */
 export function checkWeeklyRepeat({ plans }, exposure) {

@@ -113,7 +113,7 @@ export const OVERDOSE_DESCRIBERS = {
   }),
   shiftedDose: (subject) => ({
     title: 'Doses closer together than usual',
-    message: `${describeTotal(subject, 'in 24 hours')} That is over the daily ${formatLimitAmount(subject, subject.finding.limitMg)} because one day’s doses run into the next.`,
+    message: `${describeTotal(subject, 'in 24 hours')} That is over the limit of ${formatLimitAmount(subject, subject.finding.limitMg)} a day, because one day’s doses run into the next.`,
     advice: getShiftAdvice(subject),
   }),
   recentOverdose: (subject) => ({
