@@ -20,7 +20,9 @@ export const cipher = {
     // On Android, fromCombined accepts bytes only, although its type also allows base64.
     const sealedData = AESSealedData.fromCombined(strToU8(atob(ciphertext), true));
     const base64 = await aesDecryptAsync(sealedData, await importKey(key), { output: 'base64' });
-    // Decodes UTF-8 with built-ins: Expo's TextDecoder is JavaScript, and ten times slower.
-    return decodeURIComponent(escape(atob(base64)));
+    // Android 9 and earlier append 16 zero bytes to the plaintext.
+    const byteCount = sealedData.combinedSize - sealedData.ivSize - sealedData.tagSize;
+    // Decodes UTF-8 with built-ins, since Expo's TextDecoder is JavaScript.
+    return decodeURIComponent(escape(atob(base64).slice(0, byteCount)));
   },
 };

@@ -14,7 +14,8 @@ jest.mock('expo-network', () => ({
   getNetworkStateAsync: jest.fn(),
 }));
 
-// AES-GCM on Web Crypto, with Android's restriction that fromCombined takes bytes.
+// AES-GCM on Web Crypto, as on Android 9: fromCombined takes only bytes, and the decrypted buffer is
+// as long as the ciphertext with its tag.
 jest.mock('expo-crypto', () => {
   const { Buffer } = jest.requireActual('node:buffer');
   const { randomBytes, subtle } = jest.requireActual('node:crypto');
@@ -28,7 +29,13 @@ jest.mock('expo-crypto', () => {
         ]),
     },
     AESSealedData: {
-      fromCombined: (bytes) => ({ iv: bytes.subarray(0, 12), data: bytes.subarray(12) }),
+      fromCombined: (bytes) => ({
+        iv: bytes.subarray(0, 12),
+        data: bytes.subarray(12),
+        combinedSize: bytes.length,
+        ivSize: 12,
+        tagSize: 16,
+      }),
     },
     async aesEncryptAsync(bytes, key) {
       const iv = randomBytes(12);
@@ -37,8 +44,10 @@ jest.mock('expo-crypto', () => {
         combined: async (encoding) => Buffer.concat([iv, Buffer.from(data)]).toString(encoding),
       };
     },
-    aesDecryptAsync: async ({ iv, data }, key, { output }) =>
-      Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv }, key, data)).toString(output),
+    async aesDecryptAsync({ iv, data }, key, { output }) {
+      const plaintext = Buffer.from(await subtle.decrypt({ name: 'AES-GCM', iv }, key, data));
+      return Buffer.concat([plaintext], data.length).toString(output);
+    },
   };
 });
 
