@@ -4,7 +4,7 @@ import { join } from 'node:path';
 /** The release configuration under its own name and identifiers, so both fit on one phone. */
 export default function createDevConfig({ projectRoot }) {
   const releaseJson = readFileSync(join(projectRoot, '../app.json'), 'utf8');
-  const { expo } = JSON.parse(releaseJson.replaceAll('./assets/', '../assets/'));
+  const { expo } = JSON.parse(releaseJson.replaceAll('"./', '"../'));
   return {
     ...expo,
     name: 'Dosewave Dev',

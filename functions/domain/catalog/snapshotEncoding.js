@@ -5,7 +5,7 @@ const CHUNK_LENGTH = 400_000;
 
 const IS_BINARY_STRING = true;
 
-/** Compresses a snapshot into base64 chunks that each fit a document and a storage value. */
+/** Compresses a snapshot into base64 chunks that each fit a document. */
 export function encodeSnapshot(snapshot) {
   const compressedBytes = deflateSync(strToU8(JSON.stringify(snapshot)));
   const base64 = btoa(strFromU8(compressedBytes, IS_BINARY_STRING));
