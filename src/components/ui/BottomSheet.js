@@ -1,62 +1,73 @@
 import { BlurView } from 'expo-blur';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { IconButton } from './IconButton.js';
+import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { Column, Row } from './Layout.js';
+import { SheetWindow } from './SheetWindow.js';
 import { Text } from './Text.js';
 
 /**
  * A modal sheet whose content scrolls. With `isFullHeight` the content is a list that scrolls
- * itself. iOS presents one modal per parent, so render a second sheet inside the first.
+ * itself.
+ *
+ * iOS drops a modal that opens beside another, and freezes when one closes together with a modal
+ * inside it. So render a second sheet inside the first and close it first, or set `isIndependent`.
+ * An independent sheet must not hold a virtualized list or stay open during navigation.
  */
-export function BottomSheet({ title, isVisible = true, isFullHeight, footer, onClose, children }) {
+export function BottomSheet({
+  title,
+  isVisible = true,
+  isFullHeight,
+  isIndependent,
+  closesOnScrimPress = true,
+  footer,
+  onClose,
+  children,
+}) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   if (!isVisible) return null;
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={onClose}
-    >
-      {/* On Android a modal is outside the app's gesture root. */}
-      <GestureHandlerRootView style={styles.fill}>
-        <BlurView intensity={8} tint="dark" style={StyleSheet.absoluteFill} />
-        <Pressable accessible={false} tabIndex={-1} style={styles.scrim} onPress={onClose} />
-        <KeyboardAvoidingView behavior="padding" style={[styles.frame, { paddingTop: insets.top }]}>
-          <Animated.View
-            entering={FadeInDown.duration(180)}
-            onAccessibilityEscape={onClose}
-            style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: insets.bottom }]}
-          >
-            <Row justify="space-between" style={styles.header}>
-              <Text variant="heading" role="heading">
-                {title}
-              </Text>
-              <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
-            </Row>
-            {isFullHeight ? (
-              <View style={styles.fill}>{children}</View>
-            ) : (
-              <ScrollView
-                tabIndex={0}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            )}
-            {footer && <Column style={styles.footer}>{footer}</Column>}
-          </Animated.View>
-        </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+    <SheetWindow title={title} isIndependent={isIndependent} onClose={onClose}>
+      <BlurView intensity={8} tint="dark" style={StyleSheet.absoluteFill} />
+      <Pressable
+        testID="sheet-scrim"
+        accessible={false}
+        tabIndex={-1}
+        style={styles.scrim}
+        onPress={closesOnScrimPress ? onClose : undefined}
+      />
+      <KeyboardSafeView style={[styles.frame, { paddingTop: insets.top }]}>
+        <Animated.View
+          entering={FadeInDown.duration(180)}
+          onAccessibilityEscape={onClose}
+          style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: insets.bottom }]}
+        >
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="heading" role="heading">
+              {title}
+            </Text>
+            <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
+          </Row>
+          {isFullHeight ? (
+            <View style={styles.fill}>{children}</View>
+          ) : (
+            <ScrollView
+              tabIndex={0}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {footer && <Column style={styles.footer}>{footer}</Column>}
+        </Animated.View>
+      </KeyboardSafeView>
+    </SheetWindow>
   );
 }
 

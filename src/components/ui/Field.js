@@ -81,5 +81,16 @@ export const createFieldStyles = ({ colors, spacing, radius, controlHeight, typo
     unit: { flexShrink: 0, paddingRight: spacing.md },
     button: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.xs },
     buttonText: { flexGrow: 1 },
-    dropdown: { borderWidth: 0, marginRight: spacing.sm, backgroundColor: 'transparent' },
+    // No outline: on Android it replaces the background drawable, and the picker then crashes.
+    dropdown: {
+      flex: 1,
+      minWidth: 0,
+      minHeight: controlHeight - 2,
+      marginRight: spacing.sm,
+      paddingHorizontal: spacing.md,
+      fontSize: typography.body.fontSize,
+      color: colors.text,
+      borderWidth: 0,
+      backgroundColor: 'transparent',
+    },
   });

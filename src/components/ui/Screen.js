@@ -1,8 +1,9 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../contexts/ThemeContext.js';
+import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { ScreenHeader } from './ScreenHeader.js';
 
 /**
@@ -17,7 +18,7 @@ export function Screen({ isScrollable = true, scrollRef, footer, children, ...he
   const header = headerProps.title && <ScreenHeader hasBackButton={!isTab} {...headerProps} />;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.screen, { paddingTop: insets.top }]}>
+    <KeyboardSafeView style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       {isScrollable ? (
         <ScrollContent ref={scrollRef}>{children}</ScrollContent>
@@ -27,7 +28,7 @@ export function Screen({ isScrollable = true, scrollRef, footer, children, ...he
       <View style={[footer && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
         {footer && <View style={styles.footerContent}>{footer}</View>}
       </View>
-    </KeyboardAvoidingView>
+    </KeyboardSafeView>
   );
 }
 

@@ -51,7 +51,7 @@ export function SelectField({ label, hint, error, options, value, onChange }) {
   return (
     <Field label={label} hint={hint} error={error}>
       <View style={[styles.frame, error && styles.invalidFrame]}>
-        {renderPicker([styles.input, styles.dropdown])}
+        {renderPicker(styles.dropdown)}
       </View>
     </Field>
   );

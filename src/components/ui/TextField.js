@@ -47,6 +47,8 @@ export function TextField({
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={isPassword && !isRevealed}
           autoCapitalize={isPassword ? 'none' : undefined}
+          // iOS brings a multiline input above the keyboard only if it does not scroll itself.
+          scrollEnabled={!inputProps.multiline}
           style={[styles.input, inputProps.multiline && styles.multilineInput]}
           onFocus={() => setIsFocused(true)}
           onBlur={handleBlur}

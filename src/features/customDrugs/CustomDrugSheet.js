@@ -69,6 +69,8 @@ export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClos
   return (
     <BottomSheet
       title={customDrug ? 'Rename medicine' : 'Add your own medicine'}
+      // Saving also closes the drug picker's sheet around this one.
+      isIndependent
       footer={footer}
       onClose={onClose}
     >

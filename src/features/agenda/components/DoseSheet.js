@@ -50,7 +50,6 @@ export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
   const openDoses = selectedDoses.filter((dose) => !isAnswered(dose));
   const editPlan = () => router.push({ pathname: '/plan', params: { seriesId } });
 
-  // The sheet closes first: on iOS, a danger warning cannot open beside it.
   function runAction(action) {
     closeDoses();
     action();

@@ -28,6 +28,9 @@ export function IntakeWarningSheet() {
   return (
     <BottomSheet
       title="This dose could be harmful"
+      isIndependent
+      // The second tap of a double tap on Take would dismiss the warning unread.
+      closesOnScrimPress={false}
       footer={<Button label="I have read this" onPress={closeSheet} />}
       onClose={closeSheet}
     >
