@@ -47,6 +47,8 @@ export function createClient(services) {
 
   function handleConnectivity(isOnline) {
     sessionStore.setState({ isOnline });
+    // An open listener does not report that it is current after a suspension; a new one does.
+    sessionManager.getSession()?.closeRecordListeners();
     // The value is only a hint, so an attempt is made either way.
     synchronize();
   }

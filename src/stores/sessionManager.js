@@ -15,6 +15,7 @@ export const EMPTY_SESSION_STATE = {
   isEmailVerified: false,
   user: null,
   isUserLoaded: false,
+  isCacheCurrent: false,
   pendingWriteCount: 0,
   failedWrites: [],
   isStorageFull: false,

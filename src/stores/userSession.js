@@ -89,9 +89,12 @@ export async function openUserSession({ services, userId, userStorage, stores, o
           isUserConfirmed = true;
           publishState();
         },
+        onCurrentChange: (isCacheCurrent) => setChangedState(sessionStore, { isCacheCurrent }),
         onAccountDeleted,
       });
     },
+
+    closeRecordListeners: () => connection?.closeRecordListeners(),
 
     async close() {
       isActive = false;

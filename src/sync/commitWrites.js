@@ -11,7 +11,6 @@ async function readVersion(transaction, write) {
     transaction.get(write),
     transaction.get(getTombstoneKey(write)),
   ]);
-  // A tombstone remains when its document is recreated, so the document takes precedence.
   if (document) return createVersion(write.collection, document);
   return tombstone && createVersion('tombstones', tombstone);
 }
@@ -50,6 +49,9 @@ export function commitWrites(database, writes) {
       if (version === storedVersion) return storedVersion;
 
       sendWrite(transaction, write);
+      // A phone whose window holds the tombstone but not the record would hide the record.
+      const isRecreated = storedVersion?.record === null && version.record !== null;
+      if (isRecreated) transaction.delete(getTombstoneKey(write));
       return { ...version, syncedAt: (storedVersion?.syncedAt ?? 0) + SYNCED_AT_INCREMENT_MS };
     });
   });

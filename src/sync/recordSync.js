@@ -76,6 +76,7 @@ function watchCollection({
   cache,
   collection,
   knownServerTime,
+  onResult,
 }) {
   function subscribe(observer) {
     const startAt = cache.getCheckpoint().cursors[collection] - CURSOR_OVERLAP_MS;
@@ -95,6 +96,7 @@ function watchCollection({
     if (cursor > cursors[collection]) {
       cache.update({ checkpoint: { window, cursors: { ...cursors, [collection]: cursor } } });
     }
+    onResult(collection);
     return cache.save();
   }
 
@@ -113,14 +115,20 @@ function watchProfile({ services: { auth, database }, userId, cache }) {
   });
 }
 
-function watchChanges({ services, userId, cache }) {
+/** Calls `onCurrent` once the server has answered the listener of every collection. */
+function watchChanges({ services, userId, cache, onCurrent }) {
+  const unansweredCollections = new Set(SYNCED_COLLECTIONS);
+  function onResult(collection) {
+    if (unansweredCollections.delete(collection) && unansweredCollections.size === 0) onCurrent();
+  }
+
   // A result is complete up to any server time that was known before its listener opened. This
   // moves the cursor of a quiet collection past its last write, which is then not read again.
   const knownServerTime = getLatestSyncedAt(cache.getVersions());
   const unsubscribers = [
     watchProfile({ services, userId, cache }),
     ...SYNCED_COLLECTIONS.map((collection) =>
-      watchCollection({ services, userId, cache, collection, knownServerTime }),
+      watchCollection({ services, userId, cache, collection, knownServerTime, onResult }),
     ),
   ];
   return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
@@ -129,30 +137,40 @@ function watchChanges({ services, userId, cache }) {
 /**
  * Keeps a patient's cache current: one full load if it is incomplete, then listeners for changes
  * only. `run` is idempotent.
+ *
+ * @param {(isCurrent: boolean) => void} options.onCurrentChange Whether the listeners have answered.
  */
-export function createRecordSync({ services, userId, cache, getLongLookBacks }) {
+export function createRecordSync({ services, userId, cache, getLongLookBacks, onCurrentChange }) {
+  const onCurrent = () => onCurrentChange(true);
   let unsubscribe = null;
   let isStopped = false;
+
+  function closeListeners() {
+    unsubscribe?.();
+    unsubscribe = null;
+    onCurrentChange(false);
+  }
 
   const task = createRetryingTask(async () => {
     const longLookBacks = getLongLookBacks();
     const now = services.clock.getNow();
 
     if (!isCacheComplete({ cache, longLookBacks, now })) {
-      unsubscribe?.();
-      unsubscribe = null;
+      closeListeners();
       const window = getHistoryWindow({ longLookBacks, now: now - CLOCK_MARGIN_MS });
       await loadWindow({ database: services.database, userId, cache, window });
     }
-    if (!isStopped) unsubscribe ??= watchChanges({ services, userId, cache });
+    if (!isStopped) unsubscribe ??= watchChanges({ services, userId, cache, onCurrent });
   });
 
   return {
     run: task.run,
+    /** The next `run` opens them again. */
+    closeListeners,
     stop() {
       isStopped = true;
       task.stop();
-      unsubscribe?.();
+      closeListeners();
     },
   };
 }

@@ -22,12 +22,19 @@ export function connectUser({
   queue,
   getLongLookBacks,
   onUserLoaded,
+  onCurrentChange,
   onAccountDeleted,
 }) {
   const { auth, clock, database } = services;
   const userKey = { collection: 'users', id: userId };
   const getUser = () => cache.getVersion(userKey)?.record;
-  const recordSync = createRecordSync({ services, userId, cache, getLongLookBacks });
+  const recordSync = createRecordSync({
+    services,
+    userId,
+    cache,
+    getLongLookBacks,
+    onCurrentChange,
+  });
   const runTask = createTaskQueue();
   let isUserLoaded = false;
   let reportedAt = getUser()?.lastSyncedAt ?? 0;
@@ -87,6 +94,7 @@ export function connectUser({
   return {
     /** Starts any outstanding upload or download at once, without waiting for its backoff. */
     synchronize,
+    closeRecordListeners: recordSync.closeListeners,
 
     disconnect() {
       unsubscribe();

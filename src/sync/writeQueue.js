@@ -17,21 +17,27 @@ async function readEntries(userStorage) {
 }
 
 /**
+ * A refused dose was still taken and a refused allergy still holds, so they stay applied. A refused
+ * merge does not: no later version supersedes it, and it could show an alert as shared.
+ */
+function getAppliedWrites({ writes, failureReason }) {
+  return failureReason ? writes.filter((write) => write.type !== 'merge') : writes;
+}
+
+/**
  * Opens the persistent queue of a user's writes. An entry is `{ id, writes, createdAt,
  * failureReason }`; its writes commit together. An entry with a `failureReason` ('refused' or
- * 'unreadable') is no longer applied or sent, and is kept until the user dismisses it.
+ * 'unreadable') is no longer sent, and is kept until the user dismisses it.
  */
 export async function openWriteQueue({ userStorage, cache, userId, clock, onChange }) {
   const runTask = createTaskQueue();
   let entries = await readEntries(userStorage);
   let nextId = (entries.at(-1)?.id ?? 0) + 1;
 
-  const getPendingEntries = () => entries.filter((entry) => !entry.failureReason);
-
-  /** Returns, by path, the version of each document with its pending writes applied. */
+  /** Returns, by path, the version of each document with its uncommitted writes applied. */
   function getPendingVersions() {
     const versionsByPath = new Map();
-    for (const write of getPendingEntries().flatMap((entry) => entry.writes)) {
+    for (const write of entries.flatMap(getAppliedWrites)) {
       const current = versionsByPath.get(getPath(write)) ?? cache.getVersion(write);
       versionsByPath.set(getPath(write), applyWrite(current, write));
     }
@@ -77,7 +83,7 @@ export async function openWriteQueue({ userStorage, cache, userId, clock, onChan
   }
 
   return {
-    getPendingEntries,
+    getPendingEntries: () => entries.filter((entry) => !entry.failureReason),
     getPendingVersions,
     getFailedEntries: () => entries.filter((entry) => entry.failureReason),
     appendEntry: (writes) => runTask(() => appendEntry(writes)),

@@ -9,8 +9,7 @@ export function getSyncSummary({ failedWrites, pendingWriteCount, isOnline }) {
       icon: 'alert-circle',
       color: 'danger',
       title: `${formatChangeCount(failedWrites.length)} not saved`,
-      message:
-        'A change that is not saved does not count in your history, reminders or dose checks.',
+      message: 'Your other phones and your professionals do not see a change that is not saved.',
     };
   }
   if (pendingWriteCount > 0) {

@@ -118,6 +118,20 @@ describe('the history window', () => {
     expect(findStorageKey(phone, 'intakes/2027-1')).toBeUndefined();
   });
 
+  it('does not hide an older intake whose deletion was undone', async () => {
+    const oldIntake = buildPastIntake(200);
+    const phone = await startPhone({ records: { intakes: [oldIntake] } });
+    await phone.write(createDeleteWrite('intakes', oldIntake));
+    await phone.write(createSetWrite('intakes', oldIntake));
+    phone.services.clock.advanceBy(DAY_MS);
+    phone.server.advanceTime(DAY_MS);
+    await phone.restart();
+
+    const newPhone = await startPhone({ server: phone.server });
+
+    expect(newPhone.getPatient().deletedIds).toEqual(new Set());
+  });
+
   it('keeps its intakes when the clock jumps a year ahead', async () => {
     const phone = await startPhone({ records: { intakes: [intake] } });
     phone.services.clock.advanceBy(365 * DAY_MS);
@@ -171,6 +185,36 @@ describe('after the first load', () => {
     await phone.restart();
 
     expect(server.readCount).toBeLessThanOrEqual(25);
+  });
+});
+
+describe('isCacheCurrent', () => {
+  /** Listeners that open later get no result, as on a network that does not reach the server. */
+  const blockListeners = ({ database }) =>
+    jest.spyOn(database, 'watchQuery').mockReturnValue(() => {});
+
+  it('is true once the server has answered every listener', async () => {
+    const phone = await startPhone();
+
+    expect(phone.getSession().isCacheCurrent).toBe(true);
+  });
+
+  it('is false after a cold start until the server answers', async () => {
+    const phone = await startPhone();
+    blockListeners(phone.services);
+
+    await phone.restart();
+
+    expect(phone.getSession()).toMatchObject({ isOnline: true, isCacheCurrent: false });
+  });
+
+  it('is false after a return to the foreground until the server answers', async () => {
+    const phone = await startPhone();
+    blockListeners(phone.process.services);
+
+    await phone.setOnline(true);
+
+    expect(phone.getSession().isCacheCurrent).toBe(false);
   });
 });
 

@@ -1,10 +1,10 @@
-import { HOUR_MS, MINUTE_MS } from '@dosewave/domain';
+import { evaluateDose, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 
-import { buildIntake, USER_ID } from '../../../test/factories/records.js';
+import { buildIntake, buildProfile, USER_ID } from '../../../test/factories/records.js';
 import { createTestServices, DEFAULT_NOW } from '../../../test/support/createTestServices.js';
 import { createError } from '../../../test/support/fakes/createError.js';
 import { flushPromises, startClient } from '../../../test/support/testClient.js';
-import { createSetWrite, startPhone } from '../../../test/support/testPhone.js';
+import { createDeleteWrite, createSetWrite, startPhone } from '../../../test/support/testPhone.js';
 
 jest.useFakeTimers();
 
@@ -138,13 +138,44 @@ describe('a refused write', () => {
     return phone;
   }
 
-  it('leaves the records and is reported with its content, also after a restart', async () => {
+  it('still counts in a verdict, also after a restart', async () => {
+    const phone = await startPhoneWithRefusal();
+    await phone.write(createSetWrite('intakes', { ...intake, doseMg: 1000 }));
+
+    await phone.restart();
+
+    const { catalog } = phone.client.catalogStore.getState();
+    const records = { ...phone.getPatient(), catalog, profile: buildProfile(), now: DEFAULT_NOW };
+    const dose = { drugId: intake.drugId, doseMg: 400, at: DEFAULT_NOW };
+    expect(evaluateDose({ ...records, dose }).verdict).toBe('danger');
+  });
+
+  it('yields to a later deletion of its record', async () => {
+    const phone = await startPhoneWithRefusal();
+    await phone.write(write);
+    phone.server.refusesWrite = () => false;
+
+    await phone.write(createDeleteWrite('intakes', intake));
+
+    expect(phone.getPatient().intakes).toEqual([]);
+  });
+
+  it('does not show an alert as sent to a professional', async () => {
+    const phone = await startPhone();
+    phone.server.refusesWrite = ({ collection }) => collection === 'alerts';
+    const data = { sharedWith: ['hcp1'] };
+
+    await phone.write({ type: 'merge', collection: 'alerts', id: `${USER_ID}_alert`, data });
+
+    expect(phone.getPatient().alerts).toEqual([]);
+  });
+
+  it('is reported with its content, also after a restart', async () => {
     const phone = await startPhoneWithRefusal();
     await phone.write(write);
 
     await phone.restart();
 
-    expect(phone.getPatient().intakes).toEqual([]);
     expect(phone.getSession().failedWrites).toMatchObject([
       { failureReason: 'refused', writes: [{ data: { doseMg: 400, at: intake.at } }] },
     ]);
@@ -207,6 +238,7 @@ describe('a refused write', () => {
     await phone.restart();
 
     expect(phone.getSession().failedWrites).toEqual([]);
+    expect(phone.getPatient().intakes).toEqual([]);
   });
 });
 

@@ -1,5 +1,6 @@
 import { evaluateDose, findEarliestDoseTime } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
+import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
 import { Banner, BottomSheet, Button, MedicalNotice } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
@@ -57,6 +58,7 @@ export function AsNeededSheet({ name, drug, plan, now, onClose }) {
           message={`Within the limits from ${formatDayTime(earliestAt)}`}
         />
       )}
+      <UnsyncedDosesNotice />
       <MedicalNotice />
     </BottomSheet>
   );

@@ -58,7 +58,7 @@ export function FailedWriteCard({ entry: { id, writes, failureReason } }) {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Dismiss this change?"
-        message="It will not be saved, and this message will not come back."
+        message="It is removed from this phone, and no longer counts in your history, reminders or dose checks."
         confirmLabel="Dismiss change"
         isDestructive
         onConfirm={() => request.run(client.dismissFailedWrite)}

@@ -76,6 +76,41 @@ describe('result', () => {
   });
 });
 
+describe('with a dose that another phone recorded while this one was offline', () => {
+  async function renderOffline() {
+    const { services } = await renderSimulation();
+    await act(async () => services.network.setOnline(false));
+    const intake = buildIntake({ doseMg: 1000, at: DEFAULT_NOW - 4 * HOUR_MS });
+    services.server.writeDocuments('intakes', [intake]);
+    return services;
+  }
+
+  it('says that the check may miss it', async () => {
+    await renderOffline();
+
+    expect(screen.getByText('You are offline')).toBeOnTheScreen();
+    expect(screen.getByText(/may miss doses recorded on another phone/)).toBeOnTheScreen();
+  });
+
+  it('keeps the notice while the server has not answered', async () => {
+    const services = await renderOffline();
+    jest.spyOn(services.database, 'watchQuery').mockReturnValue(() => {});
+
+    await act(async () => services.network.setOnline(true));
+
+    expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
+  });
+
+  it('updates the verdict on reconnection', async () => {
+    const services = await renderOffline();
+
+    await act(async () => services.network.setOnline(true));
+
+    expect(screen.getByText(/^Danger/)).toBeOnTheScreen();
+    expect(screen.queryByText(/may miss doses/)).toBeNull();
+  });
+});
+
 describe('recording', () => {
   it('refuses a dose more than 1 h ahead', async () => {
     await renderSimulation();

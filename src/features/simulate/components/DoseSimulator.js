@@ -1,6 +1,7 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { createDoseInput, DoseField } from '../../../components/dose/index.js';
+import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
 import {
   Button,
   ButtonRow,
@@ -58,6 +59,7 @@ export function DoseSimulator({ drug, onChangeDrug }) {
       {result && (
         <>
           <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={setSelectedAt} />
+          <UnsyncedDosesNotice />
           <CurveCard dose={dose} result={result} />
           <DoseActions dose={dose} timeError={timeError} onRecorded={() => onChangeDrug(null)} />
         </>
