@@ -1,6 +1,6 @@
 import { getUnitCount } from '../curve/doses.js';
 import { getPlanPeriods } from '../curve/planPeriods.js';
-import { expandPlans, getAgendaDoses, isAnswered } from '../plans/index.js';
+import { expandPlans, getAgendaDoses, getOccurrenceId, isAnswered } from '../plans/index.js';
 import { DAY_MS } from '../time/index.js';
 import { roundUnitCount, sumTakenUnits } from './unitCounts.js';
 
@@ -19,7 +19,7 @@ function findFirstUncoveredAt({ drug, remainingUnitCount, plans, intakes, now })
   const answers = intakes.filter(({ plannedAt }) => plannedAt >= firstAt);
   const pastDoses = getAgendaDoses({ plans, intakes: answers, startAt: firstAt, endAt: now, now });
   const missedDoses = pastDoses.filter(({ status }) => status === 'missed');
-  const settledIds = new Set([...missedDoses, ...answers.filter(isAnswered)].map(({ id }) => id));
+  const settledIds = new Set([...missedDoses, ...answers.filter(isAnswered)].map(getOccurrenceId));
 
   let requiredUnitCount = 0;
   for (let startAt = firstAt; startAt < now + HORIZON_MS; startAt += CHUNK_DURATION_MS) {

@@ -5,6 +5,10 @@ import { getSeriesVersions } from './versions.js';
 export const SNOOZE_MS = 10 * MINUTE_MS;
 export const MISSED_AFTER_MS = 60 * MINUTE_MS;
 const MISSED_AFTER_SNOOZE_MS = 10 * MINUTE_MS;
+const LATE_ID_SEPARATOR = '~';
+
+/** Of several answers to one occurrence, the one with the highest rank gives its status. */
+const ANSWER_RANKS = { snoozed: 0, skipped: 1, taken: 2 };
 
 function getMissedAt(occurrence, intake) {
   const missedAt = occurrence.at + MISSED_AFTER_MS;
@@ -36,6 +40,16 @@ function isWithdrawn(dose, stoppedPlans) {
   );
 }
 
+/** Returns the id of an intake that answers an occurrence without replacing its other answers. */
+export function createLateIntakeId(occurrence, at) {
+  return occurrence.id + LATE_ID_SEPARATOR + at;
+}
+
+/** Returns the id of the occurrence that `intake` answers, or its own id if it answers none. */
+export function getOccurrenceId({ id, source }) {
+  return source === 'manual' ? id.split(LATE_ID_SEPARATOR)[0] : id;
+}
+
 /**
  * Returns the intakes by the id of the occurrence that they answer. An offline phone can take a
  * dose at a time that another phone has just replaced. That intake answers the nearest open
@@ -43,7 +57,13 @@ function isWithdrawn(dose, stoppedPlans) {
  */
 function indexIntakes(plans, intakes) {
   const intakesById = new Map();
-  for (const intake of intakes) intakesById.set(intake.id, intake);
+  for (const intake of intakes) {
+    const id = getOccurrenceId(intake);
+    const other = intakesById.get(id);
+    if (!other || ANSWER_RANKS[intake.status] > ANSWER_RANKS[other.status]) {
+      intakesById.set(id, intake);
+    }
+  }
 
   const replacedPlans = new Map();
   for (const plan of plans) if (plan.endReason === 'replaced') replacedPlans.set(plan.id, plan);
@@ -56,7 +76,7 @@ function indexIntakes(plans, intakes) {
     const { seriesId, timeZone } = replacedPlans.get(intake.planId);
     const day = getDayRange(getLocalDate(intake.plannedAt, timeZone), timeZone);
     const occurrences = expandPlans({ plans: getSeriesVersions(plans, seriesId), ...day });
-    if (occurrences.some(({ id }) => id === intake.id)) continue;
+    if (occurrences.some(({ id }) => id === getOccurrenceId(intake))) continue;
     const openOccurrences = occurrences.filter(({ id }) => !intakesById.has(id));
     const nearest = findNearestOccurrence(openOccurrences, intake.at);
     if (nearest) intakesById.set(nearest.id, intake);

@@ -1,4 +1,10 @@
-export { getAgendaDoses, isAnswered, MISSED_AFTER_MS, SNOOZE_MS } from './agendaDoses.js';
+export {
+  getAgendaDoses,
+  getOccurrenceId,
+  isAnswered,
+  MISSED_AFTER_MS,
+  SNOOZE_MS,
+} from './agendaDoses.js';
 export { expandPlan } from './expandPlan.js';
 export { formatSchedule, WEEKDAY_NAMES } from './formatSchedule.js';
 export { getOccurrenceDose, matchDoseToPlan, MAX_EARLY_MS } from './matchDoseToPlan.js';

@@ -39,7 +39,8 @@ export async function moveToTimeZone(client, { movedPlans, timeZone, now }) {
     );
   }
   if (!profile) return;
+  // A travelling phone is often offline; its whole profile would overwrite another phone's edit.
   await client.enqueueWrite([
-    { type: 'set', collection: 'profiles', id: profile.id, data: { ...profile, timeZone } },
+    { type: 'merge', collection: 'profiles', id: profile.id, data: { timeZone } },
   ]);
 }

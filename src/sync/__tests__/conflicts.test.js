@@ -1,6 +1,20 @@
-import { DAY_MS, expandPlans, HOUR_MS, MINUTE_MS, revisePlan } from '@dosewave/domain';
+import {
+  DAY_MS,
+  expandPlans,
+  findNextOccurrence,
+  HOUR_MS,
+  matchDoseToPlan,
+  MINUTE_MS,
+  revisePlan,
+} from '@dosewave/domain';
 
-import { buildIntake, buildPlan, USER_ID } from '../../../test/factories/records.js';
+import { getParisAt } from '../../../test/factories/instants.js';
+import {
+  buildIntake,
+  buildOccurrenceIntake,
+  buildPlan,
+  USER_ID,
+} from '../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../test/support/createTestServices.js';
 import {
   createDeleteWrite,
@@ -30,7 +44,7 @@ function getReplicaValues(phones, field) {
   return [
     phones[0].server.listDocuments('intakes'),
     ...phones.map((phone) => phone.getPatient().intakes),
-  ].map((intakes) => intakes.map((record) => record[field]));
+  ].map((intakes) => intakes.map((record) => record[field]).sort());
 }
 
 const repeatForReplicas = (values) => [values, values, values];
@@ -51,6 +65,19 @@ describe.each([
     await reconnectPhones(phones);
 
     expect(getReplicaValues(phones, 'status')).toEqual(repeatForReplicas(['taken']));
+  });
+
+  it('keeps the 08:00 dose when the other phone records one more at noon', async () => {
+    const plans = [buildPlan()];
+    const occurrence = findNextOccurrence({ plans, at: getParisAt('02-01 08:00') });
+    const phones = await startOfflinePhones({ plans });
+    await phones[0].write(createSetWrite('intakes', buildOccurrenceIntake(occurrence)));
+    const dose = buildIntake({ at: DEFAULT_NOW });
+    await phones[1].write(createSetWrite('intakes', matchDoseToPlan({ plans, intakes: [], dose })));
+
+    await reconnectPhones(phones);
+
+    expect(getReplicaValues(phones, 'at')).toEqual(repeatForReplicas([occurrence.at, DEFAULT_NOW]));
   });
 
   it('keeps the later of two edits', async () => {

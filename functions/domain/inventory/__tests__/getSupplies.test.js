@@ -13,6 +13,7 @@ import {
   DRUG_A,
   DRUG_B,
 } from '../../../../test/factories/simulation.js';
+import { matchDoseToPlan } from '../../plans/index.js';
 import { addRefill, describeSupply, getSupplies } from '../index.js';
 
 // 10 tablets were counted at the start of 1 February. The plan is half a tablet twice a day.
@@ -114,6 +115,14 @@ describe('the forecast', () => {
       at: getParisAt('02-01 06:50'),
     }));
     expect(getForecast({ intakes })).toBe('Lasts through 10 February');
+  });
+
+  it('does not subtract a snoozed dose twice when it is entered hours late', () => {
+    const [answer] = takeDosesUntil('02-01 09:00');
+    const snooze = { ...answer, status: 'snoozed', snoozedUntil: getParisAt('02-01 11:05') };
+    const dose = buildIntake({ doseMg: 200, at: getParisAt('02-01 11:00') });
+    const intakes = [snooze, matchDoseToPlan({ plans: [plan], intakes: [snooze], dose })];
+    expect(getForecast({ time: '02-01 11:00', intakes })).toBe('Lasts through 10 February');
   });
 
   it('gains a day from a day of missed doses', () => {

@@ -1,6 +1,10 @@
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildOccurrenceIntake, buildPlan } from '../../../../test/factories/records.js';
-import { findNextOccurrence, matchDoseToPlan } from '../index.js';
+import {
+  buildIntake,
+  buildOccurrenceIntake,
+  buildPlan,
+} from '../../../../test/factories/records.js';
+import { findNextOccurrence, getAgendaDoses, matchDoseToPlan } from '../index.js';
 
 const plan = buildPlan({ timesOfDay: ['08:00', '20:00'] });
 const morningDose = findNextOccurrence({ plans: [plan], at: getParisAt('01-12 00:00') });
@@ -11,8 +15,38 @@ function matchDoseAt(time, { plans = [plan], intakes = [], ...fields } = {}) {
 }
 
 describe('matchDoseToPlan', () => {
-  it.each(['06:00', '08:20', '13:00'])('answers the 08:00 occurrence with a dose at %s', (time) => {
-    expect(matchDoseAt(time)).toMatchObject({ id: morningDose.id, plannedAt: morningDose.at });
+  it.each(['06:00', '08:20', '10:00'])(
+    'gives a dose at %s the id of the 08:00 occurrence',
+    (time) => {
+      expect(matchDoseAt(time)).toMatchObject({ id: morningDose.id, plannedAt: morningDose.at });
+    },
+  );
+
+  it('gives a dose more than 2 h late its own id', () => {
+    expect(matchDoseAt('10:01').id).not.toBe(morningDose.id);
+  });
+
+  it.each([
+    ['unanswered', []],
+    [
+      'snoozed',
+      [
+        buildOccurrenceIntake(morningDose, {
+          status: 'snoozed',
+          snoozedUntil: getParisAt('01-12 08:10'),
+        }),
+      ],
+    ],
+  ])('marks the %s 08:00 occurrence taken with a dose at 13:00', (_, intakes) => {
+    const lateIntake = buildIntake(matchDoseAt('13:00', { intakes }));
+    const doses = getAgendaDoses({
+      plans: [plan],
+      intakes: [lateIntake, ...intakes],
+      startAt: morningDose.at,
+      endAt: getParisAt('01-13 00:00'),
+      now: lateIntake.at,
+    });
+    expect(doses.map((dose) => dose.status)).toEqual(['taken', 'planned']);
   });
 
   it.each([

@@ -1,4 +1,4 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { buildPlan } from '../../../../test/factories/records.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
@@ -253,6 +253,20 @@ describe('after a change of time zone', () => {
     await pressButton('Choose which time to follow');
     await pressButton(buttonName);
     expect(services.notifications.getPendingReminders()[0].at).toBe(Date.parse(expectedTime));
+  });
+
+  it('keeps an allergy that another phone added while this one was offline', async () => {
+    const { services } = await renderScreen('/home', options);
+    const { network, server } = services;
+    await act(async () => network.setOnline(false));
+    const [profile] = server.listDocuments('profiles');
+    server.writeDocuments('profiles', [{ ...profile, allergyIds: ['drug-b'] }]);
+    await pressButton('Choose which time to follow');
+    await pressButton('Move to New York time');
+    await act(async () => network.setOnline(true));
+    expect(server.listDocuments('profiles')).toMatchObject([
+      { allergyIds: ['drug-b'], timeZone: 'America/New_York' },
+    ]);
   });
 
   it('stops asking on Home once home time is kept', async () => {
