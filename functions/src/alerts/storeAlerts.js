@@ -27,6 +27,11 @@ async function loadAlertSnapshots(context, { userId, range, derivedAlerts }) {
   return snapshotsById;
 }
 
+/** True if a resolved alert is reopened by another cause, which needs its own push; not by an undo. */
+function hasRecurred(stored, alert) {
+  return Boolean(stored?.resolvedAt) && alert.lastOccurredAt !== stored.lastOccurredAt;
+}
+
 async function getAlertWrites(context, userId, range) {
   const now = context.clock.getNow();
   const patient = await loadPatient(context, userId);
@@ -42,8 +47,10 @@ async function getAlertWrites(context, userId, range) {
     .filter((alert) => !storedAlerts.includes(alert))
     .map((alert) => {
       const snapshot = snapshotsById.get(alert.id);
-      const changes = { ...alert, isRepeated: alert.repeatCount > 1 };
-      return createConditionalWrite(snapshot, stampEdit({ stored: snapshot.data(), changes, now }));
+      const stored = snapshot.data();
+      const pushedAt = hasRecurred(stored, alert) ? null : alert.pushedAt;
+      const changes = { ...alert, pushedAt, isRepeated: alert.repeatCount > 1 };
+      return createConditionalWrite(snapshot, stampEdit({ stored, changes, now }));
     });
 }
 

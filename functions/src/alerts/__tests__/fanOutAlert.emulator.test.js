@@ -1,6 +1,7 @@
-import { HOUR_MS } from '@dosewave/domain';
+import { HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import { buildInvite } from '../../../../test/factories/care.js';
 import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
+import { buildPlanIntakes, DRUG_A, DRUG_B } from '../../../../test/factories/simulation.js';
 import {
   expectRefusal,
   HCP,
@@ -13,8 +14,9 @@ import { markAlertsViewed } from '../../careLinks/markAlertsViewed.js';
 import { revokeCareLink } from '../../careLinks/revokeCareLink.js';
 import { updateSummaries } from '../../careLinks/updateSummaries.js';
 import { fanOutAlert } from '../fanOutAlert.js';
+import { reconcileAlerts } from '../reconcileAlerts.js';
 
-const { context, read, list, write, addAccount, addLinkedAccounts, call, runFanOut, sync } =
+const { context, read, list, write, remove, addAccount, addLinkedAccounts, call, runFanOut, sync } =
   setUpBackend();
 
 const OVERDOSE = buildIntake({ id: 'patient1_intake', at: NOW, doseMg: 1600 });
@@ -58,6 +60,49 @@ describe('pushes', () => {
     await raiseDanger();
 
     expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
+  });
+
+  it('alerts the professional to one unplanned dose on top of a plan at its limit', async () => {
+    const plan = buildPlan({ timesOfDay: ['06:00', '14:00', '22:00'], startDate: '2027-01-30' });
+    await write('plans', plan);
+    await Promise.all(buildPlanIntakes([plan], NOW).map((intake) => write('intakes', intake)));
+
+    await sync('intakes', buildIntake({ at: NOW - 2 * HOUR_MS }));
+    await runFanOut();
+
+    expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
+    expect((await readSummary()).alerts).toMatchObject([{ severity: 'danger', isUnviewed: true }]);
+  });
+
+  describe('of an interaction whose first dose was recorded by mistake and deleted', () => {
+    const plans = [DRUG_A, DRUG_B].map((drugId) =>
+      buildPlan({ drugId, timesOfDay: ['12:00'], validFrom: NOW }),
+    );
+    const [intake] = buildPlanIntakes(plans, NOW + 1);
+    const countHcpPushes = () => getRecipientIds().filter((userId) => userId === HCP.uid).length;
+
+    beforeEach(async () => {
+      await Promise.all(plans.map((plan) => write('plans', plan)));
+      await sync('intakes', intake);
+      await runFanOut();
+      await reconcileAlerts(context, await remove('intakes', intake));
+    });
+
+    it('are sent again when the dose is really taken', async () => {
+      context.clock.advanceBy(30 * MINUTE_MS);
+
+      await sync('intakes', { ...intake, at: context.clock.getNow() });
+      await runFanOut();
+
+      expect(countHcpPushes()).toBe(2);
+    });
+
+    it('are not sent again when the deletion is undone', async () => {
+      await sync('intakes', intake);
+      await runFanOut();
+
+      expect(countHcpPushes()).toBe(1);
+    });
   });
 
   it('gives a revoked professional neither a push nor a summary', async () => {

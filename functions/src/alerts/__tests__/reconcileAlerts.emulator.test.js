@@ -133,6 +133,18 @@ describe('reconcileAlerts', () => {
     expect(await list('alerts')).toMatchObject([{ kind: 'contraindication', severity: 'danger' }]);
   });
 
+  it("does not hold last week's dose against a new allergy when a plan is ended", async () => {
+    const plan = buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+    await write('plans', plan);
+    await write('intakes', buildIntake({ at: NOW - 7 * DAY_MS }));
+    await sync('profiles', buildProfile({ allergyIds: ['drug-a'] }));
+
+    const stop = { status: 'ended', endReason: 'stopped', validUntil: NOW, updatedAt: NOW };
+    await sync('plans', { ...plan, ...stop });
+
+    expect(await list('alerts')).toEqual([]);
+  });
+
   it('stores no verdict alert once the device has expired', async () => {
     await write('deviceInfo', {
       ...(await read('deviceInfo/current')),
@@ -196,6 +208,29 @@ describe('checkMissedDoses', () => {
     expect(await read('missedDoseTimers/patient1')).toMatchObject({
       nextCheckAt: getParisAt('02-03 09:00'),
     });
+  });
+
+  it('follows local time across the change to summer time', async () => {
+    await syncAt('02-01 12:01', 'plans', { ...PLAN, startDate: '2027-03-27' });
+    await checkAt(Date.parse('2027-03-27T08:01Z'));
+
+    const alerts = await checkAt(Date.parse('2027-03-28T07:01Z'));
+
+    expect(alerts.map(({ plannedAt }) => plannedAt).sort()).toEqual(
+      ['2027-03-27T07:00Z', '2027-03-28T06:00Z'].map(Date.parse),
+    );
+  });
+
+  it('resolves the alerts of the days after a stop that syncs late', async () => {
+    await checkAt(getParisAt('02-05 07:00'));
+    const stoppedAt = getParisAt('02-01 20:00');
+    const stop = { status: 'ended', endReason: 'stopped', validUntil: stoppedAt };
+
+    await sync('plans', { ...PLAN, ...stop, updatedAt: stoppedAt });
+
+    expect(await listAlerts('missed')).toMatchObject(
+      Array(3).fill({ resolvedAt: getParisAt('02-05 07:00') }),
+    );
   });
 
   it('waits until 10 minutes after a snooze ends', async () => {
