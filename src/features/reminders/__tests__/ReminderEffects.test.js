@@ -40,6 +40,17 @@ describe('a reminder', () => {
     expect(getIntakes()).toMatchObject([{ status, plannedAt: getParisAt('02-01 08:00') }]);
   });
 
+  it('takes the 23:30 dose at 00:10 when it is answered after midnight', async () => {
+    const services = createServices({ plans: [{ ...plan, timesOfDay: ['23:30'] }] });
+    await renderApp({ services, url: '/agenda' });
+    services.clock.setNow(getParisAt('02-02 00:10'));
+    const [reminder] = services.notifications.getDeliveredReminders();
+    await act(async () => services.notifications.respondToReminder(reminder, 'take'));
+    expect(services.server.listDocuments('intakes')).toMatchObject([
+      { plannedAt: getParisAt('02-01 23:30'), at: getParisAt('02-02 00:10') },
+    ]);
+  });
+
   it('records nothing when its body is tapped', async () => {
     const { respond, getIntakes } = await receiveReminder();
     await respond('open');
