@@ -13,7 +13,8 @@ const NOTICE =
   'Dosewave gives estimates and is not a substitute for professional advice. Ask a doctor or pharmacist before any medical decision.';
 
 const SIGN_OUT_MESSAGES = {
-  expired: 'You were signed out. Sign in again: your unsynced changes are kept.',
+  expired:
+    'You were signed out, and any reminders are off until you sign in again. Your unsynced changes are kept.',
   accountDeleted: 'Your account and its data have been deleted.',
   storageFailed:
     'Dosewave could not open its storage on this phone. Free some space and sign in again.',
