@@ -1,6 +1,6 @@
 import { initializeApp } from 'firebase/app';
 import { connectAuthEmulator, initializeAuth } from 'firebase/auth';
-import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
+import { connectFirestoreEmulator, getFirestore, setLogLevel } from 'firebase/firestore';
 import { connectFunctionsEmulator, getFunctions, httpsCallable } from 'firebase/functions';
 
 import { createAuthAdapter } from './authAdapter.js';
@@ -22,6 +22,8 @@ export function createFirebaseServices({
   applicationIds,
   appName,
 }) {
+  // Firestore's warning about a failed request prints the records in it to the phone's log.
+  setLogLevel('error');
   const app = initializeApp(firebaseConfig, appName);
   const auth = initializeAuth(app, { persistence: authPersistence });
   const firestore = getFirestore(app);

@@ -7,7 +7,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 
 import { buildFixtureSnapshot } from '../../../test/factories/catalog.js';
-import { buildIntake } from '../../../test/factories/records.js';
+import { buildIntake, buildProfile } from '../../../test/factories/records.js';
 import { createEmulatorServices } from '../../../test/support/createEmulatorServices.js';
 import { createPatient } from '../../../test/support/emulatorAccounts.js';
 import { publishCatalog } from '../../../test/support/emulatorCatalog.js';
@@ -111,6 +111,31 @@ it('keeps an edit made after one from a phone whose clock is a year ahead', asyn
   expect(await readIntakes()).toMatchObject([{ doseMg: 600 }]);
 });
 
+it('removes the tombstone when a deletion is undone', async () => {
+  await writeDocuments('intakes', [intake]);
+  const phone = await startPhone();
+
+  await phone.client.enqueueWrite([createDeleteWrite('intakes', intake)]);
+  await phone.client.enqueueWrite([createSetWrite('intakes', intake)]);
+  await waitForUpload(phone);
+
+  expect(await readIntakes()).toMatchObject([{ id: intake.id }]);
+  expect(await queryDocuments('tombstones', { userId: account.uid })).toEqual([]);
+});
+
+it("has another phone's dose once it is current after a return to the foreground", async () => {
+  const phone = await startPhone();
+  const waitUntilCurrent = () =>
+    waitForState(phone.client.sessionStore, (state) => state.isCacheCurrent);
+  await waitUntilCurrent();
+  await writeDocuments('intakes', [intake]);
+
+  phone.services.network.setOnline(true);
+  await waitUntilCurrent();
+
+  expect(phone.client.patientSource.store.getState().intakes).toHaveLength(1);
+});
+
 it('reports a write that the rules refuse, and sends the next one', async () => {
   const phone = await startPhone();
 
@@ -120,6 +145,30 @@ it('reports a write that the rules refuse, and sends the next one', async () => 
 
   expect(failedWrites).toMatchObject([{ writes: [{ data: { doseMg: -1 } }] }]);
   expect(await readIntakes()).toMatchObject([{ doseMg: 200 }]);
+});
+
+it('commits an entry of 50 doses within the limits of the rules', async () => {
+  const phone = await startPhone();
+  const writes = Array.from({ length: 50 }, (_, index) =>
+    createEditWrite({ id: `${intake.id}-${index}` }),
+  );
+
+  await phone.client.enqueueWrite(writes);
+  await waitForUpload(phone);
+
+  expect(await readIntakes()).toHaveLength(50);
+});
+
+it('logs no drug when a commit fails', async () => {
+  const phone = await startPhone();
+  const spies = ['log', 'warn', 'error'].map((method) => jest.spyOn(console, method));
+
+  await phone.client.enqueueWrite([createEditWrite({ doseMg: -1 })]);
+  await waitForUpload(phone);
+
+  const logText = JSON.stringify(spies.map((spy) => spy.mock.calls));
+  spies.forEach((spy) => spy.mockRestore());
+  expect(logText).not.toContain(intake.drugId);
 });
 
 it('changes one setting and keeps the others', async () => {
@@ -133,6 +182,22 @@ it('changes one setting and keeps the others', async () => {
     remindersEnabled: true,
     showDrugNames: false,
     unitSystem: 'imperial',
+  });
+});
+
+it("changes the profile's time zone and keeps its other fields", async () => {
+  await writeDocuments('profiles', [buildProfile({ userId: account.uid, allergyIds: ['drug-b'] })]);
+  const phone = await startPhone();
+  const data = { timeZone: 'America/New_York' };
+
+  await phone.client.enqueueWrite([
+    { type: 'merge', collection: 'profiles', id: account.uid, data },
+  ]);
+  await waitForUpload(phone);
+
+  expect(await readDocument('profiles', account.uid)).toMatchObject({
+    ...data,
+    allergyIds: ['drug-b'],
   });
 });
 
