@@ -29,6 +29,7 @@ test('a professional follows a patient from the invitation to the revocation', a
   await page.goto('/simulate?drugId=ibuprofen-200mg-tablet');
   await enterText(page, 'Dose', '1600');
   await pressButton(page, 'Record as taken');
+  await pressButton(page, 'I have read this');
   await pressButton(hcpPage, /^New danger alert for Patient A/);
   await expect(hcpPage.getByRole('dialog')).toContainText('1,600 mg');
 

@@ -13,6 +13,7 @@ const STYLE = `
   section { margin: 16px 0; padding: 4px 20px 16px; border-radius: 20px; background: #fff; }
   table { width: 100%; border-collapse: collapse; }
   td { padding: 8px 16px 8px 0; border-top: 1px solid #e5e7eb; }
+  td:not(:last-child) { white-space: nowrap; }
   summary { padding: 8px 0; border-top: 1px solid #e5e7eb; cursor: pointer; }
   iframe { width: 100%; height: 620px; border: 0; }
   a { color: #2e7d32; }`;

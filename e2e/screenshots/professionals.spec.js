@@ -92,7 +92,7 @@ test('a live alert, going offline and a revocation', async ({ page, context }) =
   await pressButton(page, /Open alerts: /);
   await expect(getButton(page, 'Prescribe')).toBeVisible();
   await context.setOffline(true);
-  await captureWhenVisible(page, 'This view is not live', 'mirror-offline');
+  await captureWhenVisible(page, 'Offline, not live', 'mirror-offline');
   await context.setOffline(false);
 
   await updateDocument('careLinks', `${patient.uid}_${hcp.email}`, {
