@@ -100,21 +100,23 @@ function hasOneShiftedTime(plans, doses, limitMg) {
   );
 }
 
-/** Returns the highest total of any 22 h and of any calendar date. */
-function getHighestDayMg(doses, timeZone) {
-  const dosesByDate = groupBy(doses, ({ at }) => getLocalDate(at, timeZone));
-  return Math.max(
+/** True if no 22 h and no calendar date exceed the limit: the next day's doses only start early. */
+export function startsNextDayEarly({ profile }, { doses }, limitMg) {
+  const dosesByDate = groupBy(doses, ({ at }) => getLocalDate(at, profile?.timeZone ?? 'UTC'));
+  const highestDayMg = Math.max(
     getHighestTotalMg(doses, DAY_MS - ON_TIME_TOLERANCE_MS),
     ...[...dosesByDate.values()].map(getTotalMg),
   );
+  return !exceedsLimit(highestDayMg, limitMg);
 }
 
-/** True if a window exceeds the limit only because the next day's doses start early. */
-function isShifted({ plans, profile }, { doses }, limitMg) {
-  const plannedDoses = doses.filter((dose) => isPlannedDose(plans, dose));
-  if (exceedsLimit(getPlannedDailyMg(plans, plannedDoses), limitMg)) return false;
-  if (!exceedsLimit(getHighestDayMg(doses, profile?.timeZone ?? 'UTC'), limitMg)) return true;
-  return plannedDoses.length === doses.length && hasOneShiftedTime(plans, doses, limitMg);
+/** True if a window holds only doses of plans that keep the limit, taken early or late. */
+function isShifted(context, window, limitMg) {
+  const { plans } = context;
+  const { doses } = window;
+  if (!doses.every((dose) => isPlannedDose(plans, dose))) return false;
+  if (exceedsLimit(getPlannedDailyMg(plans, doses), limitMg)) return false;
+  return startsNextDayEarly(context, window, limitMg) || hasOneShiftedTime(plans, doses, limitMg);
 }
 
 function getWindowsOverLimit(context, exposure, limitMg) {

@@ -12,7 +12,14 @@ import {
   getSeveritiesByRule,
   NOW,
 } from '../../../../test/factories/simulation.js';
-import { DAY_MS, findEarliestDoseTime, MINUTE_MS, movePlanToTimeZone } from '../../index.js';
+import {
+  DAY_MS,
+  describeFinding,
+  evaluateDose,
+  findEarliestDoseTime,
+  MINUTE_MS,
+  movePlanToTimeZone,
+} from '../../index.js';
 
 /** Every dose was taken on time, and today's 12:00 dose is checked `earlyMin` early. */
 function getEarlyDoseArguments({ plan, earlyMin, doseMg = plan.doseMg }) {
@@ -64,12 +71,21 @@ it('does not exempt a plan that is itself over the limit', () => {
   });
 });
 
-it('does not excuse an excess within one calendar day as an early dose', () => {
-  const intakes = [buildIntake({ at: getParisAt('01-12 00:30'), doseMg: 1000 })];
-  expect(getSeveritiesByRule({ intakes, now: getParisAt('01-12 23:30') })).toEqual({
-    dailyLimit: 'danger',
-  });
-});
+it.each([
+  ['01-11 13:00', '01-12 11:00', false],
+  ['01-11 13:01', '01-12 11:00', true],
+  ['01-12 00:30', '01-12 23:30', true],
+])(
+  'for 1000 mg at %s and 400 mg at %s, gives emergency advice: %p',
+  (firstTime, secondTime, expected) => {
+    const intakes = [buildIntake({ at: getParisAt(firstTime), doseMg: 1000 })];
+    const input = buildDoseArguments({ intakes, now: getParisAt(secondTime) });
+    const [finding] = evaluateDose(input).findings;
+    const { advice } = describeFinding({ catalog: input.catalog, finding, isTaken: true });
+
+    expect(advice.includes('emergency number')).toBe(expected);
+  },
+);
 
 it('gives no danger for a plan at the limit that moves six zones east', () => {
   const plan = buildPlan({ doseMg: 600, timesOfDay: ['08:00', '20:00'] });

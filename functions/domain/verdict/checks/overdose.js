@@ -1,7 +1,7 @@
 import { getEliminationRate } from '../../curve/eliminationRate.js';
 import { getPeak, HORIZON_MS, sampleIngredient } from '../../curve/samples.js';
 import { HOUR_MS } from '../../time/index.js';
-import { findDailyExcess, isAllowedCatchUp } from '../dailyExcess.js';
+import { findDailyExcess, isAllowedCatchUp, startsNextDayEarly } from '../dailyExcess.js';
 import { createFinding, isDanger } from '../findings.js';
 import { getLimitScopes, isChild } from '../limitScopes.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
@@ -39,7 +39,10 @@ function checkDailyTotal(context, scope) {
   const { maxDailyMg } = scope.limits;
   const window = maxDailyMg && findDailyExcess(context, scope, maxDailyMg);
   if (!window) return null;
-  return createLimitFinding(scope, { rule: 'dailyLimit', limitName: 'maxDailyMg', window });
+  return {
+    ...createLimitFinding(scope, { rule: 'dailyLimit', limitName: 'maxDailyMg', window }),
+    isEarlyDose: startsNextDayEarly(context, window, maxDailyMg),
+  };
 }
 
 function checkUsualTotal(context, scope) {

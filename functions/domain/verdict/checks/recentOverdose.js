@@ -1,5 +1,5 @@
 import { DAY_MS } from '../../time/index.js';
-import { findDailyExcess } from '../dailyExcess.js';
+import { findDailyExcess, startsNextDayEarly } from '../dailyExcess.js';
 import { getLimitScopes } from '../limitScopes.js';
 import { createLimitFinding } from './limitFindings.js';
 
@@ -16,7 +16,7 @@ function checkScope(context, scope) {
     .map((other) =>
       findDailyExcess(context, { ...scope, dose: other, takenDoses }, limits.maxDailyMg),
     )
-    .find((excess) => excess !== null);
+    .find((excess) => excess !== null && !startsNextDayEarly(context, excess, limits.maxDailyMg));
   if (!window || findDailyExcess(context, scope, limits.maxDailyMg)) return [];
   const fields = { rule: 'recentOverdose', limitName: 'maxDailyMg', window, severity: 'caution' };
   return [{ ...createLimitFinding(scope, fields), kind: 'overlap' }];

@@ -74,7 +74,7 @@ function createLimitDescriber(title, period) {
   return (subject) => ({
     title,
     message: `${describeTotal(subject, period)} ${describeLimit(subject)}`,
-    advice: getAdvice(subject),
+    advice: subject.finding.isEarlyDose ? getShiftAdvice(subject) : getAdvice(subject),
   });
 }
 
