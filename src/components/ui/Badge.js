@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
 import { getToneColors } from '../../styles/theme.js';
-import { Icon, TONE_ICONS } from './Icon.js';
+import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
 
@@ -18,10 +18,6 @@ export function Badge({ label, icon, tone = 'neutral' }) {
       </Text>
     </Row>
   );
-}
-
-export function SeverityBadge({ severity }) {
-  return <Badge tone={severity} icon={TONE_ICONS[severity]} label={SEVERITY_LABELS[severity]} />;
 }
 
 /** Marks a record that the server has not acknowledged yet. */

@@ -1,5 +1,5 @@
 export { Avatar } from './Avatar.js';
-export { Badge, PendingMark, SEVERITY_LABELS, SeverityBadge } from './Badge.js';
+export { Badge, PendingMark, SEVERITY_LABELS } from './Badge.js';
 export { Banner } from './Banner.js';
 export { BottomSheet } from './BottomSheet.js';
 export { Button, ButtonRow } from './Button.js';
