@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLinkingURL } from 'expo-linking';
+import { clearInitialURL, useLinkingURL } from 'expo-linking';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
@@ -62,6 +62,8 @@ export function useSignInForm(initialMode) {
 
   useEffect(() => {
     if (!incomingUrl || !auth.isSignInLink(incomingUrl)) return;
+    // The phone would report the used link again after a sign-out.
+    clearInitialURL();
     setMode('completeLink');
     form.setValue('url', incomingUrl);
     // A link that was requested on another phone needs the address to be typed first.

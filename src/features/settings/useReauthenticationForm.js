@@ -32,7 +32,10 @@ export function useReauthenticationForm({ textSchemas = {}, onConfirmed }) {
 
   useEffect(() => {
     const subscription = Linking.addEventListener('url', ({ url }) => {
-      if (auth.isSignInLink(url)) setValue('url', url);
+      if (!auth.isSignInLink(url)) return;
+      // The sign-in form would offer the used link after a sign-out.
+      Linking.clearInitialURL();
+      setValue('url', url);
     });
     return () => subscription.remove();
   }, [auth, setValue]);

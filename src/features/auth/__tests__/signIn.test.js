@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildUser } from '../../../../test/factories/records.js';
 import { createTestServices, DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { TEST_PASSWORD } from '../../../../test/support/fakes/fakeServer.js';
@@ -121,6 +121,20 @@ describe('email link', () => {
     await renderApp({ services });
 
     expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+  });
+
+  it('does not offer a used link again after a sign-out', async () => {
+    const { services, url } = await requestLink();
+    screen.unmount();
+    linkingUrlSpy.mockReturnValue(url);
+    jest
+      .spyOn(jest.requireMock('expo-linking'), 'clearInitialURL')
+      .mockImplementationOnce(() => linkingUrlSpy.mockReturnValue(null));
+    await renderApp({ services });
+    await screen.findByRole('heading', { name: 'Today' });
+    await act(() => services.auth.signOut());
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
   });
 
   it('reports an expired link inline', async () => {
