@@ -187,3 +187,33 @@ it('restores device and user preferences after a restart', async () => {
 
   expect(phone.client.preferencesStore.getState()).toEqual(expectedPreferences);
 });
+
+describe('isCacheCurrent', () => {
+  /** Listeners that open later get no result, as on a network that does not reach the server. */
+  const blockListeners = ({ database }) =>
+    jest.spyOn(database, 'watchQuery').mockReturnValue(() => {});
+
+  it('is true once the server has answered every listener', async () => {
+    const phone = await startPhone();
+
+    expect(phone.getSession().isCacheCurrent).toBe(true);
+  });
+
+  it('is false after a cold start until the server answers', async () => {
+    const phone = await startPhone();
+    blockListeners(phone.services);
+
+    await phone.restart();
+
+    expect(phone.getSession()).toMatchObject({ isOnline: true, isCacheCurrent: false });
+  });
+
+  it('is false after a return to the foreground until the server answers', async () => {
+    const phone = await startPhone();
+    blockListeners(phone.process.services);
+
+    await phone.setOnline(true);
+
+    expect(phone.getSession().isCacheCurrent).toBe(false);
+  });
+});
