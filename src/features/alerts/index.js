@@ -1,5 +1,5 @@
-export { AlertBell } from './AlertBell.js';
+export { AlertBell } from './components/AlertBell.js';
 export { AlertsView } from './AlertsView.js';
-export { OpenAlerts } from './OpenAlerts.js';
-export { PushEffects } from './PushEffects.js';
+export { OpenAlerts } from './components/OpenAlerts.js';
+export { PushEffects } from './components/PushEffects.js';
 export { useAlerts } from './useAlerts.js';

@@ -1,1 +1,1 @@
-export { CustomDrugSheet } from './CustomDrugSheet.js';
+export { CustomDrugSheet } from './components/CustomDrugSheet.js';

@@ -1,2 +1,2 @@
-export { HistoryExportButton } from './HistoryExportButton.js';
-export { SharedFileCleanup } from './SharedFileCleanup.js';
+export { HistoryExportButton } from './components/HistoryExportButton.js';
+export { SharedFileCleanup } from './components/SharedFileCleanup.js';

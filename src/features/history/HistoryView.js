@@ -9,7 +9,7 @@ import { DaySheet } from './components/DaySheet.js';
 import { DrugFilter } from './components/DrugFilter.js';
 import { HistoryList } from './components/HistoryList.js';
 import { EMPTY_FILTER, getFilterRange } from './historyRecords.js';
-import { createStyles } from './HistoryView.style.js';
+import { createStyles } from './HistoryScreen.style.js';
 
 /** The current patient's doses and symptoms, their filters, and the curves of any day. */
 export function HistoryView() {

@@ -19,7 +19,7 @@ import { useSupplyRecords } from '../../hooks/useSupplyRecords.js';
 import { ReminderWarning } from '../reminders/index.js';
 import { SupplyRow } from './components/SupplyRow.js';
 import { SupplySheet } from './components/SupplySheet.js';
-import { EarlierUsageLoader } from './EarlierUsageLoader.js';
+import { EarlierUsageLoader } from './components/EarlierUsageLoader.js';
 
 const getSortKey = ({ remainingDayCount }) => remainingDayCount ?? Number.MAX_SAFE_INTEGER;
 

@@ -1,1 +1,1 @@
-export { EarlierUsageLoader } from './EarlierUsageLoader.js';
+export { EarlierUsageLoader } from './components/EarlierUsageLoader.js';

@@ -1,4 +1,4 @@
 export { PlanComparison } from './components/PlanComparison.js';
 export { PlanSummaryRow } from './components/PlanSummaryRow.js';
-export { PendingProposals } from './PendingProposals.js';
+export { PendingProposals } from './components/PendingProposals.js';
 export { useDescribePlan } from './useDescribePlan.js';

@@ -1,1 +1,1 @@
-export { TopRecommendation } from './TopRecommendation.js';
+export { TopRecommendation } from './components/TopRecommendation.js';

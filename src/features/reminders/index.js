@@ -1,2 +1,2 @@
-export { ReminderEffects } from './ReminderEffects.js';
-export { ReminderWarning } from './ReminderWarning.js';
+export { ReminderEffects } from './components/ReminderEffects.js';
+export { ReminderWarning } from './components/ReminderWarning.js';

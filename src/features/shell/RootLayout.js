@@ -4,9 +4,9 @@ import { useEffect } from 'react';
 import { StackNavigator } from '../../components/navigation/StackNavigator.js';
 import { ToastHost } from '../../components/ui/index.js';
 import { PatientLinksProvider } from '../patients/index.js';
-import { AppTheme } from './AppTheme.js';
+import { AppTheme } from './components/AppTheme.js';
 import { DownloadScreen } from './DownloadScreen.js';
-import { SessionEffects } from './SessionEffects.js';
+import { SessionEffects } from './components/SessionEffects.js';
 import { useAccessStage } from './useAccessStage.js';
 
 SplashScreen.preventAutoHideAsync();

@@ -1,1 +1,1 @@
-export { SymptomSheet } from './SymptomSheet.js';
+export { SymptomSheet } from './components/SymptomSheet.js';

@@ -1,7 +1,7 @@
 import { Icon, Row, SectionTitle, Text, Touchable } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
-import { createStyles } from '../HistoryView.style.js';
+import { createStyles } from '../HistoryScreen.style.js';
 
 export function DayHeader({ date, onOpenDay }) {
   const styles = useStyles(createStyles);

@@ -11,13 +11,13 @@ import {
   FieldError,
   FormField,
   FormTextField,
-} from '../../components/ui/index.js';
-import { useClient } from '../../contexts/ClientContext.js';
-import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { useCatalogState } from '../../hooks/useCatalogState.js';
-import { capitalize } from '../../utils/capitalize.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
-import { saveCustomDrug } from './customDrugs.api.js';
+} from '../../../components/ui/index.js';
+import { useClient } from '../../../contexts/ClientContext.js';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
+import { useCatalogState } from '../../../hooks/useCatalogState.js';
+import { capitalize } from '../../../utils/capitalize.js';
+import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
+import { saveCustomDrug } from '../customDrugs.api.js';
 
 const FORMS = [
   'tablet',

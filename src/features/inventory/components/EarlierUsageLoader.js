@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { useClient } from '../../contexts/ClientContext.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useSupplyRecords } from '../../hooks/useSupplyRecords.js';
-import { createRetryingTask } from '../../sync/retryingTask.js';
-import { updateEarlierUsages } from './inventory.api.js';
+import { useClient } from '../../../contexts/ClientContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { useSupplyRecords } from '../../../hooks/useSupplyRecords.js';
+import { createRetryingTask } from '../../../sync/retryingTask.js';
+import { updateEarlierUsages } from '../inventory.api.js';
 
 /**
  * Keeps counts that are older than the cache computable. With `reloadsCurrent` it also reloads the

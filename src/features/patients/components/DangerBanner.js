@@ -9,13 +9,13 @@ import {
   Text,
   TONE_ICONS,
   Touchable,
-} from '../../components/ui/index.js';
-import { useStyles } from '../../contexts/ThemeContext.js';
-import { playWarningHaptic } from '../../utils/haptics.js';
+} from '../../../components/ui/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
+import { playWarningHaptic } from '../../../utils/haptics.js';
 import { createStyles } from './DangerBanner.style.js';
-import { getPatientAlerts } from './linkSummaries.js';
-import { usePatientLinks } from './PatientLinksContext.js';
-import { useOpenMirror } from './useOpenMirror.js';
+import { getPatientAlerts } from '../linkSummaries.js';
+import { usePatientLinks } from '../PatientLinksContext.js';
+import { useOpenMirror } from '../useOpenMirror.js';
 
 /** Shows over any screen each danger alert that reaches a professional while the app is open. */
 export function DangerBanner() {

@@ -1,10 +1,10 @@
 import { getOpenProposals } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
-import { ListGroup } from '../../components/ui/index.js';
-import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { usePatient } from '../../hooks/usePatient.js';
-import { PlanSummaryRow } from './components/PlanSummaryRow.js';
+import { ListGroup } from '../../../components/ui/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { PlanSummaryRow } from './PlanSummaryRow.js';
 
 /** Home's card with the proposals that wait for the patient's answer. */
 export function PendingProposals() {

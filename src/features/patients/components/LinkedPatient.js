@@ -1,13 +1,13 @@
 import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
-import { EmptyState, ErrorState, Screen } from '../../components/ui/index.js';
-import { useServices } from '../../contexts/ClientContext.js';
-import { PatientSourceProvider } from '../../contexts/PatientSourceContext.js';
-import { useCatalogState } from '../../hooks/useCatalogState.js';
-import { createMirrorSource } from '../../stores/createMirrorSource.js';
-import { PatientDataPlaceholder } from './components/PatientDataPlaceholder.js';
-import { usePatientLinks } from './PatientLinksContext.js';
+import { EmptyState, ErrorState, Screen } from '../../../components/ui/index.js';
+import { useServices } from '../../../contexts/ClientContext.js';
+import { PatientSourceProvider } from '../../../contexts/PatientSourceContext.js';
+import { useCatalogState } from '../../../hooks/useCatalogState.js';
+import { createMirrorSource } from '../../../stores/createMirrorSource.js';
+import { PatientDataPlaceholder } from './PatientDataPlaceholder.js';
+import { usePatientLinks } from '../PatientLinksContext.js';
 
 /**
  * Renders the screen `children(link)` on a patient's live records. When the link leaves the

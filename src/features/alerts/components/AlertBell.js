@@ -1,6 +1,6 @@
 import { isAlertOpen } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
-import { IconButton } from '../../components/ui/index.js';
+import { IconButton } from '../../../components/ui/index.js';
 
 /** Home's header button, with the number of open alerts. */
 export function AlertBell({ alerts }) {

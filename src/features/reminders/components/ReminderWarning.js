@@ -1,8 +1,8 @@
-import { Banner } from '../../components/ui/index.js';
-import { useClient, useServices } from '../../contexts/ClientContext.js';
-import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
-import { useReminderStatus } from './useReminderStatus.js';
+import { Banner } from '../../../components/ui/index.js';
+import { useClient, useServices } from '../../../contexts/ClientContext.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { usePreferences } from '../../../hooks/usePreferences.js';
+import { useReminderStatus } from '../useReminderStatus.js';
 
 /** Says why reminders may not arrive, and leads to the setting that fixes it. */
 export function ReminderWarning() {

@@ -9,14 +9,14 @@ import {
   SearchField,
   SegmentedControl,
   Text,
-} from '../../components/ui/index.js';
-import { useServices } from '../../contexts/ClientContext.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { usePatient } from '../../hooks/usePatient.js';
-import { capitalize } from '../../utils/capitalize.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
-import { getSuggestedTerms, searchTerms } from './symptomTerms.js';
-import { useSymptomLogging } from './useSymptomLogging.js';
+} from '../../../components/ui/index.js';
+import { useServices } from '../../../contexts/ClientContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { capitalize } from '../../../utils/capitalize.js';
+import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
+import { getSuggestedTerms, searchTerms } from '../symptomTerms.js';
+import { useSymptomLogging } from '../useSymptomLogging.js';
 
 const START_OPTIONS = [
   { value: 0, label: 'Now' },

@@ -1,8 +1,8 @@
-import { Icon, Row, Text, TONE_ICONS } from '../../components/ui/index.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { usePatient } from '../../hooks/usePatient.js';
-import { getProfileFlags } from '../../utils/describeProfile.js';
-import { keepUnitsAttached } from '../../utils/keepUnitsAttached.js';
+import { Icon, Row, Text, TONE_ICONS } from '../../../components/ui/index.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { getProfileFlags } from '../../../utils/describeProfile.js';
+import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 
 /** The mirrored patient's allergies and conditions that restrict what can be prescribed. */
 export function ProfileFlags({ numberOfLines }) {

@@ -1,10 +1,10 @@
 import { useRouter } from 'expo-router';
 import { useEffect } from 'react';
-import { useClient, useServices } from '../../contexts/ClientContext.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
-import { useSession } from '../../hooks/useSession.js';
-import { showToast } from '../../utils/toast.js';
-import { registerPushToken } from './alerts.api.js';
+import { useClient, useServices } from '../../../contexts/ClientContext.js';
+import { usePreferences } from '../../../hooks/usePreferences.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { showToast } from '../../../utils/toast.js';
+import { registerPushToken } from '../alerts.api.js';
 
 /** Returns the screen that a push opens, or null for a push to another account on this phone. */
 function getPushHref({ alertId, planId, patientId }, { uid, role }) {

@@ -6,8 +6,8 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
-import { ThemeProvider, useTheme } from '../../contexts/ThemeContext.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
+import { ThemeProvider, useTheme } from '../../../contexts/ThemeContext.js';
+import { usePreferences } from '../../../hooks/usePreferences.js';
 
 /** Applies the chosen theme to the app, the navigators, the window and the status bar. */
 export function AppTheme({ children }) {

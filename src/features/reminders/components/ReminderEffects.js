@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
-import { useServices } from '../../contexts/ClientContext.js';
-import { useCatalogState } from '../../hooks/useCatalogState.js';
-import { usePatient } from '../../hooks/usePatient.js';
-import { useSession } from '../../hooks/useSession.js';
-import { useInAppReminders } from './useInAppReminders.js';
-import { useReminderResponses } from './useReminderResponses.js';
-import { usePermissionRequest, useReminderSchedule } from './useReminderSchedule.js';
-import { useReminderStatus } from './useReminderStatus.js';
+import { useServices } from '../../../contexts/ClientContext.js';
+import { useCatalogState } from '../../../hooks/useCatalogState.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { useSession } from '../../../hooks/useSession.js';
+import { useInAppReminders } from '../useInAppReminders.js';
+import { useReminderResponses } from '../useReminderResponses.js';
+import { usePermissionRequest, useReminderSchedule } from '../useReminderSchedule.js';
+import { useReminderStatus } from '../useReminderStatus.js';
 
 /** Keeps a patient's reminders scheduled, and removes every notification once signed out. */
 export function ReminderEffects() {

@@ -1,8 +1,8 @@
 import { useRouter } from 'expo-router';
-import { ListGroup, ListRow } from '../../components/ui/index.js';
-import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { ICONS_BY_RULE } from './ruleIcons.js';
-import { useRecommendations } from './useRecommendations.js';
+import { ListGroup, ListRow } from '../../../components/ui/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { ICONS_BY_RULE } from '../ruleIcons.js';
+import { useRecommendations } from '../useRecommendations.js';
 
 function TopRecommendationRow() {
   const router = useRouter();

@@ -1,14 +1,14 @@
 import { formatDate, getDrugName, getLocalDate } from '@dosewave/domain';
 import { useState } from 'react';
-import { BottomSheet, DetailList, IconButton } from '../../components/ui/index.js';
-import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { useCatalog } from '../../hooks/useCatalog.js';
-import { usePatient } from '../../hooks/usePatient.js';
-import { useTimeFormat } from '../../hooks/useTimeFormat.js';
-import { ExportAction } from './components/ExportAction.js';
-import { OfflineNote, PrivacyNote } from './components/ExportNotes.js';
-import { useExport } from './useExport.js';
-import { useHistoryFile } from './useExportFiles.js';
+import { BottomSheet, DetailList, IconButton } from '../../../components/ui/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
+import { usePatient } from '../../../hooks/usePatient.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { ExportAction } from './ExportAction.js';
+import { OfflineNote, PrivacyNote } from './ExportNotes.js';
+import { useExport } from '../useExport.js';
+import { useHistoryFile } from '../useExportFiles.js';
 
 /**
  * Exports the patient's own history for `selection`, which is `{ drugId, startAt, endAt }`. The

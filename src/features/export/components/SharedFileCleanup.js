@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
-import { useServices } from '../../contexts/ClientContext.js';
-import { useSession } from '../../hooks/useSession.js';
+import { useServices } from '../../../contexts/ClientContext.js';
+import { useSession } from '../../../hooks/useSession.js';
 
 /** Deletes shared files once the user is signed out, which a deleted account also is. */
 export function SharedFileCleanup() {

@@ -1,10 +1,10 @@
 import { isAlertOpen } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
-import { ListGroup, ListRow } from '../../components/ui/index.js';
-import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { AlertRow } from './components/AlertRow.js';
-import { AlertSheet } from './components/AlertSheet.js';
+import { ListGroup, ListRow } from '../../../components/ui/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { AlertRow } from './AlertRow.js';
+import { AlertSheet } from './AlertSheet.js';
 
 const MAX_ROW_COUNT = 3;
 
