@@ -17,6 +17,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/support/screenActions.js';
+import * as drugColorIndexes from '../../../styles/drugColorIndexes.js';
 
 // The clock reads 1 February 2027, 12:00 in Paris.
 const intake = buildIntake({ at: getParisAt('02-01 08:00') });
@@ -120,6 +121,17 @@ describe('the list', () => {
     await pressButton('Try again');
 
     expect(getRowTitles()).toEqual(['Drug A 600 mg']);
+  });
+
+  it('assigns no colours again when it opens for a patient with a custom drug', async () => {
+    const customDrug = { id: `${USER_ID}_custom`, userId: USER_ID, name: 'Tea', form: 'other' };
+    await renderHistory({ intakes: [intake], customDrugs: [customDrug] }, { url: '/home' });
+    const assignColorIndexes = jest.spyOn(drugColorIndexes, 'assignColorIndexes');
+
+    await pressButton('History');
+
+    expect(screen.getByText('Taken at 08:00')).toBeOnTheScreen();
+    expect(assignColorIndexes).not.toHaveBeenCalled();
   });
 
   it('deletes a symptom', async () => {
