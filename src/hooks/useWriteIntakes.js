@@ -1,6 +1,5 @@
 import { useClient } from '../contexts/ClientContext.js';
-import { STORAGE_ERROR_MESSAGE } from '../utils/storageError.js';
-import { showToast } from '../utils/toast.js';
+import { showStorageError } from '../utils/storageError.js';
 
 /** Returns the writes that restore what `writes` replace, or null if the phone does not hold it. */
 function getUndoWrites(writes, intakes) {
@@ -25,7 +24,7 @@ export function useWriteIntakes() {
       await client.enqueueWrite(writes.map((write) => ({ ...write, collection: 'intakes' })));
       return true;
     } catch {
-      showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
+      showStorageError();
       return false;
     }
   }

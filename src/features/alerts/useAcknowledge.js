@@ -1,6 +1,6 @@
 import { useClient } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showStorageError } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 import { setAlertsAcknowledged } from './alerts.api.js';
 
@@ -9,9 +9,7 @@ export function useAcknowledge({ alerts, onDone }) {
   const client = useClient();
 
   function undoAcknowledgement() {
-    setAlertsAcknowledged(client, { alerts, acknowledged: false }).catch(() =>
-      showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE }),
-    );
+    setAlertsAcknowledged(client, { alerts, acknowledged: false }).catch(showStorageError);
   }
 
   return useAsyncAction(async () => {

@@ -1,5 +1,5 @@
 import { loadAllRecords } from '../../sync/loadRecords.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showStorageError } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 
 export const PAGE_SIZE = 50;
@@ -36,7 +36,7 @@ export async function deleteRecord(client, { collection, record, name }) {
       ]);
       return true;
     } catch {
-      showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
+      showStorageError();
       return false;
     }
   }

@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showStorageError } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 import { deleteInventory, saveInventory } from './inventory.api.js';
 import { createSupplyFormSchema } from './supplyForm.js';
@@ -33,9 +33,7 @@ export function useSupplyForm({ drug, supply, onDone }) {
   }
 
   function restoreInventory() {
-    saveInventory(client, inventory).catch(() =>
-      showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE }),
-    );
+    saveInventory(client, inventory).catch(showStorageError);
   }
 
   function confirmChange(message) {

@@ -1,11 +1,7 @@
 import { useClient, useServices } from '../../contexts/ClientContext.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showStorageError } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 import { dismissRecommendation, restoreRecommendations } from './recommendations.api.js';
-
-function showStorageError() {
-  showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE });
-}
 
 /** Returns `dismiss(recommendation)`, which offers undo, and `restore(recommendations)`. */
 export function useDismissal() {

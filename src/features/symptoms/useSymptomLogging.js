@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { playSuccessHaptic, playWarningHaptic } from '../../utils/haptics.js';
-import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
+import { showStorageError } from '../../utils/storageError.js';
 import { showToast } from '../../utils/toast.js';
 import { deleteSymptom, logSymptom } from './symptoms.api.js';
 
@@ -17,10 +17,7 @@ export function useSymptomLogging({ elapsedH, onClose }) {
   const [urgentSymptom, setUrgentSymptom] = useState(null);
 
   function confirmSymptom(symptom) {
-    const undoLog = () =>
-      deleteSymptom(client, symptom).catch(() =>
-        showToast({ tone: 'danger', message: STORAGE_ERROR_MESSAGE }),
-      );
+    const undoLog = () => deleteSymptom(client, symptom).catch(showStorageError);
     onClose();
     showToast({ message: `${symptom.term} logged`, action: { label: 'Undo', onPress: undoLog } });
   }
