@@ -7,12 +7,15 @@ import { usePatient } from './usePatient.js';
 
 function createTimeFormat({ timeZone, uses24HourClock, todayDate }) {
   const formatClockTime = (at) => formatTime(at, { timeZone, uses24HourClock });
+  const formatDay = (date) => capitalize(formatRelativeDate(date, todayDate));
   return {
     timeZone,
     uses24HourClock,
     formatTime: formatClockTime,
     /** 'Today', 'Yesterday' or 'Mon 11 Jan'. */
-    formatDay: (date) => capitalize(formatRelativeDate(date, todayDate)),
+    formatDay,
+    /** 'Today at 14:00' or 'Mon 11 Jan at 08:00'. */
+    formatDayAtTime: (at) => `${formatDay(getLocalDate(at, timeZone))} at ${formatClockTime(at)}`,
     /** '14:00' for today; otherwise 'tomorrow 08:00' or 'Mon 11 Jan 08:00'. */
     formatDayTime(at) {
       const date = getLocalDate(at, timeZone);

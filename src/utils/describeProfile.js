@@ -1,12 +1,12 @@
 import {
   formatAge,
-  formatDate,
   formatHeight,
   formatNumber,
   formatTimeZone,
   formatWeight,
 } from '@dosewave/domain';
 import { capitalize } from './capitalize.js';
+import { formatLongDate } from './dateFormats.js';
 
 /** Below this clearance, labels commonly ask for a lower dose (moderate renal impairment). */
 const REDUCED_CLEARANCE_ML_MIN = 60;
@@ -47,7 +47,7 @@ export function getProfileDetails(profile, { catalog, unitSystem }) {
   const { sex, crClMlMin } = profile;
   return [
     { label: 'Sex', value: capitalize(sex) },
-    { label: 'Date of birth', value: formatDate(profile.birthDate, 'D MMMM YYYY') },
+    { label: 'Date of birth', value: formatLongDate(profile.birthDate) },
     { label: 'Weight', value: formatWeight(profile.weightKg, unitSystem) },
     { label: 'Height', value: formatHeight(profile.heightCm, unitSystem) },
     {

@@ -1,8 +1,9 @@
-import { formatDate, formatTimeOfDay, getLocalDate, getLocalTime } from '@dosewave/domain';
+import { formatTimeOfDay, getLocalDate, getLocalTime } from '@dosewave/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useServices } from '../../contexts/ClientContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { formatShortDate } from '../../utils/dateFormats.js';
 import { BottomSheet } from './BottomSheet.js';
 import { Button } from './Button.js';
 import { Field, FieldButton } from './Field.js';
@@ -18,7 +19,7 @@ export function DateField({ value, ...fieldProps }) {
       mode="date"
       icon="calendar-outline"
       value={value}
-      text={value ? formatDate(value, 'D MMM YYYY') : undefined}
+      text={value ? formatShortDate(value) : undefined}
       initialValue={getLocalDate(clock.getNow(), clock.getTimeZone())}
       {...fieldProps}
     />

@@ -1,12 +1,12 @@
-import { formatDate } from '@dosewave/domain';
 import { useExpiryStatus } from '../../hooks/useExpiryStatus.js';
+import { formatLongDate } from '../../utils/dateFormats.js';
 import { Banner } from '../ui/index.js';
 
 /** Warns before the device expires, and says that verdicts are off once it has. */
 export function ExpiryBanner() {
   const expiry = useExpiryStatus();
   if (expiry === null || expiry.status === 'valid') return null;
-  const date = formatDate(expiry.expiryDate, 'D MMMM YYYY');
+  const date = formatLongDate(expiry.expiryDate);
 
   if (expiry.status === 'expiring') {
     return (

@@ -1,4 +1,3 @@
-import { formatDate } from '@dosewave/domain';
 import { useState } from 'react';
 import { Banner, Button, ListGroup, ListRow, Screen, Text } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
@@ -6,6 +5,7 @@ import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useExpiryStatus } from '../../hooks/useExpiryStatus.js';
 import { usePreferences } from '../../hooks/usePreferences.js';
 import { useSession } from '../../hooks/useSession.js';
+import { formatLongDate } from '../../utils/dateFormats.js';
 import { SignInForm } from './components/SignInForm.js';
 import { WelcomeHero } from './components/WelcomeHero.js';
 
@@ -73,7 +73,7 @@ function ExpiryStatus() {
   return (
     <Text variant="caption" align="center">
       {expiry
-        ? `Medicine information valid until ${formatDate(expiry.expiryDate, 'D MMMM YYYY')}`
+        ? `Medicine information valid until ${formatLongDate(expiry.expiryDate)}`
         : 'The expiry date shows once Dosewave is online.'}
     </Text>
   );

@@ -1,12 +1,11 @@
-import { formatDate, getLocalDate } from '@dosewave/domain';
+import { formatDate } from '@dosewave/domain';
 import { Screen } from '../../components/ui/index.js';
-import { useNow } from '../../hooks/useNow.js';
-import { useTimeFormat } from '../../hooks/useTimeFormat.js';
+import { useTodayDate } from '../../hooks/useTodayDate.js';
 import { AlertBell, useAlerts } from '../alerts/index.js';
 import { HomeContent } from './HomeView.js';
 
 export function HomeScreen() {
-  const todayDate = getLocalDate(useNow(), useTimeFormat().timeZone);
+  const todayDate = useTodayDate();
   const alerts = useAlerts();
   return (
     <Screen

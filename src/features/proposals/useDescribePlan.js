@@ -1,7 +1,7 @@
-import { formatDrugDose, formatSchedule, formatTimeZone, getLocalDate } from '@dosewave/domain';
+import { formatDrugDose, formatSchedule, formatTimeZone } from '@dosewave/domain';
 import { useCatalog } from '../../hooks/useCatalog.js';
-import { useNow } from '../../hooks/useNow.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
+import { useTodayDate } from '../../hooks/useTodayDate.js';
 import { capitalize } from '../../utils/capitalize.js';
 import { formatPlanDates } from '../plans/index.js';
 
@@ -14,7 +14,7 @@ const PROPOSAL_VERBS = { new: 'Start', change: 'Change to', stop: 'Stop' };
 export function useDescribePlan() {
   const catalog = useCatalog();
   const { timeZone, uses24HourClock } = useTimeFormat();
-  const todayDate = getLocalDate(useNow(), timeZone);
+  const todayDate = useTodayDate();
 
   return (plan) => {
     const drug = catalog.getDrug(plan.drugId);

@@ -1,10 +1,10 @@
-import { formatDate } from '@dosewave/domain';
 import Constants from 'expo-constants';
 
 import { Badge, ListGroup, ListRow, Screen } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { useCatalogState } from '../../hooks/useCatalogState.js';
 import { useExpiryStatus } from '../../hooks/useExpiryStatus.js';
+import { formatLongDate } from '../../utils/dateFormats.js';
 import { TopicCard } from './components/TopicCard.js';
 
 const EXPIRY_BADGES = {
@@ -12,8 +12,6 @@ const EXPIRY_BADGES = {
   expiring: { tone: 'caution', icon: 'warning', label: 'Soon' },
   expired: { tone: 'danger', icon: 'alert-circle', label: 'Expired' },
 };
-
-const formatLongDate = (date) => formatDate(date, 'D MMMM YYYY');
 
 export function DeviceScreen() {
   const deviceInfo = useCatalogState((state) => state.deviceInfo);

@@ -1,4 +1,3 @@
-import { formatDate } from '@dosewave/domain';
 import Constants from 'expo-constants';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
@@ -6,6 +5,7 @@ import { useState } from 'react';
 import { ListGroup, ListRow, Screen } from '../../components/ui/index.js';
 import { useExpiryStatus } from '../../hooks/useExpiryStatus.js';
 import { useSession } from '../../hooks/useSession.js';
+import { formatShortDate } from '../../utils/dateFormats.js';
 import { DisplaySettings } from './components/DisplaySettings.js';
 import { NameSheet } from './components/NameSheet.js';
 import { ReminderSettings } from './components/ReminderSettings.js';
@@ -33,7 +33,7 @@ function AboutGroup() {
   const router = useRouter();
   const sync = getSyncSummary(useSession((session) => session));
   const { status, expiryDate } = useExpiryStatus();
-  const expiryText = `${status === 'expired' ? 'expired' : 'expires'} ${formatDate(expiryDate, 'D MMM YYYY')}`;
+  const expiryText = `${status === 'expired' ? 'expired' : 'expires'} ${formatShortDate(expiryDate)}`;
 
   return (
     <ListGroup title="Dosewave">

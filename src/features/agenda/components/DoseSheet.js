@@ -1,4 +1,4 @@
-import { getLocalDate, isAnswered } from '@dosewave/domain';
+import { isAnswered } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { Banner, BottomSheet, Button } from '../../../components/ui/index.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
@@ -43,7 +43,7 @@ function RecordedAnswer({ dose, onAnswer }) {
 /** The details and actions of the doses that `controls` (see `useDoseControls`) has opened. */
 export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
   const router = useRouter();
-  const { timeZone, formatDay, formatTime } = useTimeFormat();
+  const { formatDayAtTime } = useTimeFormat();
   if (selectedDoses.length === 0) return null;
 
   const [{ at, seriesId }] = selectedDoses;
@@ -56,10 +56,7 @@ export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
   }
 
   return (
-    <BottomSheet
-      title={`${formatDay(getLocalDate(at, timeZone))} at ${formatTime(at)}`}
-      onClose={closeDoses}
-    >
+    <BottomSheet title={formatDayAtTime(at)} onClose={closeDoses}>
       {openDoses.map(({ id, name, drug, plan }) => (
         <DoseSummary key={id} name={name} drug={drug} plan={plan} />
       ))}

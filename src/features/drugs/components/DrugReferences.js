@@ -1,4 +1,3 @@
-import { formatDate } from '@dosewave/domain';
 import { useState } from 'react';
 import {
   Banner,
@@ -10,6 +9,7 @@ import {
 } from '../../../components/ui/index.js';
 import { SourceLinks } from '../../../components/verdict/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
+import { formatLongDate } from '../../../utils/dateFormats.js';
 import { openLink } from '../../../utils/openLink.js';
 import { Fact, SideEffects } from './DrugFacts.js';
 
@@ -56,9 +56,7 @@ export function DrugReferences({ drug, ingredients }) {
             icon="document-text"
             title="Full label"
             subtitle={
-              label.version === 0
-                ? 'DailyMed'
-                : `DailyMed · revised ${formatDate(label.date, 'D MMMM YYYY')}`
+              label.version === 0 ? 'DailyMed' : `DailyMed · revised ${formatLongDate(label.date)}`
             }
             trailing={<Icon name="open-outline" />}
             hasChevron={false}

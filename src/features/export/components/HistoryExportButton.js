@@ -1,10 +1,11 @@
-import { formatDate, getDrugName, getLocalDate } from '@dosewave/domain';
+import { getDrugName, getLocalDate } from '@dosewave/domain';
 import { useState } from 'react';
 import { BottomSheet, DetailList, IconButton } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { formatLongDate } from '../../../utils/dateFormats.js';
 import { ExportAction } from './ExportAction.js';
 import { OfflineNote, PrivacyNote } from './ExportNotes.js';
 import { useExport } from '../useExport.js';
@@ -39,7 +40,7 @@ function HistoryExportSheet({ selection, onClose }) {
   const { timeZone } = useTimeFormat();
   const exporter = useExport();
   const file = useHistoryFile(selection);
-  const formatDay = (at) => formatDate(getLocalDate(at, timeZone), 'D MMMM YYYY');
+  const formatDay = (at) => formatLongDate(getLocalDate(at, timeZone));
   const details = [
     { label: 'Entries', value: drugId ? getDrugName(catalog, drugId) : 'All doses and symptoms' },
     { label: 'From', value: Number.isFinite(startAt) ? formatDay(startAt) : 'The first entry' },

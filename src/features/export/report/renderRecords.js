@@ -6,6 +6,7 @@ import {
   getLocalDate,
 } from '@dosewave/domain';
 import { SEVERITY_LABELS } from '../../../components/ui/index.js';
+import { formatShortDate } from '../../../utils/dateFormats.js';
 import { formatProduct } from '../../drugs/index.js';
 import { html } from './html.js';
 import { renderTable, renderTitledCell } from './renderTable.js';
@@ -21,8 +22,6 @@ const ALERT_COLUMNS = [
   { title: 'Alert', widthPercent: 72 },
   { title: 'Last', widthPercent: 18 },
 ];
-
-const formatShortDate = (date) => formatDate(date, 'D MMM YYYY');
 
 /** An edited plan's dose and schedule hold from the edit, not from the start of its series. */
 function describePlanStart(plan) {

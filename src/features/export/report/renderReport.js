@@ -1,6 +1,5 @@
 import {
   formatCount,
-  formatDate,
   formatNumber,
   formatPercent,
   formatPeriod,
@@ -9,6 +8,7 @@ import {
 } from '@dosewave/domain';
 import { MEDICAL_NOTICE } from '../../../components/ui/index.js';
 import { formatSource } from '../../../components/verdict/index.js';
+import { formatLongDate } from '../../../utils/dateFormats.js';
 import { getProfileDetails } from '../../../utils/describeProfile.js';
 import { html } from './html.js';
 import { renderAdherence, renderSymptoms, renderUnscheduledUses } from './renderInsights.js';
@@ -32,7 +32,6 @@ const MARK = html`
   </svg>
 `;
 
-const formatLongDate = (date) => formatDate(date, 'D MMMM YYYY');
 const formatShare = (count, total) => (total === 0 ? '–' : formatPercent(count / total));
 
 function renderHeader(report) {

@@ -1,9 +1,8 @@
-import { addDays, formatDate, getLocalDate } from '@dosewave/domain';
+import { addDays, formatDate } from '@dosewave/domain';
 import { useState } from 'react';
 
 import { BottomSheet, Button, Chip, DateField, Row } from '../../../components/ui/index.js';
-import { useNow } from '../../../hooks/useNow.js';
-import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { useTodayDate } from '../../../hooks/useTodayDate.js';
 
 const PRESET_DAY_COUNTS = [7, 30];
 
@@ -21,7 +20,7 @@ function formatRange({ startDate, endDate, todayDate }) {
 }
 
 export function DateFilter({ startDate, endDate, onChange }) {
-  const todayDate = getLocalDate(useNow(), useTimeFormat().timeZone);
+  const todayDate = useTodayDate();
   const [isOpen, setIsOpen] = useState(false);
   const isSelected = Boolean(startDate || endDate);
   const label = formatRange({ startDate, endDate, todayDate });

@@ -1,11 +1,4 @@
-import {
-  formatDate,
-  formatList,
-  getCurves,
-  getDayRange,
-  getDrugName,
-  getLocalDate,
-} from '@dosewave/domain';
+import { formatList, getCurves, getDayRange, getDrugName, getLocalDate } from '@dosewave/domain';
 import { useMemo } from 'react';
 
 import { LevelsCard } from '../../../components/chart/index.js';
@@ -21,6 +14,7 @@ import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { formatLongDate } from '../../../utils/dateFormats.js';
 import { useDayRecords } from '../useDayRecords.js';
 import { DaySymptoms } from './DaySymptoms.js';
 
@@ -97,7 +91,7 @@ function DayPlaceholder({ hasFailed, onRetry }) {
 function MissingDosesBanner({ onRetry }) {
   const { timeZone } = useTimeFormat();
   const historyStartAt = usePatient((patient) => patient.historyStartAt);
-  const date = formatDate(getLocalDate(historyStartAt, timeZone), 'D MMMM YYYY');
+  const date = formatLongDate(getLocalDate(historyStartAt, timeZone));
   return (
     <Banner
       icon="cloud-offline"

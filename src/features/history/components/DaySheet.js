@@ -1,4 +1,4 @@
-import { addDays, getLocalDate } from '@dosewave/domain';
+import { addDays } from '@dosewave/domain';
 
 import {
   BottomSheet,
@@ -10,15 +10,15 @@ import {
 } from '../../../components/ui/index.js';
 import { ExpiryBanner } from '../../../components/verdict/index.js';
 import { RecordsPlaceholder } from '../../../components/patient/RecordsPlaceholder.js';
-import { useNow } from '../../../hooks/useNow.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { useTodayDate } from '../../../hooks/useTodayDate.js';
 import { DayCurves } from './DayCurves.js';
 
 /** The curves and symptoms of `date`, with controls that move to any other past day. */
 export function DaySheet({ date, onChangeDate, onClose }) {
-  const { timeZone, formatDay } = useTimeFormat();
-  const todayDate = getLocalDate(useNow(), timeZone);
+  const { formatDay } = useTimeFormat();
+  const todayDate = useTodayDate();
 
   const dateControls = (
     <Row gap="sm">

@@ -1,4 +1,4 @@
-import { formatDate, getLocalDate } from '@dosewave/domain';
+import { getLocalDate } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 
 import { RecordsPlaceholder } from '../../../components/patient/RecordsPlaceholder.js';
@@ -6,6 +6,7 @@ import { Banner, EmptyState, GroupedList, SkeletonList } from '../../../componen
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { formatLongDate } from '../../../utils/dateFormats.js';
 import { useHistorySections } from '../useHistorySections.js';
 import { DayHeader } from './DayHeader.js';
 import { IntakeRow } from './IntakeRow.js';
@@ -46,7 +47,7 @@ function NextPageStatus({ history: { hasMore, error, loadedStartAt, retry } }) {
   if (!hasMore) return null;
   if (!error) return <SkeletonList label="Loading older entries" />;
 
-  const date = formatDate(getLocalDate(loadedStartAt - 1, timeZone), 'D MMMM YYYY');
+  const date = formatLongDate(getLocalDate(loadedStartAt - 1, timeZone));
   return (
     <Banner
       icon="cloud-offline"

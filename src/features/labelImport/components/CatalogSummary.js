@@ -2,6 +2,7 @@ import { formatDate, formatNumber } from '@dosewave/domain';
 import { Banner, Row, StatTile } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useExpiryStatus } from '../../../hooks/useExpiryStatus.js';
+import { formatShortDate } from '../../../utils/dateFormats.js';
 
 const EXPIRY_BANNERS = {
   expiring: {
@@ -37,7 +38,7 @@ export function CatalogSummary() {
           icon="calendar"
           color={banner?.tone}
           label="Updated"
-          value={formatDate(deviceInfo.lastContentUpdate, 'D MMM YYYY')}
+          value={formatShortDate(deviceInfo.lastContentUpdate)}
           caption={`${status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(expiryDate, 'MMM YYYY')}`}
         />
       </Row>

@@ -1,5 +1,6 @@
-import { formatDate, getLabelName } from '@dosewave/domain';
+import { getLabelName } from '@dosewave/domain';
 import { Icon, ListRow } from '../../../components/ui/index.js';
+import { formatShortDate } from '../../../utils/dateFormats.js';
 import { openLink } from '../../../utils/openLink.js';
 
 /** A label's source, which opens on DailyMed. */
@@ -10,7 +11,7 @@ export function LabelRow({ source }) {
     <ListRow
       role="link"
       title={getLabelName(source)}
-      subtitle={`${versionText} · ${formatDate(date, 'D MMM YYYY')}`}
+      subtitle={`${versionText} · ${formatShortDate(date)}`}
       trailing={<Icon name="open-outline" />}
       hasChevron={false}
       onPress={() => openLink(url)}

@@ -1,4 +1,4 @@
-import { formatDose, formatDrugDose, formatSchedule, getLocalDate } from '@dosewave/domain';
+import { formatDose, formatDrugDose, formatSchedule } from '@dosewave/domain';
 import { Banner, Column, ConfirmSheet, FieldError, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
@@ -9,7 +9,7 @@ import { formatPlanDates } from '../formatPlanDates.js';
 /** Shows what will be saved, its next dose and its verdict. `save` is a `useAsyncAction`. */
 export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
   const drug = useCatalog().getDrug(steps[0].drugId);
-  const { timeZone, uses24HourClock, formatDay, formatTime } = useTimeFormat();
+  const { uses24HourClock, formatDayAtTime } = useTimeFormat();
   const { verdict, findings, nextDose } = preview;
   const isDanger = verdict === 'danger';
 
@@ -38,7 +38,7 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
           tone="neutral"
           icon="time-outline"
           title="Next dose"
-          message={`${formatDay(getLocalDate(nextDose.at, timeZone))} at ${formatTime(nextDose.at)}, ${formatDose({ ...nextDose, drug })}`}
+          message={`${formatDayAtTime(nextDose.at)}, ${formatDose({ ...nextDose, drug })}`}
         />
       )}
       {preview.isShortenedCourse && (

@@ -1,4 +1,4 @@
-import { findCurrentPlan, formatDose, getLocalDate } from '@dosewave/domain';
+import { findCurrentPlan, formatDose } from '@dosewave/domain';
 import { useMemo } from 'react';
 import { Avatar, Badge, Banner, ListGroup, ListRow, Screen } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
@@ -68,12 +68,12 @@ export function OpenProposal({ proposal }) {
 
 function NextDoseBanner({ dose }) {
   const drug = useCatalog().getDrug(dose.drugId);
-  const { timeZone, formatDay, formatTime } = useTimeFormat();
+  const { formatDayAtTime } = useTimeFormat();
   return (
     <Banner
       icon="time-outline"
       title="Next dose if you accept"
-      message={`${formatDay(getLocalDate(dose.at, timeZone))} at ${formatTime(dose.at)}, ${formatDose({ ...dose, drug })}`}
+      message={`${formatDayAtTime(dose.at)}, ${formatDose({ ...dose, drug })}`}
     />
   );
 }
