@@ -11,13 +11,21 @@ import { formatLongDate } from './dateFormats.js';
 /** Below this clearance, labels commonly ask for a lower dose (moderate renal impairment). */
 const REDUCED_CLEARANCE_ML_MIN = 60;
 
-const formatYesNo = (value) => (value ? 'Yes' : 'No');
+export const UNIT_SYSTEM_OPTIONS = [
+  { value: 'metric', label: 'kg, cm' },
+  { value: 'imperial', label: 'lb, ft' },
+];
+
+export const formatYesNo = (value) => (value ? 'Yes' : 'No');
 const formatClearance = (crClMlMin) => `${formatNumber(crClMlMin, { maxDecimalCount: 1 })} mL/min`;
 
+/** An allergy's id is that of an ingredient or of a class. */
+export function getAllergenName(catalog, id) {
+  return (catalog.getIngredient(id) ?? catalog.getClass(id))?.name ?? id;
+}
+
 function formatAllergies({ allergyIds }, catalog) {
-  return allergyIds
-    .map((id) => (catalog.getIngredient(id) ?? catalog.getClass(id))?.name ?? id)
-    .join(', ');
+  return allergyIds.map((id) => getAllergenName(catalog, id)).join(', ');
 }
 
 /** Returns 'Female · 40 years · 70 kg'. */

@@ -1,19 +1,20 @@
+import { formatCount } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { useSession } from '../../hooks/useSession.js';
 import { Badge, Touchable } from '../ui/index.js';
 
-const formatChangeCount = (count) => (count === 1 ? '1 change' : `${count} changes`);
-
 function getBadge({ failedWriteCount, pendingWriteCount, isOnline }) {
   if (failedWriteCount > 0) {
-    const label = `${formatChangeCount(failedWriteCount)} not saved. Review`;
+    const label = `${formatCount(failedWriteCount, 'change')} not saved. Review`;
     return { tone: 'danger', icon: 'alert-circle', label };
   }
   if (isOnline) return null;
   const label =
-    pendingWriteCount > 0 ? `Offline · ${formatChangeCount(pendingWriteCount)} to sync` : 'Offline';
+    pendingWriteCount > 0
+      ? `Offline · ${formatCount(pendingWriteCount, 'change')} to sync`
+      : 'Offline';
   return { tone: 'info', icon: 'cloud-offline', label };
 }
 

@@ -1,3 +1,8 @@
 export { getAuthErrorMessage } from './authErrors.js';
-export { MIN_PASSWORD_LENGTH, newPasswordSchema } from './authSchemas.js';
+export {
+  createLinkSchema,
+  MIN_PASSWORD_LENGTH,
+  newPasswordSchema,
+  passwordSchema,
+} from './authSchemas.js';
 export { VerifyEmailCard } from './components/VerifyEmailCard.js';

@@ -38,6 +38,12 @@ export function createDraft(
   };
 }
 
+/** Returns `plans` as they would be once `documents` are written. */
+export function applyPlanDocuments(plans, documents) {
+  const writtenIds = new Set(documents.map(({ id }) => id));
+  return [...plans.filter(({ id }) => !writtenIds.has(id)), ...documents];
+}
+
 /** True for a new course that starts today after one of its times, and so is a dose short. */
 function isShortenedCourse(plan) {
   const { previousPlanId, startDate, endDate, validFrom, timeZone } = plan;
@@ -59,8 +65,7 @@ export function previewDraft(options, records) {
     { ...options, createId: () => `preview${idCount++}` },
     records,
   );
-  const keptPlans = records.plans.filter(({ id }) => documents.every((plan) => plan.id !== id));
-  const plans = [...keptPlans, ...documents];
+  const plans = applyPlanDocuments(records.plans, documents);
 
   const [simulation] = versions
     .map((plan) => simulatePlan({ ...records, plans, plan, now }))

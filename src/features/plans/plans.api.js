@@ -3,7 +3,8 @@ import { createDraft } from './planDraft.js';
 
 const getPatient = (client) => client.patientSource.store.getState();
 
-function writePlans(client, plans) {
+/** Queues plan documents that commit together. */
+export function writePlans(client, plans) {
   return client.enqueueWrite(
     plans.map((data) => ({ type: 'set', collection: 'plans', id: data.id, data })),
   );

@@ -12,9 +12,3 @@ export function restoreRecommendations(client, recommendations) {
     recommendations.map(({ id }) => ({ type: 'delete', collection: COLLECTION, id })),
   );
 }
-
-export function savePlanVersions(client, plans) {
-  return client.enqueueWrite(
-    plans.map((plan) => ({ type: 'set', collection: 'plans', id: plan.id, data: plan })),
-  );
-}

@@ -6,7 +6,7 @@ import { useNow } from '../../hooks/useNow.js';
 import { usePatientRecords } from '../../hooks/usePatientRecords.js';
 import { playSuccessHaptic } from '../../utils/haptics.js';
 import { showToast } from '../../utils/toast.js';
-import { savePlanVersions } from './recommendations.api.js';
+import { writePlans } from '../plans/index.js';
 
 /** Returns the `preview` of changed plan times, and the async action `saving` that applies them. */
 export function useScheduleChange({ changes, onSaved }) {
@@ -20,8 +20,8 @@ export function useScheduleChange({ changes, onSaved }) {
     [records, changes, now],
   );
   const saving = useAsyncAction(async () => {
-    const createId = () => client.createDocumentId();
-    await savePlanVersions(
+    const createId = client.createDocumentId;
+    await writePlans(
       client,
       applyScheduleChanges({ ...records, changes, createId, now: clock.getNow() }),
     );

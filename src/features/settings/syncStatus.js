@@ -1,6 +1,4 @@
-import { formatDrugDose, formatSchedule, getDrugName } from '@dosewave/domain';
-
-export const formatChangeCount = (count) => (count === 1 ? '1 change' : `${count} changes`);
+import { formatCount, formatDrugDose, formatSchedule, getDrugName } from '@dosewave/domain';
 
 /** Returns `{ icon, color, title, message }` for the most urgent fact about a session's sync. */
 export function getSyncSummary({ failedWrites, pendingWriteCount, isOnline }) {
@@ -8,7 +6,7 @@ export function getSyncSummary({ failedWrites, pendingWriteCount, isOnline }) {
     return {
       icon: 'alert-circle',
       color: 'danger',
-      title: `${formatChangeCount(failedWrites.length)} not saved`,
+      title: `${formatCount(failedWrites.length, 'change')} not saved`,
       message: 'Your other phones and your professionals do not see a change that is not saved.',
     };
   }
@@ -16,7 +14,7 @@ export function getSyncSummary({ failedWrites, pendingWriteCount, isOnline }) {
     return {
       icon: 'cloud-upload',
       color: 'info',
-      title: `${formatChangeCount(pendingWriteCount)} to sync`,
+      title: `${formatCount(pendingWriteCount, 'change')} to sync`,
       message: 'Everything is stored on this phone, and is sent as soon as there is a connection.',
     };
   }

@@ -8,7 +8,7 @@ import { useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useSession } from '../../hooks/useSession.js';
 import { showToast } from '../../utils/toast.js';
-import { getAuthErrorMessage } from '../auth/index.js';
+import { createLinkSchema, getAuthErrorMessage, passwordSchema } from '../auth/index.js';
 
 const WRONG_PASSWORD_CODES = ['auth/invalid-credential', 'auth/wrong-password'];
 
@@ -22,8 +22,8 @@ export function useReauthenticationForm({ textSchemas = {}, onConfirmed }) {
   const [usesLink, setUsesLink] = useState(false);
 
   const credentialSchemas = usesLink
-    ? { url: z.string().trim().refine(auth.isSignInLink, 'Paste the whole link from the email.') }
-    : { password: z.string().min(1, 'Enter your password.') };
+    ? { url: createLinkSchema(auth.isSignInLink) }
+    : { password: passwordSchema };
   const fieldNames = ['password', 'url', ...Object.keys(textSchemas)];
   const { control, formState, clearErrors, handleSubmit, setError, setValue } = useForm({
     resolver: zodResolver(z.object({ ...textSchemas, ...credentialSchemas })),

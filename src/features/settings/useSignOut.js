@@ -1,3 +1,4 @@
+import { formatCount } from '@dosewave/domain';
 import { useState } from 'react';
 
 import { useClient, useServices } from '../../contexts/ClientContext.js';
@@ -5,7 +6,6 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useSession } from '../../hooks/useSession.js';
 import { showToast } from '../../utils/toast.js';
 import { signOut } from './settings.api.js';
-import { formatChangeCount } from './syncStatus.js';
 
 /**
  * Returns `requestSignOut`, which signs out at once unless writes are pending. It then asks first,
@@ -32,7 +32,7 @@ export function useSignOut() {
       title: 'Sign out now?',
       message:
         pendingWriteCount > 0
-          ? `This phone has ${formatChangeCount(pendingWriteCount)} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`
+          ? `This phone has ${formatCount(pendingWriteCount, 'change')} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`
           : 'Everything has synced.',
       confirmLabel: pendingWriteCount > 0 ? 'Sign out anyway' : 'Sign out',
       cancelLabel: 'Stay signed in',

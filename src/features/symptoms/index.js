@@ -1,1 +1,2 @@
+export { LogSymptomButton } from './components/LogSymptomButton.js';
 export { SymptomSheet } from './components/SymptomSheet.js';

@@ -1,3 +1,4 @@
+import { getSources } from '@dosewave/domain';
 import { useState } from 'react';
 import {
   Banner,
@@ -13,13 +14,13 @@ import { formatLongDate } from '../../../utils/dateFormats.js';
 import { openLink } from '../../../utils/openLink.js';
 import { Fact, SideEffects } from './DrugFacts.js';
 
-function getSources({ catalog, drug, ingredients }) {
+function getDrugSources({ catalog, drug, ingredients }) {
   const sourceRefs = ingredients.flatMap((ingredient) => [
     ingredient.sourceRef,
     ...Object.values(ingredient.limits.sourceRefs ?? {}),
     ...((drug.covered && catalog.getModel(ingredient.id, drug.release)?.sourceRefs) || []),
   ]);
-  return [...new Set([drug.sourceRef, ...sourceRefs].map(catalog.getSource))].filter(Boolean);
+  return getSources(catalog, [drug.sourceRef, ...sourceRefs]);
 }
 
 /** The warnings, the link to the full label, and the sources behind the drug's figures. */
@@ -29,7 +30,7 @@ export function DrugReferences({ drug, ingredients }) {
   const closeSheet = () => setOpenSheet(null);
   const warnings = ingredients.flatMap((ingredient) => ingredient.warnings);
   const label = catalog.getSource(drug.sourceRef);
-  const sources = getSources({ catalog, drug, ingredients });
+  const sources = getDrugSources({ catalog, drug, ingredients });
 
   return (
     <>

@@ -1,4 +1,5 @@
 import {
+  formatCount,
   formatDrugDose,
   formatRelativeDate,
   formatSchedule,
@@ -24,8 +25,7 @@ export function getLastDate(plan) {
 function describeCurrentPlan([plan, ...laterSteps], { timeZone, todayDate }) {
   return [
     capitalize(formatPlanDates(plan, todayDate)),
-    laterSteps.length > 0 &&
-      `then ${laterSteps.length} more ${laterSteps.length === 1 ? 'step' : 'steps'}`,
+    laterSteps.length > 0 && `then ${formatCount(laterSteps.length, 'more step')}`,
     plan.timesOfDay.length > 0 &&
       plan.timeZone !== timeZone &&
       `${formatTimeZone(plan.timeZone)} time`,

@@ -12,6 +12,7 @@ import {
   Text,
 } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
+import { getAllergenName } from '../../../utils/describeProfile.js';
 import { findAllergens } from '../findAllergens.js';
 
 /** `value` is a list of ingredient and class ids. */
@@ -29,7 +30,7 @@ export function AllergyField({ value: allergyIds, error, onChange }) {
       {allergyIds.length === 0 && <Text color="textMuted">None recorded.</Text>}
       <Row gap="sm" isWrapping>
         {allergyIds.map((id) => {
-          const name = (catalog.getIngredient(id) ?? catalog.getClass(id))?.name ?? id;
+          const name = getAllergenName(catalog, id);
           return (
             <Chip
               key={id}

@@ -9,15 +9,11 @@ import {
   SegmentedControl,
   SelectField,
 } from '../../../components/ui/index.js';
+import { UNIT_SYSTEM_OPTIONS } from '../../../utils/describeProfile.js';
 
 const SEX_OPTIONS = [
   { value: 'female', label: 'Female' },
   { value: 'male', label: 'Male' },
-];
-
-const UNIT_OPTIONS = [
-  { value: 'metric', label: 'kg, cm' },
-  { value: 'imperial', label: 'lb, ft' },
 ];
 
 export function BodyFields({ control, todayDate, onChangeUnitSystem }) {
@@ -44,7 +40,7 @@ export function BodyFields({ control, todayDate, onChangeUnitSystem }) {
       />
       <SegmentedControl
         label="Units"
-        options={UNIT_OPTIONS}
+        options={UNIT_SYSTEM_OPTIONS}
         value={unitSystem}
         onChange={onChangeUnitSystem}
       />

@@ -4,6 +4,7 @@ import { ListGroup, ListRow, SegmentedControl } from '../../../components/ui/ind
 import { useClient } from '../../../contexts/ClientContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { usePreferences } from '../../../hooks/usePreferences.js';
+import { UNIT_SYSTEM_OPTIONS } from '../../../utils/describeProfile.js';
 import { createStyles } from '../SettingsScreen.style.js';
 import { useUpdateSettings } from '../useUpdateSettings.js';
 
@@ -11,11 +12,6 @@ const THEME_OPTIONS = [
   { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
-];
-
-const UNIT_OPTIONS = [
-  { value: 'metric', label: 'kg, cm' },
-  { value: 'imperial', label: 'lb, ft' },
 ];
 
 export function DisplaySettings({ user }) {
@@ -37,7 +33,7 @@ export function DisplaySettings({ user }) {
           icon="scale"
           title="Units"
           subtitle="For weight and height"
-          options={UNIT_OPTIONS}
+          options={UNIT_SYSTEM_OPTIONS}
           value={user.settings.unitSystem}
           onChange={(unitSystem) => updateSettings({ unitSystem })}
         />

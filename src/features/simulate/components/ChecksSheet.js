@@ -12,6 +12,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useUnitSystem } from '../../../hooks/useUnitSystem.js';
 import { capitalize } from '../../../utils/capitalize.js';
+import { formatYesNo } from '../../../utils/describeProfile.js';
 
 function formatProfileValues({ profile, unitSystem, now }) {
   const { weightKg, birthDate, crClMlMin, hepatic, allergyIds } = profile;
@@ -20,8 +21,8 @@ function formatProfileValues({ profile, unitSystem, now }) {
     birthDate: formatAge(birthDate, now),
     crClMlMin: crClMlMin === null ? 'Not entered' : `${formatNumber(crClMlMin)} mL/min`,
     hepatic: hepatic === 'none' ? 'Normal' : `${capitalize(hepatic)} problems`,
-    smoker: profile.smoker ? 'Yes' : 'No',
-    pregnant: profile.pregnant ? 'Yes' : 'No',
+    smoker: formatYesNo(profile.smoker),
+    pregnant: formatYesNo(profile.pregnant),
     allergyIds: allergyIds.length === 0 ? 'None' : `${allergyIds.length} recorded`,
   };
 }
