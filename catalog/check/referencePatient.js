@@ -1,4 +1,4 @@
-import { HOUR_MS, simulateDose, simulatePlan } from '@dosewave/domain';
+import { getLocalTime, HOUR_MS, simulateDose, simulatePlan } from '@dosewave/domain';
 import { REFERENCE_WEIGHT_KG } from '../build/oneCompartment.js';
 
 const START_DATE = '2027-01-04';
@@ -32,7 +32,7 @@ function getSchedule(intervalH) {
   }
   if (24 % intervalH !== 0) return null;
   const timesOfDay = Array.from({ length: 24 / intervalH }, (_, index) =>
-    new Date(index * intervalH * HOUR_MS).toISOString().slice(11, 16),
+    getLocalTime(index * intervalH * HOUR_MS, 'UTC'),
   );
   return { timesOfDay, recurrence: { type: 'daily' } };
 }

@@ -15,6 +15,11 @@ export function getUniqueValues(values) {
   return [...new Set(values)];
 }
 
+/** Returns one record for each `id`: the last one, at the index of the first. */
+export function mergeById(...recordLists) {
+  return [...new Map(recordLists.flat().map((record) => [record.id, record])).values()];
+}
+
 /** Caches the results of a function of one argument. */
 export function memoize(compute) {
   const results = new Map();

@@ -4,7 +4,7 @@ export * from './time/index.js';
 export * from './catalog/index.js';
 export * from './reminders/index.js';
 export * from './care/index.js';
-export { groupBy } from './collections.js';
+export { groupBy, mergeById } from './collections.js';
 export { getEliminationRate } from './curve/eliminationRate.js';
 export * from './curve/index.js';
 export * from './verdict/index.js';

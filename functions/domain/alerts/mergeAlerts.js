@@ -1,3 +1,4 @@
+import { getUniqueValues } from '../collections.js';
 import { isDeviceExpired } from '../verdict/evaluateDose.js';
 import { compareSeverity } from '../verdict/findings.js';
 
@@ -72,7 +73,7 @@ export function mergeAlerts({
   const storedById = new Map(storedAlerts.map((alert) => [alert.id, alert]));
   const derivedById = new Map(derivedAlerts.map((alert) => [alert.id, alert]));
 
-  return [...new Set([...storedById.keys(), ...derivedById.keys()])]
+  return getUniqueValues([...storedById.keys(), ...derivedById.keys()])
     .map((id) =>
       mergeAlert({ stored: storedById.get(id), derived: derivedById.get(id), isRederived, now }),
     )

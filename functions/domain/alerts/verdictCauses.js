@@ -1,7 +1,7 @@
 import { getUniqueValues, groupBy } from '../collections.js';
 import { containsInstant } from '../curve/planPeriods.js';
-import { DAY_MS, getLocalDate } from '../time/index.js';
-import { WEEKLY_WINDOW_MS } from '../verdict/checks/weekly.js';
+import { getLocalDate } from '../time/index.js';
+import { getLimitWindowMs } from '../verdict/checks/weekly.js';
 import { describeFinding } from '../verdict/describeFinding.js';
 import { isDanger } from '../verdict/findings.js';
 import { getFindings } from '../verdict/getFindings.js';
@@ -31,7 +31,7 @@ function findFollowedPlanId({ plans, getPlanPeriods }, ingredient, dose) {
 
 /** An excess belongs to the latest dose that left the schedule, or else to the plans themselves. */
 function getExcessOriginIds(context, { ingredient, dose, takenDoses }) {
-  const distanceMs = dose.drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
+  const distanceMs = getLimitWindowMs(dose.drug);
   const offScheduleDose = getDosesNear(takenDoses, dose.at, distanceMs)
     .filter((other) => !isOnSchedule(context.plans, other))
     .at(-1);
@@ -58,8 +58,8 @@ function getOriginIds(context, finding) {
   // A cream or eye drop has no exposure, and only an allergy as a finding.
   if (!exposure) return [context.dose.planId ?? context.dose.id];
   const { dose } = exposure;
-  if (finding.kind === 'overdose' || (finding.aboveDailyMg && isDanger(finding)))
-    return getExcessOriginIds(context, exposure);
+  const isExcess = finding.kind === 'overdose' || (finding.aboveDailyMg && isDanger(finding));
+  if (isExcess) return getExcessOriginIds(context, exposure);
   const planId = findFollowedPlanId(context, exposure.ingredient, dose);
   if (!planId) return getOffPlanOriginIds(context, finding, dose);
 

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { getUniqueValues, groupBy } from '../collections.js';
 import { createInteractionIndex } from './interactions.js';
 import { compareDrugs } from './drugs.js';
 import { createSearchIndex } from './searchIndex.js';
@@ -38,7 +38,7 @@ export function createCatalog(snapshot) {
     ingredients,
     classes,
     sources,
-    symptomTerms: [...new Set(snapshot.sideEffects.map((effect) => effect.term))].sort(),
+    symptomTerms: getUniqueValues(snapshot.sideEffects.map((effect) => effect.term)).sort(),
     getDrug: (id) => drugsById.get(id) ?? null,
     getIngredient: (id) => ingredientsById.get(id) ?? null,
     getClass: (id) => classesById.get(id) ?? null,

@@ -1,6 +1,6 @@
 import MiniSearch from 'minisearch';
 import { compareDrugs, compareText } from './drugs.js';
-import { groupBy } from '../collections.js';
+import { getUniqueValues, groupBy } from '../collections.js';
 
 /** The words and abbreviations that packages print for each release. */
 const RELEASE_WORDS = {
@@ -46,7 +46,7 @@ export function createSearchIndex({ drugs, ingredientsById }) {
 
   const engine = new MiniSearch({
     fields: ['name', 'otherNames', 'form'],
-    tokenize: (text) => [...new Set(splitWords(text))],
+    tokenize: (text) => getUniqueValues(splitWords(text)),
   });
   engine.addAll(
     products.map(([drug], id) => ({

@@ -1,5 +1,6 @@
 import { getUniqueValues, groupBy, memoize } from '../collections.js';
 import { getAgendaDoses, getAssumedDoses } from '../plans/index.js';
+import { getDrugSeriesPlans } from '../plans/versions.js';
 import { HOUR_MS } from '../time/index.js';
 import { assertFiniteDose, createIngredientDose, getSystemicIngredients } from './doses.js';
 import { findModel, getLookBackMs } from './lookBack.js';
@@ -36,8 +37,8 @@ function getPendingOccurrences({ plans, intakes, startAt, endAt, now }) {
  */
 export function createTimeline({ catalog, profile, intakes, plans, startAt, endAt, now }) {
   const intakesByDrugId = groupBy(intakes, (intake) => intake.drugId);
-  const plansByDrugId = groupBy(plans, (plan) => plan.drugId);
-  const drugIds = getUniqueValues([...intakesByDrugId.keys(), ...plansByDrugId.keys()]).sort();
+  const plannedDrugIds = plans.map((plan) => plan.drugId);
+  const drugIds = getUniqueValues([...intakesByDrugId.keys(), ...plannedDrugIds]).sort();
   const contentsByIngredient = groupBy(
     drugIds.flatMap((drugId) => {
       const drug = catalog.getDrug(drugId);
@@ -46,11 +47,7 @@ export function createTimeline({ catalog, profile, intakes, plans, startAt, endA
     ({ ingredient }) => ingredient,
   );
 
-  /** Returns all versions of the drug's series, since a version of another drug can replace one. */
-  function getSeriesPlans(drugId) {
-    const seriesIds = (plansByDrugId.get(drugId) ?? []).map((plan) => plan.seriesId);
-    return plans.filter((plan) => seriesIds.includes(plan.seriesId));
-  }
+  const getSeriesPlans = (drugId) => getDrugSeriesPlans(plans, [drugId]);
 
   const getRecords = memoize((drugId) => {
     const range = { startAt: startAt - getLookBackMs({ catalog, profile, drugId }), endAt };

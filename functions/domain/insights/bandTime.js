@@ -4,6 +4,7 @@ import { createCurve } from '../curve/getCurves.js';
 import { findModel, getLookBackMs } from '../curve/lookBack.js';
 import { getWindows } from '../curve/samples.js';
 import { expandPlans } from '../plans/index.js';
+import { getDrugSeriesPlans } from '../plans/versions.js';
 import { DAY_MS, HOUR_MS } from '../time/index.js';
 
 /** After this many half-lives, the doses before the history add about 3% to the level. */
@@ -90,12 +91,9 @@ function computeCurve({ ingredient, ranges, ...records }) {
 
 /** Returns the intakes of a patient who took each planned dose of `drugIds` on time. */
 function getPlannedIntakes({ catalog, profile, plans, drugIds, ranges }) {
-  const seriesIds = plans
-    .filter((plan) => drugIds.includes(plan.drugId))
-    .map((plan) => plan.seriesId);
   const lookBacksMs = drugIds.map((drugId) => getLookBackMs({ catalog, profile, drugId }));
   return expandPlans({
-    plans: plans.filter((plan) => seriesIds.includes(plan.seriesId)),
+    plans: getDrugSeriesPlans(plans, drugIds),
     startAt: ranges[0].startAt - Math.max(...lookBacksMs),
     endAt: ranges.at(-1).endAt,
   }).map((occurrence) => ({ ...occurrence, status: 'taken' }));

@@ -1,6 +1,7 @@
 import { getUnitCount } from '../curve/doses.js';
 import { getPlanPeriods } from '../curve/planPeriods.js';
 import { expandPlans, getAgendaDoses, getOccurrenceId, isAnswered } from '../plans/index.js';
+import { getDrugSeriesPlans } from '../plans/versions.js';
 import { DAY_MS } from '../time/index.js';
 import { roundUnitCount, sumTakenUnits } from './unitCounts.js';
 
@@ -47,10 +48,7 @@ function estimateFromRecentUse({ drug, remainingUnitCount, intakes, now }) {
  */
 export function forecastSupply({ plans: allPlans, ...supply }) {
   const { drug, now } = supply;
-  const seriesIds = allPlans
-    .filter(({ drugId }) => drugId === drug.id)
-    .map((plan) => plan.seriesId);
-  const plans = allPlans.filter(({ seriesId }) => seriesIds.includes(seriesId));
+  const plans = getDrugSeriesPlans(allPlans, [drug.id]);
   const periods = getPlanPeriods(plans, drug).filter(({ endAt }) => endAt > now - RECENT_USE_MS);
   const openPeriods = periods.filter(({ endAt }) => endAt > now);
   const scheduledPeriods = openPeriods.filter(({ isScheduled }) => isScheduled);

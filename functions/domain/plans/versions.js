@@ -1,3 +1,4 @@
+import { groupBy } from '../collections.js';
 import { DAY_MS, getDayRange, getLocalDate } from '../time/index.js';
 import { expandSchedule } from './expandPlan.js';
 
@@ -8,13 +9,8 @@ function compareNewestFirst(first, second) {
 
 /** Returns one array per series with its versions, newest first. Proposals are left out. */
 export function groupVersionsBySeries(plans) {
-  const versionsBySeriesId = new Map();
-  for (const plan of plans) {
-    if (plan.validFrom === null) continue;
-    const versions = versionsBySeriesId.get(plan.seriesId);
-    if (versions) versions.push(plan);
-    else versionsBySeriesId.set(plan.seriesId, [plan]);
-  }
+  const acceptedPlans = plans.filter((plan) => plan.validFrom !== null);
+  const versionsBySeriesId = groupBy(acceptedPlans, (plan) => plan.seriesId);
   return [...versionsBySeriesId.values()].map((versions) => versions.sort(compareNewestFirst));
 }
 
@@ -23,6 +19,14 @@ export function getSeriesVersions(plans, seriesId) {
   return plans
     .filter((plan) => plan.seriesId === seriesId && plan.validFrom !== null)
     .sort(compareNewestFirst);
+}
+
+/** Returns the whole series of each plan for `drugIds`, since a later version can change the drug. */
+export function getDrugSeriesPlans(plans, drugIds) {
+  const seriesIds = plans
+    .filter((plan) => drugIds.includes(plan.drugId))
+    .map((plan) => plan.seriesId);
+  return plans.filter((plan) => seriesIds.includes(plan.seriesId));
 }
 
 /** Two versions with the same times give the same occurrence ids on a dosing day. */

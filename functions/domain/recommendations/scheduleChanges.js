@@ -1,4 +1,4 @@
-import { groupBy } from '../collections.js';
+import { groupBy, mergeById } from '../collections.js';
 import { findNextOccurrence, getCurrentPlans, revisePlan } from '../plans/index.js';
 import { getLocalTime } from '../time/index.js';
 import { getVerdict, rankFindings } from '../verdict/findings.js';
@@ -32,7 +32,7 @@ export function applyScheduleChanges({ plans, intakes, changes, createId, now })
 function getChangedPlans(records, changes) {
   const createId = (seriesId) => `${seriesId}_preview`;
   const documents = applyScheduleChanges({ ...records, changes, createId });
-  return [...new Map([...records.plans, ...documents].map((plan) => [plan.id, plan])).values()];
+  return mergeById(records.plans, documents);
 }
 
 /**

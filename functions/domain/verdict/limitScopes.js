@@ -13,6 +13,11 @@ export function getAdultAgeYears({ ingredient, dose }) {
   );
 }
 
+/** Returns the product's minimum interval (h), else the ingredient's, else 0. */
+export function getMinIntervalH({ ingredient, dose }) {
+  return dose.drug.limits?.minIntervalH ?? ingredient.limits.minIntervalH ?? 0;
+}
+
 export function isChild({ ageYears }, exposure) {
   return ageYears !== null && ageYears < getAdultAgeYears(exposure);
 }

@@ -1,4 +1,4 @@
-import { createLinkSummary, MAX_OPEN_ALERT_COUNT } from '@dosewave/domain';
+import { createLinkSummary, MAX_OPEN_ALERT_COUNT, mergeById } from '@dosewave/domain';
 import { queryOpenProposals } from '../proposals/proposalDocument.js';
 import { getActiveUser, hasChanges } from '../support/documents.js';
 import { queryOwned } from '../support/patientRecords.js';
@@ -20,7 +20,7 @@ async function loadAlerts(context, patientId, links) {
     ...unviewedIds.map((id) => context.db.doc(`alerts/${id}`).get()),
   ]);
   const snapshots = [...latest.docs, ...dangers.docs, ...unviewed].filter(({ exists }) => exists);
-  return [...new Map(snapshots.map((snapshot) => [snapshot.id, snapshot.data()])).values()];
+  return mergeById(snapshots.map((snapshot) => snapshot.data()));
 }
 
 async function getSummaryWrites(context, patientId) {

@@ -1,4 +1,4 @@
-import { addCustomDrugs, DAY_MS, getLookBackMs } from '@dosewave/domain';
+import { addCustomDrugs, DAY_MS, getLookBackMs, mergeById } from '@dosewave/domain';
 import { getQueryData } from './documents.js';
 
 /** Returns the query for all of a user's documents in `collection`. */
@@ -70,5 +70,5 @@ export async function loadIntakes(context, { userId, catalog, profile }, range) 
     loadAnswers(context, userId, paddedRange),
     ...latestIntakes.map(loadDrugIntakes),
   ]);
-  return [...new Map(intakeLists.flat().map((intake) => [intake.id, intake])).values()];
+  return mergeById(...intakeLists);
 }

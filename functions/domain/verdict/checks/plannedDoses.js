@@ -1,8 +1,8 @@
-import { DAY_MS, HOUR_MS } from '../../time/index.js';
+import { HOUR_MS } from '../../time/index.js';
 import { createFinding, getDrugIds } from '../findings.js';
 import { getDosesNear } from '../totals.js';
 import { isOverdose } from './overdose.js';
-import { WEEKLY_WINDOW_MS } from './weekly.js';
+import { getLimitWindowMs } from './weekly.js';
 
 /** Returns the exposure as it would be with `addedDoses` taken too. */
 function addTakenDoses(exposure, addedDoses) {
@@ -16,7 +16,7 @@ function addTakenDoses(exposure, addedDoses) {
 /** Reports the first planned or assumed dose that would be an overdose together with this one. */
 export function checkPlannedDoses(context, exposure) {
   const { dose, assumedDoses, plannedDoses } = exposure;
-  const distanceMs = dose.drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
+  const distanceMs = getLimitWindowMs(dose.drug);
   const unrecordedDoses = getDosesNear([...assumedDoses, ...plannedDoses], dose.at, distanceMs);
 
   const plannedDose = unrecordedDoses.find((candidate, index) => {

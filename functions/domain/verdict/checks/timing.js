@@ -1,7 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { findShiftedExcess } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
-import { getLimitScopes } from '../limitScopes.js';
+import { getLimitScopes, getMinIntervalH } from '../limitScopes.js';
 import { findPlan, getEvenIntervalMs, isPlannedDose } from '../schedule.js';
 import { getDosesNear } from '../totals.js';
 import { createLimitFinding } from './limitFindings.js';
@@ -37,9 +37,9 @@ export function checkShiftedDose(context, exposure) {
 }
 
 /** An over-the-counter label that states no interval allows a repeat, as an antacid's does. */
-function hasLabelledInterval({ ingredient, dose: { drug } }) {
-  const minIntervalH = drug.limits?.minIntervalH ?? ingredient.limits.minIntervalH;
-  return Boolean(minIntervalH) || drug.isOverTheCounter || drug.frequency === 'weekly';
+function hasLabelledInterval(exposure) {
+  const { drug } = exposure.dose;
+  return getMinIntervalH(exposure) > 0 || drug.isOverTheCounter || drug.frequency === 'weekly';
 }
 
 function getUsualIntervalMs(plans, dose) {

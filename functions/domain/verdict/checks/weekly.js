@@ -1,6 +1,7 @@
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { ONCE_DAILY_GAP_MS } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
+import { getMinIntervalH } from '../limitScopes.js';
 import { getScheduledDoses, isPlannedDose } from '../schedule.js';
 import { getDosesNear, getHighestTotalMg, getRollingWindows } from '../totals.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
@@ -12,6 +13,11 @@ export const WEEKLY_WINDOW_MS = 5 * DAY_MS;
 const DIVIDED_WEEKLY_DOSE_MS = DAY_MS + ONCE_DAILY_GAP_MS;
 const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
 const TIME_OF_DAY_TOLERANCE_MS = 16 * HOUR_MS;
+
+/** Returns the longest window over which a limit sums the doses of `drug`. */
+export function getLimitWindowMs(drug) {
+  return drug.frequency === 'weekly' ? WEEKLY_WINDOW_MS : DAY_MS;
+}
 
 /** A label's short interval allows for a late dose, not for a plan with closer doses. */
 function hasClosePlannedDose({ dose, takenDoses }) {
@@ -26,9 +32,7 @@ function hasClosePlannedDose({ dose, takenDoses }) {
 
 /** Returns the shortest time between two weekly doses: the label's if it gives days, else 5 days. */
 function getWeeklyWindowMs(exposure) {
-  const { ingredient, dose } = exposure;
-  const intervalMs =
-    (dose.drug.limits?.minIntervalH ?? ingredient.limits.minIntervalH ?? 0) * HOUR_MS;
+  const intervalMs = getMinIntervalH(exposure) * HOUR_MS;
   if (intervalMs < DAY_MS || hasClosePlannedDose(exposure)) return WEEKLY_WINDOW_MS;
   // An interval of one day stands for "not on the same day".
   return intervalMs === DAY_MS ? ONCE_DAILY_GAP_MS : Math.min(intervalMs, WEEKLY_WINDOW_MS);

@@ -1,4 +1,4 @@
-import { applyLabelRevision, createCatalog, encodeSnapshot } from '@dosewave/domain';
+import { applyLabelRevision, createCatalog, encodeSnapshot, mergeById } from '@dosewave/domain';
 import { getContentHash, publishSnapshot, readCatalogCollections } from '../../publishSnapshot.js';
 import { getQueryData } from '../../support/documents.js';
 import { ImportError } from '../ImportError.js';
@@ -25,12 +25,6 @@ async function loadChanges(db, run, content) {
       applyLabelRevision(catalog.getSource(source.id) ?? source, source),
     ),
   };
-}
-
-function mergeById(records, changedRecords) {
-  return [
-    ...new Map([...records, ...changedRecords].map((record) => [record.id, record])).values(),
-  ];
 }
 
 function getSnapshotBytes(content, { drugs, sources }) {
