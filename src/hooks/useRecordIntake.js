@@ -1,20 +1,10 @@
-import {
-  DAY_MS,
-  deriveAlerts,
-  describeFinding,
-  evaluateDose,
-  formatDrugDose,
-  matchDoseToPlan,
-} from '@dosewave/domain';
+import { evaluateDose, matchDoseToPlan } from '@dosewave/domain';
 import { useClient, useServices } from '../contexts/ClientContext.js';
 import { playSuccessHaptic, playWarningHaptic } from '../utils/haptics.js';
+import { getConfirmation, selectWarnings } from '../utils/intakeFeedback.js';
 import { showToast } from '../utils/toast.js';
 import { useCatalog } from './useCatalog.js';
 import { useWriteIntakes } from './useWriteIntakes.js';
-
-const MAX_SHOWN_ALERT_COUNT = 100;
-
-const isDanger = ({ severity }) => severity === 'danger';
 
 function createIntake(client, enteredDose) {
   const { plans, intakes } = client.patientSource.store.getState();
@@ -33,56 +23,6 @@ function createIntake(client, enteredDose) {
     source: dose.source ?? 'manual',
     updatedAt: dose.updatedAt,
   };
-}
-
-/**
- * Returns the ids of the danger alerts that a newly marked occurrence raises or repeats. A finding
- * that comes with every dose of a plan keeps one id. Any other intake gets none, and so always warns.
- */
-function getRepeatableAlertIds(records, intake) {
-  const isEdit = intake.updatedAt !== undefined;
-  if (isEdit || intake.plannedAt === null) return [];
-  return deriveAlerts({ ...records, startAt: intake.at, endAt: intake.at + DAY_MS })
-    .filter((alert) => isDanger(alert) && alert.drugIds.includes(intake.drugId))
-    .map((alert) => alert.id);
-}
-
-/** Selects the danger results that the user has not seen, and adds their alerts to `shownAlertIds`. */
-function selectWarnings({ records, results, shownAlertIds }) {
-  const knownIds = new Set(shownAlertIds);
-  const warnings = [];
-  for (const { intake, verdict, findings } of results) {
-    if (verdict !== 'danger') continue;
-    const alertIds = getRepeatableAlertIds(records, intake);
-    const isRepeat = alertIds.length > 0 && alertIds.every((id) => knownIds.has(id));
-    if (!isRepeat) warnings.push({ intake, findings: findings.filter(isDanger) });
-    alertIds.forEach((id) => knownIds.add(id));
-  }
-  return { warnings, shownAlertIds: [...knownIds].slice(-MAX_SHOWN_ALERT_COUNT) };
-}
-
-/** These rules report a mistake in one dose, which the check of its plan cannot have shown. */
-const DOSING_MISTAKE_RULES = ['doubledDose', 'minInterval', 'repeatedDose', 'recentOverdose'];
-
-/** The findings of a plan were shown when it was saved; only an overdose is worth repeating. */
-function isNoteworthy({ kind, rule, severity }, intake) {
-  if (DOSING_MISTAKE_RULES.includes(rule)) return true;
-  if (intake.planId !== null) return kind === 'overdose' && severity === 'danger';
-  return severity === 'caution' && kind !== 'unchecked';
-}
-
-function getConfirmation(catalog, results) {
-  const [{ intake }] = results;
-  const subject =
-    results.length === 1
-      ? formatDrugDose({ ...intake, drug: catalog.getDrug(intake.drugId) })
-      : `${results.length} doses`;
-  const [finding] = results.flatMap((result) =>
-    result.findings.filter((item) => isNoteworthy(item, result.intake)),
-  );
-  if (!finding) return { message: `${subject} recorded` };
-  const { title } = describeFinding({ catalog, finding, isTaken: true });
-  return { tone: finding.severity, message: `${subject} recorded. ${title}.` };
 }
 
 /**

@@ -7,3 +7,12 @@ export const OUTCOMES = [
 
 export const BAND_TIME_NOTE =
   'Estimated from the recorded doses, not measured. Higher is not better: many medicines work without staying at this level all day. Do not change a dose because of this figure.';
+
+/** Returns the figures of a row of bars, for screen readers. */
+export function describeBuckets(bucketCounts, { buckets, bucketUnit }) {
+  const figures = buckets.flatMap(({ label }, index) => {
+    const { taken, planned } = bucketCounts[index];
+    return planned === 0 ? [] : `${label}, ${taken} of ${planned}`;
+  });
+  return `Doses taken by ${bucketUnit}: ${figures.join('; ')}`;
+}

@@ -8,7 +8,8 @@ import { usePatient } from '../../hooks/usePatient.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { capitalize } from '../../utils/capitalize.js';
 import { CustomDrugSheet } from '../customDrugs/index.js';
-import { getLastDate, PlanRow } from './components/PlanRow.js';
+import { PlanRow } from './components/PlanRow.js';
+import { getLastDate } from './planDates.js';
 import { groupTaperSteps } from './taperGroups.js';
 
 function getSections({ plans, customDrugs, now }) {

@@ -1,8 +1,7 @@
 import { useEffect } from 'react';
-import { useClient, useServices } from '../../contexts/ClientContext.js';
+import { useServices } from '../../contexts/ClientContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
-import { usePreferences } from '../../hooks/usePreferences.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSupplyRecords } from '../../hooks/useSupplyRecords.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
@@ -42,18 +41,4 @@ export function useReminderSchedule({ permission }) {
     formatTime,
     permission,
   ]);
-}
-
-/** Asks for the permission once, when the first scheduled plan is saved, accepted or synced. */
-export function usePermissionRequest({ needsReminders, permission }) {
-  const client = useClient();
-  const { notifications } = useServices();
-  const hasAsked = usePreferences((preferences) => preferences.hasRequestedNotifications);
-  const shouldAsk = needsReminders && !hasAsked && permission?.canAskAgain && !permission.isGranted;
-
-  useEffect(() => {
-    if (!shouldAsk) return;
-    client.setPreferences({ hasRequestedNotifications: true });
-    notifications.requestPermission();
-  }, [client, notifications, shouldAsk]);
 }

@@ -2,9 +2,9 @@ import { describeAdherence, describeOmissions, formatPercent } from '@dosewave/d
 import { Card, Column, Row, Text } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../InsightsScreen.style.js';
-import { OUTCOMES } from '../insightsText.js';
+import { describeBuckets, OUTCOMES } from '../insightsText.js';
 import { BucketAxis, ChartText, MAX_LABELLED_COLUMN_COUNT, Swatch } from './ChartLabels.js';
-import { describeBuckets, OutcomeBar } from './OutcomeBar.js';
+import { OutcomeBar } from './OutcomeBar.js';
 import { PercentRing } from './PercentRing.js';
 
 const COLUMN_HEIGHT = 88;

@@ -2,9 +2,10 @@ import { describeDrugAdherence, formatPercent } from '@dosewave/domain';
 import { Card, Column, Row, Text } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../InsightsScreen.style.js';
+import { describeBuckets } from '../insightsText.js';
 import { useDrugIdColor } from '../useDrugIdColor.js';
 import { BucketAxis, FigureLine } from './ChartLabels.js';
-import { describeBuckets, OutcomeBar } from './OutcomeBar.js';
+import { OutcomeBar } from './OutcomeBar.js';
 
 const CELL_HEIGHT = 14;
 

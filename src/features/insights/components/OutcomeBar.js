@@ -15,12 +15,3 @@ export function OutcomeBar({ counts, style, ...barProps }) {
     />
   );
 }
-
-/** Returns the figures of a row of bars, for screen readers. */
-export function describeBuckets(bucketCounts, { buckets, bucketUnit }) {
-  const figures = buckets.flatMap(({ label }, index) => {
-    const { taken, planned } = bucketCounts[index];
-    return planned === 0 ? [] : `${label}, ${taken} of ${planned}`;
-  });
-  return `Doses taken by ${bucketUnit}: ${figures.join('; ')}`;
-}

@@ -4,7 +4,6 @@ import {
   formatRelativeDate,
   formatSchedule,
   formatTimeZone,
-  getLocalDate,
 } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { DrugTile } from '../../../components/dose/index.js';
@@ -14,13 +13,7 @@ import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { capitalize } from '../../../utils/capitalize.js';
 import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
-import { formatPlanDates } from '../formatPlanDates.js';
-
-/** Returns the last date of a plan that was stopped or has run out. */
-export function getLastDate(plan) {
-  if (plan.validUntil === null && plan.endDate) return plan.endDate;
-  return getLocalDate(plan.validUntil ?? plan.createdAt, plan.timeZone);
-}
+import { formatPlanDates, getLastDate } from '../planDates.js';
 
 function describeCurrentPlan([plan, ...laterSteps], { timeZone, todayDate }) {
   return [

@@ -1,15 +1,8 @@
 import { WEEKDAY_NAMES } from '@dosewave/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  Banner,
-  Chip,
-  ChipGroup,
-  Field,
-  FormField,
-  FormTextField,
-  Row,
-} from '../../../components/ui/index.js';
+import { Banner, Chip, ChipGroup, Field, FormField, Row } from '../../../components/ui/index.js';
+import { DayCountField } from './DayCountField.js';
 
 const SCHEDULE_OPTIONS = [
   { value: 'daily', label: 'Every day' },
@@ -24,18 +17,6 @@ const TAPER_OPTION = {
   label: 'In steps (taper)',
   hint: 'The dose changes after set numbers of days.',
 };
-
-export function DayCountField(fieldProps) {
-  return (
-    <FormTextField
-      unit="days"
-      inputMode="numeric"
-      enterKeyHint="done"
-      selectTextOnFocus
-      {...fieldProps}
-    />
-  );
-}
 
 function WeekdaysField({ value, error, onChange }) {
   const toggleWeekday = (weekday) =>

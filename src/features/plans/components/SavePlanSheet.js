@@ -4,7 +4,7 @@ import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js'
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
-import { formatPlanDates } from '../formatPlanDates.js';
+import { formatPlanDates } from '../planDates.js';
 
 /** Shows what will be saved, its next dose and its verdict. `save` is a `useAsyncAction`. */
 export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {

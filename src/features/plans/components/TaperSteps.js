@@ -1,7 +1,7 @@
 import { useFieldArray } from 'react-hook-form';
 import { DoseField } from '../../../components/dose/index.js';
 import { Button, Card, FormField, IconButton } from '../../../components/ui/index.js';
-import { DayCountField } from './RecurrenceFields.js';
+import { DayCountField } from './DayCountField.js';
 
 const MAX_STEP_COUNT = 12;
 

@@ -4,8 +4,9 @@ import { useCatalogState } from '../../../hooks/useCatalogState.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useInAppReminders } from '../useInAppReminders.js';
+import { usePermissionRequest } from '../usePermissionRequest.js';
 import { useReminderResponses } from '../useReminderResponses.js';
-import { usePermissionRequest, useReminderSchedule } from '../useReminderSchedule.js';
+import { useReminderSchedule } from '../useReminderSchedule.js';
 import { useReminderStatus } from '../useReminderStatus.js';
 
 /** Keeps a patient's reminders scheduled, and removes every notification once signed out. */

@@ -1,4 +1,4 @@
-import { formatRelativeDate } from '@dosewave/domain';
+import { formatRelativeDate, getLocalDate } from '@dosewave/domain';
 
 /** Describes a plan's dates inside a line: 'ongoing', 'from tomorrow', 'until Mon 8 Feb'. */
 export function formatPlanDates({ startDate, endDate }, todayDate) {
@@ -8,4 +8,10 @@ export function formatPlanDates({ startDate, endDate }, todayDate) {
   return endDate
     ? `${formatDay(startDate)} to ${formatDay(endDate)}`
     : `from ${formatDay(startDate)}`;
+}
+
+/** Returns the last date of a plan that was stopped or has run out. */
+export function getLastDate(plan) {
+  if (plan.validUntil === null && plan.endDate) return plan.endDate;
+  return getLocalDate(plan.validUntil ?? plan.createdAt, plan.timeZone);
 }
