@@ -63,7 +63,7 @@ export function useRecordIntake() {
       showToast({ ...getConfirmation(catalog, results), action: undoAction });
     } else {
       playWarningHaptic();
-      const intakeWarnings = [...(preferences.intakeWarnings ?? []), ...warnings];
+      const intakeWarnings = [...preferences.intakeWarnings, ...warnings];
       await client.setPreferences({ intakeWarnings, shownAlertIds });
     }
     return true;

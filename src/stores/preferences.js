@@ -4,7 +4,7 @@ import { parseValue, serializeValue } from '../sync/storedValues.js';
 
 const STORAGE_NAME = 'preferences';
 
-/** These belong to the phone and are not encrypted. Any other key belongs to the signed-in user. */
+/** These belong to the phone and are not encrypted. */
 const DEVICE_DEFAULTS = {
   themeMode: 'system',
   noticeAcceptedAt: null,
@@ -12,7 +12,18 @@ const DEVICE_DEFAULTS = {
   installationId: null,
 };
 
-const USER_DEFAULTS = { recentDrugIds: [] };
+/** These belong to the signed-in user. They are encrypted, and removed at sign-out. */
+const USER_DEFAULTS = {
+  declinedTimeZone: null,
+  earlierUsages: {},
+  hasOpenedAlarmSettings: false,
+  hasRequestedNotifications: false,
+  intakeWarnings: [],
+  lastResponseId: null,
+  needsProfileSetup: false,
+  recentDrugIds: [],
+  shownAlertIds: [],
+};
 
 const pickFields = (object, isIncluded) =>
   Object.fromEntries(Object.entries(object).filter(([key]) => isIncluded(key)));

@@ -49,7 +49,7 @@ export async function updateEarlierUsages({ client, catalog, reloadsCurrent }) {
   for (const inventory of inventories) {
     const drug = catalog.getDrug(inventory.drugId);
     if (drug === null || inventory.countedAt >= requiredEndAt) continue;
-    const isCurrent = isUsageCurrent({ usage: getUsages()?.[drug.id], inventory, requiredEndAt });
+    const isCurrent = isUsageCurrent({ usage: getUsages()[drug.id], inventory, requiredEndAt });
     if (isCurrent && !reloadsCurrent) continue;
 
     const endAt = requiredEndAt + OFFLINE_MARGIN_MS;

@@ -14,7 +14,7 @@ export function IntakeWarningSheet() {
   const catalog = useCatalog();
   const writeIntakes = useWriteIntakes();
   const { formatDayTime } = useTimeFormat();
-  const warnings = usePreferences((preferences) => preferences.intakeWarnings) ?? [];
+  const warnings = usePreferences((preferences) => preferences.intakeWarnings);
   if (warnings.length === 0) return null;
 
   const closeSheet = () => client.setPreferences({ intakeWarnings: [] });
