@@ -1,7 +1,7 @@
 import { findInteractions, formatInSentence } from '../catalog/index.js';
 import { getUniqueValues } from '../collections.js';
+import { formatList } from '../text.js';
 import { findConcurrentUse, getOtherUse } from '../verdict/concurrentUse.js';
-import { formatList } from '../verdict/text/names.js';
 
 const ADDITIVE_EFFECTS = {
   drowsiness: {

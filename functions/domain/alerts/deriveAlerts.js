@@ -2,7 +2,7 @@ import { groupBy } from '../collections.js';
 import { getAgendaDoses } from '../plans/index.js';
 import { DAY_MS } from '../time/index.js';
 import { createDoseContext } from '../verdict/doseContext.js';
-import { indexPatient } from '../verdict/evaluateDose.js';
+import { indexPatient } from '../verdict/indexPatient.js';
 import { ON_TIME_TOLERANCE_MS } from '../verdict/schedule.js';
 import { getAdditiveEffectCauses } from './additiveEffectCauses.js';
 import { createCauseId } from './createCauseId.js';

@@ -1,5 +1,5 @@
+import { isDeviceExpired } from '../catalog/index.js';
 import { getUniqueValues } from '../collections.js';
-import { isDeviceExpired } from '../verdict/evaluateDose.js';
 import { compareSeverity } from '../verdict/findings.js';
 
 /** Bounds the size of a standing alert. Older causes remain in `repeatCount` only. */

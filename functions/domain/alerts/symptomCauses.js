@@ -1,8 +1,8 @@
 import { formatInSentence } from '../catalog/index.js';
 import { getUniqueValues } from '../collections.js';
 import { getActivityReason } from '../curve/activity.js';
-import { indexPatient } from '../verdict/evaluateDose.js';
-import { formatList } from '../verdict/text/names.js';
+import { formatList } from '../text.js';
+import { indexPatient } from '../verdict/indexPatient.js';
 import { isUrgentSymptom, URGENT_SYMPTOM_ADVICE } from './urgentSymptoms.js';
 
 const USUAL_ADVICE =

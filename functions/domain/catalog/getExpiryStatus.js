@@ -21,3 +21,7 @@ export function getExpiryStatus({ deviceInfo, now }) {
     remainingDays,
   };
 }
+
+export function isDeviceExpired({ catalog, now }) {
+  return getExpiryStatus({ deviceInfo: catalog.deviceInfo, now }).status === 'expired';
+}

@@ -1,7 +1,6 @@
 import { formatNumber } from '../input/index.js';
+import { formatCount, formatList, formatPercent } from '../text.js';
 import { DAY_MS, formatDate, formatDuration, HOUR_MS } from '../time/index.js';
-import { formatList } from '../verdict/index.js';
-import { formatCount, formatPercent } from './formatCounts.js';
 
 // The sentences say neither "you" nor "the patient", since professionals read the same ones.
 

@@ -1,10 +1,10 @@
 import { groupBy } from '../collections.js';
 import { getUnitCount } from '../curve/index.js';
 import { formatUnitCount } from '../input/index.js';
+import { formatCount } from '../text.js';
 import { getLocalDate } from '../time/index.js';
 import { getDrugName } from '../verdict/index.js';
 import { countByDayPart, countTimings, getAdherence, getSettledDoses } from './adherence.js';
-import { formatCount } from './formatCounts.js';
 import { getPeriod } from './period.js';
 
 const getTakenFraction = ({ counts }) => counts.taken / counts.planned;

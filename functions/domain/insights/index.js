@@ -9,6 +9,5 @@ export {
   describeTiming,
   describeUnscheduledUse,
 } from './describeInsights.js';
-export { formatCount, formatPercent } from './formatCounts.js';
 export { getInsights } from './getInsights.js';
 export { formatPeriod, PERIOD_DAY_COUNTS } from './period.js';

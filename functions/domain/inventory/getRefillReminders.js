@@ -1,7 +1,7 @@
 import { formatDrugName } from '../catalog/index.js';
 import { getUniqueValues, groupBy } from '../collections.js';
+import { formatList } from '../text.js';
 import { addDays, getInstant, getLocalDate } from '../time/index.js';
-import { formatList } from '../verdict/index.js';
 import { getSupplies } from './getSupplies.js';
 
 /** Pharmacies are open by then. */

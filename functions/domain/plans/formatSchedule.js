@@ -1,3 +1,4 @@
+import { formatCount } from '../text.js';
 import { formatTimeOfDay } from '../time/index.js';
 
 /** Index 0 is ISO weekday 1. */
@@ -21,7 +22,7 @@ function formatRecurrence({ recurrence, startDate, endDate }) {
       return recurrence.intervalDays === 1 ? 'Every day' : `Every ${recurrence.intervalDays} days`;
     case 'cycle': {
       const { activeDays, inactiveDays } = recurrence;
-      return `${activeDays} ${activeDays === 1 ? 'day' : 'days'} on, ${inactiveDays} off,`;
+      return `${formatCount(activeDays, 'day')} on, ${inactiveDays} off,`;
     }
     default:
       return startDate === endDate ? 'One day only,' : 'Every day';

@@ -1,7 +1,7 @@
 import { createCauseId } from '../alerts/createCauseId.js';
+import { isDeviceExpired } from '../catalog/index.js';
 import { getCurrentPlans } from '../plans/index.js';
 import { getSources } from '../verdict/describeFinding.js';
-import { isDeviceExpired } from '../verdict/evaluateDose.js';
 import { recommendDelayedDose } from './rules/delayedDose.js';
 import { recommendAfterMissedDose } from './rules/missedDose.js';
 import { recommendNextDose } from './rules/nextDose.js';

@@ -3,9 +3,9 @@ import { checkDoubledDose, checkMinInterval } from './checks/overlap.js';
 import { WEEKLY_WINDOW_MS } from './checks/weekly.js';
 import { ONCE_DAILY_GAP_MS } from './dailyExcess.js';
 import { createDoseContext } from './doseContext.js';
-import { indexPatient } from './evaluateDose.js';
 import { isDanger } from './findings.js';
 import { getFindings } from './getFindings.js';
+import { indexPatient } from './indexPatient.js';
 
 const SEARCH_RANGE_MS = 7 * DAY_MS;
 

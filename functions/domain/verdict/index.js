@@ -4,4 +4,4 @@ export { findEarliestDoseTime } from './findEarliestDoseTime.js';
 export { simulateDose } from './simulateDose.js';
 export { simulatePlan } from './simulatePlan.js';
 export { validateDose } from './validateDose.js';
-export { formatList, getDrugName } from './text/names.js';
+export { getDrugName } from './text/names.js';

@@ -13,9 +13,10 @@ import { getSeriesVersions } from '../plans/versions.js';
 import { DAY_MS, getDayRange, getLocalDate, HOUR_MS } from '../time/index.js';
 import { checkDuplicatePlan } from './checks/duplicatePlan.js';
 import { createDoseContext } from './doseContext.js';
-import { createResult, indexPatient } from './evaluateDose.js';
+import { createResult } from './evaluateDose.js';
 import { rankFindings } from './findings.js';
 import { getFindings } from './getFindings.js';
+import { indexPatient } from './indexPatient.js';
 
 const DRAFT_ID = 'draft';
 const MAX_SIMULATION_MS = 60 * DAY_MS;

@@ -2,9 +2,9 @@ import { getUnitCount } from '../curve/doses.js';
 import { formatAmount, formatUnitCount } from '../input/index.js';
 import { HOUR_MS } from '../time/index.js';
 import { createDoseContext } from './doseContext.js';
-import { indexPatient } from './evaluateDose.js';
 import { isDanger } from './findings.js';
 import { getFindings } from './getFindings.js';
+import { indexPatient } from './indexPatient.js';
 import { exceedsLimit } from './totals.js';
 
 const MAX_STRENGTH_MULTIPLE = 10;

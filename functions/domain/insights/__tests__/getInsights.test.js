@@ -5,13 +5,13 @@ import {
   buildPlanIntakes,
   DRUG_B,
 } from '../../../../test/factories/simulation.js';
+import { formatPercent } from '../../text.js';
 import { MINUTE_MS } from '../../time/index.js';
 import {
   describeDrugAdherence,
   describeMissedDoses,
   describeSymptom,
   describeUnscheduledUse,
-  formatPercent,
   formatPeriod,
   getInsights,
 } from '../index.js';

@@ -3,8 +3,8 @@ import { getAgendaDoses, isAnswered, MISSED_AFTER_MS } from '../../plans/index.j
 import { HOUR_MS } from '../../time/index.js';
 import { checkInteractions } from '../../verdict/checks/interaction.js';
 import { createDoseContext } from '../../verdict/doseContext.js';
-import { indexPatient } from '../../verdict/evaluateDose.js';
 import { findEarliestDoseTime } from '../../verdict/index.js';
+import { indexPatient } from '../../verdict/indexPatient.js';
 import { formatHours, getIngredientName } from '../../verdict/text/names.js';
 
 const LOOK_AHEAD_MS = 4 * HOUR_MS;

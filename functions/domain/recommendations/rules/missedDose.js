@@ -1,9 +1,9 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { getUniqueValues, groupBy } from '../../collections.js';
 import { getAgendaDoses } from '../../plans/index.js';
+import { formatList } from '../../text.js';
 import { DAY_MS, getLocalDate } from '../../time/index.js';
 import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
-import { formatList } from '../../verdict/text/names.js';
 
 const DEFAULT_ADVICE = 'Dosewave has no label advice on a missed dose, so ask your pharmacist.';
 

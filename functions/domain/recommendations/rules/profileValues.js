@@ -1,11 +1,11 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { getUniqueValues } from '../../collections.js';
+import { formatList } from '../../text.js';
 import { DAY_MS, getAgeYears } from '../../time/index.js';
 import { dependsOnClearance } from '../../verdict/checks/unchecked.js';
 import { createDoseContext } from '../../verdict/doseContext.js';
-import { indexPatient } from '../../verdict/evaluateDose.js';
+import { indexPatient } from '../../verdict/indexPatient.js';
 import { DEFAULT_ADULT_AGE_YEARS, isChild } from '../../verdict/limitScopes.js';
-import { formatList } from '../../verdict/text/names.js';
 
 const RECENT_USE_MS = 7 * DAY_MS;
 const MAX_CHILD_WEIGHT_AGE_MS = 90 * DAY_MS;

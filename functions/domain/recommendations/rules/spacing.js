@@ -1,6 +1,6 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { getUniqueValues } from '../../collections.js';
-import { formatList } from '../../verdict/text/names.js';
+import { formatList } from '../../text.js';
 import { getScheduleChanges } from '../scheduleChanges.js';
 import { solveSpacing } from '../solveSpacing.js';
 import { getSpacingConstraints, isSatisfied } from '../spacingConstraints.js';

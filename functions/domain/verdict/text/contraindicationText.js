@@ -1,7 +1,7 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { formatAmount, formatNumber } from '../../input/index.js';
+import { formatList } from '../../text.js';
 import { getLabelAdvice } from './labelAdvice.js';
-import { formatList } from './names.js';
 
 const PLAN_START_NOTE = ' Only the first day of this plan is over it, with the doses before it.';
 

@@ -1,11 +1,6 @@
 import { formatDrugName } from '../../catalog/index.js';
 import { formatDuration, HOUR_MS, MINUTE_MS } from '../../time/index.js';
 
-/** Joins words as 'A', 'A and B' or 'A, B and C'. */
-export function formatList(words) {
-  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
-}
-
 /** Rounds down, so that a gap just short of a limit is never printed as equal to it. */
 export function formatHours(durationH) {
   const durationMs = Math.round(durationH * HOUR_MS);

@@ -1,6 +1,7 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { formatAmount, formatNumber, formatUnitCount } from '../../input/index.js';
-import { formatHours, formatList } from './names.js';
+import { formatList } from '../../text.js';
+import { formatHours } from './names.js';
 
 const EMERGENCY_ADVICE =
   'Call your local emergency number or poison centre now, even if you feel well.';

@@ -1,6 +1,7 @@
 import { formatInSentence } from '../../catalog/index.js';
 import { formatUnitCount } from '../../input/index.js';
-import { formatHours, formatList, getDrugName } from './names.js';
+import { formatList } from '../../text.js';
+import { formatHours, getDrugName } from './names.js';
 
 const MISTAKE_ADVICE = 'If this was a mistake, call your pharmacist or poison centre now.';
 

@@ -1,4 +1,9 @@
-import { formatNumber } from '../input/index.js';
+import { formatNumber } from './input/index.js';
+
+/** Joins words as 'A', 'A and B' or 'A, B and C'. */
+export function formatList(words) {
+  return words.length < 2 ? words.join('') : `${words.slice(0, -1).join(', ')} and ${words.at(-1)}`;
+}
 
 /** Formats a count with a noun that has a regular plural: '1 dose', '1,200 doses'. */
 export function formatCount(count, noun) {
