@@ -116,7 +116,6 @@ export function createClient(services) {
     signOut: () => runTask(sessionManager.signOut),
     eraseLocalData,
     synchronize,
-    retryCatalog: () => catalogLoader?.run(),
     setPreferences: preferences.setPreferences,
   };
 }

@@ -36,15 +36,9 @@ const EMPTY_STATES = {
   },
 };
 
-function createSections(alerts, { getKey, getTitle }) {
-  return [...groupBy(alerts, getKey)].map(([key, data]) => ({ key, title: getTitle(key), data }));
-}
-
 function getOpenSections(alerts) {
-  return createSections(alerts.filter(isAlertOpen), {
-    getKey: ({ severity }) => severity,
-    getTitle: (severity) => SECTION_TITLES[severity],
-  });
+  const alertsBySeverity = groupBy(alerts.filter(isAlertOpen), ({ severity }) => severity);
+  return [...alertsBySeverity].map(([key, data]) => ({ key, title: SECTION_TITLES[key], data }));
 }
 
 function getPastSections(alerts, { timeZone, formatDay }) {
@@ -52,10 +46,8 @@ function getPastSections(alerts, { timeZone, formatDay }) {
   const pastAlerts = alerts
     .filter((alert) => !isAlertOpen(alert))
     .sort((first, second) => getTime(second) - getTime(first));
-  return createSections(pastAlerts, {
-    getKey: (alert) => getLocalDate(getTime(alert), timeZone),
-    getTitle: formatDay,
-  });
+  const alertsByDate = groupBy(pastAlerts, (alert) => getLocalDate(getTime(alert), timeZone));
+  return [...alertsByDate].map(([key, data]) => ({ key, title: formatDay(key), data }));
 }
 
 /** Open alerts by severity, and past ones by day. The route's `alertId` opens one. */

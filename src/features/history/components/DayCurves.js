@@ -53,7 +53,7 @@ export function DayCurves({ date, profile }) {
           startAt={startAt}
           endAt={endAt}
           now={now}
-          markers={daySymptoms.map(({ at, term }) => ({ at, label: term }))}
+          markers={daySymptoms}
         />
       ) : (
         <EmptyState
