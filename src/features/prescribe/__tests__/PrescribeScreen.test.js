@@ -110,6 +110,14 @@ it('proposes a stop with a note', async () => {
   ]);
 });
 
+it("opens a plan whose drug is not in the professional's catalog yet", async () => {
+  await openPlans([buildPlan({ drugId: 'drug-z-400mg-tablet' })]);
+
+  await pressButton(/Unknown medicine/);
+
+  expect(screen.getByRole('button', { name: 'Propose to stop' })).toBeOnTheScreen();
+});
+
 it('withdraws an open proposal', async () => {
   const { withdrawProposal } = await openPlans([buildProposal()]);
 

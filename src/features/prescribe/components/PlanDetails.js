@@ -7,7 +7,7 @@ export function PlanDetails({ plan }) {
   const { drug, dose, schedule, dates } = useDescribePlan()(plan);
   const details = [
     { label: 'Dose', value: dose },
-    { label: 'Product', value: formatProduct(drug) },
+    drug && { label: 'Product', value: formatProduct(drug) },
     { label: 'When', value: schedule },
     { label: 'Dates', value: dates },
     plan.note && { label: 'Note', value: plan.note },

@@ -135,6 +135,19 @@ describe('a refused write', () => {
     expect(screen.getByText('Drug A 200 mg, taken yesterday 08:00')).toBeOnTheScreen();
   });
 
+  it('renders the writes of a profile, which share one id, without a key conflict', async () => {
+    const { server } = await renderSettings({ url: '/profile' });
+    server.refusesWrite = ({ collection }) => collection === 'profiles';
+    await pressButton('Save profile');
+    const consoleError = jest.spyOn(console, 'error');
+
+    await pressButton(/1 change not saved/);
+
+    expect(screen.getByText('Your settings')).toBeOnTheScreen();
+    expect(consoleError).not.toHaveBeenCalled();
+    consoleError.mockRestore();
+  });
+
   it('can be sent again', async () => {
     const { server } = await renderRefusedEdit();
     server.refusesWrite = () => false;

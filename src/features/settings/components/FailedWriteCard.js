@@ -13,6 +13,7 @@ import { useClient } from '../../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { getPath } from '../../../sync/versions.js';
 import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
 import { describeWrite } from '../syncStatus.js';
 
@@ -37,7 +38,7 @@ export function FailedWriteCard({ entry: { id, writes, failureReason } }) {
     <Card>
       <Column gap="xs">
         {writes.map((write) => (
-          <Text key={write.id} variant="label">
+          <Text key={getPath(write)} variant="label">
             {describeWrite({ write, catalog, timeFormat })}
           </Text>
         ))}
