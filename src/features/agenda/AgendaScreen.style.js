@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 export const SWIPE_ACTION_WIDTH = 92;
 
-export const createStyles = ({ colors, spacing, radius }) =>
+export const createStyles = ({ colors, spacing, radius, touchTarget }) =>
   StyleSheet.create({
     weekCard: { paddingHorizontal: spacing.sm, paddingTop: 0, paddingBottom: spacing.sm },
     weekTitle: { flex: 1, paddingLeft: spacing.sm, fontWeight: '600' },
@@ -29,7 +29,7 @@ export const createStyles = ({ colors, spacing, radius }) =>
     gridTitle: { paddingHorizontal: spacing.sm },
     gridCell: {
       flex: 1,
-      minHeight: 44,
+      minHeight: touchTarget,
       flexDirection: 'row',
       flexWrap: 'wrap',
       alignContent: 'center',

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ spacing }) =>
+export const createStyles = ({ spacing, touchTarget }) =>
   StyleSheet.create({
     filters: { paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
     exportButton: { marginRight: -spacing.md },
     dayButton: {
-      minHeight: 44,
+      minHeight: touchTarget,
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, radius }) =>
   StyleSheet.create({
     fill: { flex: 1 },
+    chartText: { fontSize: 12 },
     outcomeBar: { borderRadius: 4 },
     column: { width: '100%', maxWidth: 26 },
     /** A day or week without a planned dose. */

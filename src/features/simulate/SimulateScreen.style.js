@@ -13,6 +13,7 @@ export const createStyles = ({ colors, spacing, radius, controlHeight }) =>
       backgroundColor: colors.surface,
     },
     verdictActionText: { flex: 1 },
+    chartCaption: { marginVertical: -10, marginRight: -10 },
     effectTime: { flexGrow: 1, alignItems: 'center' },
     effectTimeValue: { fontSize: 20, lineHeight: 26 },
   });

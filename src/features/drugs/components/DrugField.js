@@ -1,20 +1,23 @@
 import { useState } from 'react';
 import { DrugTile } from '../../../components/dose/index.js';
 import { Button, Column, Field, FieldButton, Row, Text } from '../../../components/ui/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
+import { createStyles } from '../DrugSearchScreen.style.js';
 import { formatProduct } from '../drugText.js';
 import { DrugPickerSheet } from './DrugPickerSheet.js';
 
 /** Shows the chosen `drug`, or a button to choose one while it is null. */
 export function DrugField({ drug, error, onChange }) {
+  const styles = useStyles(createStyles);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const openPicker = () => setIsPickerOpen(true);
 
   return (
     <Field error={error}>
       {drug ? (
-        <Row isWrapping style={{ rowGap: 0 }}>
+        <Row isWrapping style={styles.chosenDrug}>
           <DrugTile drug={drug} />
-          <Column gap="none" style={{ flexGrow: 1, flexShrink: 1, flexBasis: 110 }}>
+          <Column gap="none" style={styles.chosenDrugText}>
             <Text variant="label">{drug.name}</Text>
             <Text variant="caption">{formatProduct(drug)}</Text>
           </Column>

@@ -10,11 +10,12 @@ export const MAX_LABELLED_COLUMN_COUNT = 7;
 
 /** Text inside a chart keeps its size, since it has a fixed width. Sentences carry the answer. */
 export function ChartText({ style, ...textProps }) {
+  const styles = useStyles(createStyles);
   return (
     <Text
       variant="caption"
       allowFontScaling={false}
-      style={[{ fontSize: 12 }, style]}
+      style={[styles.chartText, style]}
       {...textProps}
     />
   );

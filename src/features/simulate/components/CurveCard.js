@@ -6,7 +6,9 @@ import {
   LevelThresholds,
 } from '../../../components/chart/index.js';
 import { Banner, Card, ChipGroup, Divider, Row } from '../../../components/ui/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { createStyles } from '../SimulateScreen.style.js';
 import { EffectTimes } from './EffectTimes.js';
 
 const CHART_DURATIONS_MS = [12, 24, 48].map((hours) => hours * HOUR_MS);
@@ -22,6 +24,7 @@ function getChartEndAt(doseAt, { onsetAt, peakAt, endAt }) {
 
 /** The simulated dose's curve over the other active drugs, with its effect times. */
 export function CurveCard({ dose, result: { curves, effects } }) {
+  const styles = useStyles(createStyles);
   const now = useNow();
   const [selectedId, setSelectedId] = useState(null);
 
@@ -60,7 +63,7 @@ export function CurveCard({ dose, result: { curves, effects } }) {
         now={now}
         label={`Chart of the estimated level of ${curve.name}, with and without this dose`}
       />
-      <Row gap="xs" justify="space-between" style={{ marginVertical: -10, marginRight: -10 }}>
+      <Row gap="xs" justify="space-between" style={styles.chartCaption}>
         <LevelThresholds curve={curve} />
         <ChartHelpButton />
       </Row>
