@@ -123,7 +123,7 @@ function watchChanges({ services, userId, cache, onCurrent }) {
   }
 
   // A result is complete up to any server time that was known before its listener opened. This
-  // moves the cursor of a quiet collection past its last write, which is then not read again.
+  // moves the cursor of an idle collection past its last write, which is then not read again.
   const knownServerTime = getLatestSyncedAt(cache.getVersions());
   const unsubscribers = [
     watchProfile({ services, userId, cache }),

@@ -9,11 +9,11 @@ import { ConcentrationChart } from './ConcentrationChart.js';
 import { formatConcentration } from './concentrationUnit.js';
 
 /** The chart with one sentence per curve. Pressing a sentence selects its curve. */
-export function LevelsCard({ title, action, curves, now, describe, ...chartProps }) {
+export function LevelsCard({ title, action, curves, now, describeLevel, ...chartProps }) {
   const styles = useStyles(createStyles);
   const { formatTime } = useTimeFormat();
   const [selectedId, setSelectedId] = useState(null);
-  const getSentence = describe ?? ((curve) => describeCurve({ curve, now, formatTime }));
+  const getSentence = describeLevel ?? ((curve) => describeCurve({ curve, now, formatTime }));
   const sentences = curves.map(getSentence);
   const summary = curves.map((curve, index) => `${curve.name}: ${sentences[index]}.`).join(' ');
 

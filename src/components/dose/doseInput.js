@@ -53,27 +53,27 @@ export function parseDoseInput({ drug, input }) {
     : { doseMg: roundAmount(unitCount * drug.strengthMg), unitCount: null };
 }
 
-function getUnitCount(drug, input) {
+function parseUnitCount(drug, input) {
   return (parseDecimal(input.text).value ?? 0) / getValuePerUnit(drug, input.unit);
 }
 
 /** Returns the same amount in another `unit`. Text that is not a number is kept as typed. */
 export function convertDoseInput({ drug, input, unit }) {
-  const unitCount = getUnitCount(drug, input);
+  const unitCount = parseUnitCount(drug, input);
   return unitCount > 0 ? createInput(drug, unit, unitCount) : { ...input, unit };
 }
 
 /** Moves to the next whole unit, or half of a liquid's labelled volume. `direction` is 1 or -1. */
 export function stepDoseInput({ drug, input, direction }) {
   const step = drug.unitVolumeMl ? 0.5 : 1;
-  const stepCount = roundAmount(getUnitCount(drug, input) / step);
+  const stepCount = roundAmount(parseUnitCount(drug, input) / step);
   const nextStepCount = direction > 0 ? Math.floor(stepCount) + 1 : Math.ceil(stepCount) - 1;
   return nextStepCount > 0 ? createInput(drug, input.unit, nextStepCount * step) : input;
 }
 
 /** Returns the amount in the unit that is not being typed ('2 tablets'), or null if it has none. */
 export function formatEquivalentDose({ drug, input }) {
-  const unitCount = getUnitCount(drug, input);
+  const unitCount = parseUnitCount(drug, input);
   if (unitCount === 0 || getDoseUnits(drug).length === 1) return null;
   return input.unit === 'mass'
     ? formatUnitCount({ drug, unitCount })

@@ -17,8 +17,8 @@ export const createStyles = ({ colors, spacing, radius, touchTarget }) =>
     selectedDay: { backgroundColor: colors.brand },
     dayMarker: { height: 14 },
 
-    periodCard: { padding: 0, overflow: 'hidden' },
-    duePeriodCard: { borderColor: colors.brand },
+    dayPartCard: { padding: 0, overflow: 'hidden' },
+    dueDayPartCard: { borderColor: colors.brand },
     divider: { marginHorizontal: spacing.lg },
     slotButtons: { padding: spacing.lg, paddingTop: spacing.xs },
     slotButton: { paddingHorizontal: spacing.sm },

@@ -13,14 +13,14 @@ export function useDoseControls(doses) {
   const [selectedIds, setSelectedIds] = useState([]);
   const openDoses = (slotDoses) => setSelectedIds(slotDoses.map((dose) => dose.id));
 
-  function takeOrAsk(slotDoses) {
+  function takeOrConfirmDoses(slotDoses) {
     const now = clock.getNow();
     if (slotDoses.some((dose) => isEarly(dose, now) || isLate(dose, now))) openDoses(slotDoses);
     else takeDoses(slotDoses);
   }
 
   return {
-    takeDoses: takeOrAsk,
+    takeDoses: takeOrConfirmDoses,
     snoozeDoses,
     skipDoses,
     openDoses,

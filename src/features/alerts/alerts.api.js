@@ -8,7 +8,7 @@ export function setAlertsAcknowledged(client, { alerts, acknowledged }) {
  * Adds every linked professional to the alert's `sharedWith`, for the server to notify. Resolves to
  * their links, and rejects with the code `unavailable` when offline.
  */
-export async function shareWithProfessionals({ client, database }, alert) {
+export async function shareWithHcps({ client, database }, alert) {
   const links = await database.getDocuments({
     collection: 'careLinks',
     where: [['patientId', '==', alert.userId]],

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { STORAGE_ERROR_MESSAGE } from '../../utils/storageError.js';
-import { shareWithProfessionals } from './alerts.api.js';
+import { shareWithHcps } from './alerts.api.js';
 import { formatSummaryText } from './formatSummaryText.js';
 
 const ERROR_MESSAGES = {
@@ -25,8 +25,8 @@ export function useAlertSharing({ alert, summary, summaryRef }) {
     return share();
   });
 
-  async function sendToProfessionals() {
-    const links = await shareWithProfessionals({ client, database }, alert);
+  async function sendToHcps() {
+    const links = await shareWithHcps({ client, database }, alert);
     setRecipientNames(formatList(links.map(({ hcpName, hcpEmail }) => hcpName ?? hcpEmail)));
   }
 
@@ -36,6 +36,6 @@ export function useAlertSharing({ alert, summary, summaryRef }) {
     errorMessage: error && (ERROR_MESSAGES[error.code] ?? DEFAULT_ERROR_MESSAGE),
     shareImage: () => run(() => sharing.shareView(summaryRef)),
     shareText: () => run(() => sharing.shareText(formatSummaryText(summary))),
-    sendToProfessionals: () => run(sendToProfessionals),
+    sendToHcps: () => run(sendToHcps),
   };
 }

@@ -96,9 +96,9 @@ export function InventoryScreen() {
 function SupplyLists({ supplies, onSelect }) {
   const isOnline = useSession((session) => session.isOnline);
   const groups = [
-    { title: 'Refill soon', members: supplies.filter(({ isLow }) => isLow) },
-    { title: 'Counted', members: supplies.filter(({ isLow }) => !isLow) },
-  ].filter(({ members }) => members.length > 0);
+    { title: 'Refill soon', groupSupplies: supplies.filter(({ isLow }) => isLow) },
+    { title: 'Counted', groupSupplies: supplies.filter(({ isLow }) => !isLow) },
+  ].filter(({ groupSupplies }) => groupSupplies.length > 0);
 
   return (
     <>
@@ -109,9 +109,9 @@ function SupplyLists({ supplies, onSelect }) {
         />
       )}
       <ReminderWarning />
-      {groups.map(({ title, members }) => (
+      {groups.map(({ title, groupSupplies }) => (
         <ListGroup key={title} title={title}>
-          {members.map((supply) => (
+          {groupSupplies.map((supply) => (
             <SupplyRow key={supply.drug.id} supply={supply} onPress={() => onSelect(supply.drug)} />
           ))}
         </ListGroup>

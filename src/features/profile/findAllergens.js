@@ -1,16 +1,16 @@
 import { searchDrugs } from '@dosewave/domain';
 
-/** Returns the drug families and ingredients that match `query`; all families for a blank one. */
+/** Returns the drug classes and ingredients that match `query`; all classes for a blank one. */
 export function findAllergens({ catalog, query }) {
   const text = query.trim().toLowerCase();
   const ingredientIds = searchDrugs({ catalog, query })
     .flatMap((drug) => drug.ingredients)
     .map(({ ingredientId }) => ingredientId);
   const ingredients = [...new Set(ingredientIds)].map(catalog.getIngredient).filter(Boolean);
-  const families = catalog.classes.filter(
+  const classes = catalog.classes.filter(
     ({ id, name, isAllergyGroup }) =>
       isAllergyGroup &&
       (name.toLowerCase().includes(text) || ingredients[0]?.classIds.includes(id)),
   );
-  return { families, ingredients };
+  return { classes, ingredients };
 }

@@ -13,13 +13,13 @@ import { usePatientRecords } from '../../hooks/usePatientRecords.js';
 const LEAD_TIME_MS = 4 * HOUR_MS;
 const HORIZON_MS = 48 * HOUR_MS;
 
-function simulate({ records, drug, doseInput, at, now }) {
+function runSimulation({ records, drug, doseInput, at, now }) {
   const { error, ...amount } = parseDoseInput({ drug, input: doseInput });
   if (error) return { doseError: error };
 
   const enteredDose = { drugId: drug.id, ...amount, at };
-  const problem = validateDose({ catalog: records.catalog, dose: enteredDose, now });
-  if (problem?.field === 'doseMg') return { doseError: problem.message };
+  const validationError = validateDose({ catalog: records.catalog, dose: enteredDose, now });
+  if (validationError?.field === 'doseMg') return { doseError: validationError.message };
 
   const dose = matchDoseToPlan({ ...records, dose: enteredDose });
   const range = { startAt: at - LEAD_TIME_MS, endAt: at + HORIZON_MS };
@@ -28,7 +28,7 @@ function simulate({ records, drug, doseInput, at, now }) {
     dose,
     result,
     earliestAt: result.verdict === 'ok' ? null : findEarliestDoseTime({ ...records, dose, now }),
-    timeError: problem?.message,
+    timeError: validationError?.message,
   };
 }
 
@@ -41,7 +41,7 @@ export function useSimulation({ drug, doseInput, selectedAt }) {
   const records = usePatientRecords();
   const now = useNow();
   return useMemo(
-    () => simulate({ records, drug, doseInput, at: selectedAt ?? now, now }),
+    () => runSimulation({ records, drug, doseInput, at: selectedAt ?? now, now }),
     [records, drug, doseInput, selectedAt, now],
   );
 }

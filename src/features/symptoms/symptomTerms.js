@@ -32,7 +32,7 @@ export function getSuggestedTerms({ symptoms, ...records }) {
   return [...new Set(terms)].slice(0, MAX_TERM_COUNT);
 }
 
-/** Returns the catalog's matching `terms`, and the tidied query as `ownTerm` unless one equals it. */
+/** Returns the catalog's matching `terms`, and the normalized query as `customTerm` unless one equals it. */
 export function searchTerms({ catalog, query }) {
   const text = query.trim().replace(/\s+/g, ' ');
   const words = text.toLowerCase().split(' ');
@@ -40,5 +40,5 @@ export function searchTerms({ catalog, query }) {
     .filter((term) => words.every((word) => term.toLowerCase().includes(word)))
     .sort((first, second) => first.length - second.length);
   const isListed = terms.some((term) => term.toLowerCase() === text.toLowerCase());
-  return { terms: terms.slice(0, MAX_TERM_COUNT), ownTerm: isListed ? null : text };
+  return { terms: terms.slice(0, MAX_TERM_COUNT), customTerm: isListed ? null : text };
 }

@@ -21,11 +21,11 @@ export function AsNeededSheet({ name, drug, plan, now, onClose }) {
   const dose = { planId, drugId, doseMg, unitCount, at: now };
 
   const { verdict, findings } = evaluateDose({ ...records, dose, now });
-  const hasProblem = verdict === 'caution' || verdict === 'danger';
-  const earliestAt = hasProblem ? findEarliestDoseTime({ ...records, dose, now }) : null;
+  const hasWarning = verdict === 'caution' || verdict === 'danger';
+  const earliestAt = hasWarning ? findEarliestDoseTime({ ...records, dose, now }) : null;
 
   // Each call would store a new intake, so a double tap must run it once.
-  const take = useAsyncAction(() => {
+  const request = useAsyncAction(() => {
     onClose();
     return recordIntake({ ...dose, at: clock.getNow() });
   });
@@ -38,9 +38,9 @@ export function AsNeededSheet({ name, drug, plan, now, onClose }) {
   const footer = (
     <>
       <Button
-        variant={hasProblem ? 'secondary' : 'primary'}
+        variant={hasWarning ? 'secondary' : 'primary'}
         label="Record as taken"
-        onPress={take.run}
+        onPress={request.run}
       />
       <Button variant="text" label="Another amount or time" onPress={simulateOtherDose} />
     </>

@@ -14,17 +14,17 @@ export function DayDoses({ doses, now }) {
   const styles = useStyles(createStyles);
   const { timeZone } = useTimeFormat();
   const controls = useDoseControls(doses);
-  const getPeriodName = (dose) => getDayPart(getLocalTime(dose.at, timeZone));
+  const getDoseDayPart = (dose) => getDayPart(getLocalTime(dose.at, timeZone));
 
   return (
     <>
-      {[...groupBy(doses, getPeriodName)].map(([name, periodDoses]) => {
-        const isDue = periodDoses.some((dose) => isAwaitingAnswer(dose, now));
+      {[...groupBy(doses, getDoseDayPart)].map(([dayPart, dayPartDoses]) => {
+        const isDue = dayPartDoses.some((dose) => isAwaitingAnswer(dose, now));
         return (
-          <Column key={name} gap="sm">
-            <SectionTitle>{name}</SectionTitle>
-            <Card gap="none" style={[styles.periodCard, isDue && styles.duePeriodCard]}>
-              {groupBySlot(periodDoses).map((slotDoses, index) => (
+          <Column key={dayPart} gap="sm">
+            <SectionTitle>{dayPart}</SectionTitle>
+            <Card gap="none" style={[styles.dayPartCard, isDue && styles.dueDayPartCard]}>
+              {groupBySlot(dayPartDoses).map((slotDoses, index) => (
                 <Fragment key={slotDoses[0].at}>
                   {index > 0 && <Divider style={styles.divider} />}
                   <TimeSlot doses={slotDoses} now={now} controls={controls} />

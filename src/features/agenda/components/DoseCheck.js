@@ -2,7 +2,7 @@ import { evaluateDose } from '@dosewave/domain';
 import { VerdictCard } from '../../../components/verdict/index.js';
 import { usePatientRecords } from '../../../hooks/usePatientRecords.js';
 
-/** Shows the problems that taking `dose` would cause. */
+/** Shows the verdict on `dose`, unless it is ok. */
 export function DoseCheck({ dose }) {
   const records = usePatientRecords();
   const { verdict, findings } = evaluateDose({ ...records, dose, now: dose.at });

@@ -39,7 +39,7 @@ export function SwipeableDose({ dose, timeText, controls }) {
   }
 
   // The row moves with the finger, so the release that ends a swipe can also arrive as a press.
-  function openUnlessDragged(doses) {
+  function handleRowPress(doses) {
     if (!hasDraggedRef.current) controls.openDoses(doses);
     hasDraggedRef.current = false;
   }
@@ -93,7 +93,7 @@ export function SwipeableDose({ dose, timeText, controls }) {
         <DoseRow
           dose={dose}
           timeText={timeText}
-          controls={{ ...controls, openDoses: openUnlessDragged }}
+          controls={{ ...controls, openDoses: handleRowPress }}
         />
       </View>
     </ReanimatedSwipeable>

@@ -10,7 +10,7 @@ function StatusIcon({ status }) {
   return <Icon name={icon} size={16} color={color} />;
 }
 
-function MedicineWeek({ name, drug, days, todayDate, onSelectDate }) {
+function DrugWeek({ name, drug, days, todayDate, onSelectDate }) {
   const styles = useStyles(createStyles);
   return (
     <Column gap="sm" style={styles.gridRow}>
@@ -40,7 +40,7 @@ function MedicineWeek({ name, drug, days, todayDate, onSelectDate }) {
   );
 }
 
-/** A week as one row per medicine and one mark per dose, in the columns of the week strip. */
+/** A week as one row per drug and one mark per dose, in the columns of the week strip. */
 export function WeekGrid({ calendar: { days, todayDate }, onSelectDate }) {
   const doses = days.flatMap((day) => day.doses);
   const shownStatuses = Object.keys(DOSE_STATUSES).filter((status) =>
@@ -51,7 +51,7 @@ export function WeekGrid({ calendar: { days, todayDate }, onSelectDate }) {
     <>
       <ListGroup>
         {[...groupBy(doses, (dose) => dose.name)].map(([name, [{ drug }]]) => (
-          <MedicineWeek
+          <DrugWeek
             key={name}
             name={name}
             drug={drug}

@@ -25,7 +25,7 @@ export function ShareActions({ alert, summary, summaryRef, onInvite, onDone }) {
           {...buttonProps}
           icon="paper-plane-outline"
           label="Send to my professionals"
-          onPress={sharing.sendToProfessionals}
+          onPress={sharing.sendToHcps}
         />
       )}
       <ButtonRow>

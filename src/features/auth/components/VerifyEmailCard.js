@@ -21,12 +21,12 @@ export function VerifyEmailCard() {
   const email = useSession((session) => session.email);
   const isEmailVerified = useSession((session) => session.isEmailVerified);
 
-  const resend = useAsyncAction(async () => {
+  const resendRequest = useAsyncAction(async () => {
     await auth.sendVerificationEmail();
     showToast({ message: 'Email sent.' });
   });
 
-  const check = useAsyncAction(async () => {
+  const checkRequest = useAsyncAction(async () => {
     await client.refreshSession();
     showToast(
       client.sessionStore.getState().isEmailVerified
@@ -36,7 +36,7 @@ export function VerifyEmailCard() {
   });
 
   if (isEmailVerified) return null;
-  const error = check.error ?? resend.error;
+  const error = checkRequest.error ?? resendRequest.error;
   return (
     <Card>
       <Row align="flex-start">
@@ -51,14 +51,14 @@ export function VerifyEmailCard() {
         <Button
           variant="secondary"
           label="I opened it"
-          isLoading={check.isRunning}
-          onPress={check.run}
+          isLoading={checkRequest.isRunning}
+          onPress={checkRequest.run}
         />
         <Button
           variant="text"
           label="Send again"
-          isLoading={resend.isRunning}
-          onPress={resend.run}
+          isLoading={resendRequest.isRunning}
+          onPress={resendRequest.run}
         />
       </ButtonRow>
     </Card>

@@ -37,7 +37,7 @@ const MIN_QUERY_LENGTH = 4;
 const customDrugSchema = z.object({ name: nameSchema, form: z.string() });
 
 /**
- * Adds a medicine that the catalog lacks and passes it to `onCreate`, or renames `customDrug`.
+ * Adds a drug that the catalog lacks and passes it to `onCreate`, or renames `customDrug`.
  * The form cannot change afterwards, because it is the unit of every recorded amount.
  */
 export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClose }) {
@@ -51,7 +51,7 @@ export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClos
   const isSearchable = !customDrug && query.length >= MIN_QUERY_LENGTH;
   const [similarDrug] = isSearchable ? searchDrugs({ catalog, query }) : [];
 
-  const save = useAsyncAction(
+  const request = useAsyncAction(
     handleSubmit(async (fields) => {
       const savedDrug = await saveCustomDrug(client, { ...fields, id: customDrug?.id });
       if (customDrug) onClose();
@@ -61,8 +61,8 @@ export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClos
 
   const footer = (
     <>
-      <FieldError message={save.error && STORAGE_ERROR_MESSAGE} />
-      <Button label="Save medicine" isLoading={save.isRunning} onPress={() => save.run()} />
+      <FieldError message={request.error && STORAGE_ERROR_MESSAGE} />
+      <Button label="Save medicine" isLoading={request.isRunning} onPress={() => request.run()} />
     </>
   );
 

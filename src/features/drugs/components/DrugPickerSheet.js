@@ -9,7 +9,7 @@ import { saveRecentDrug } from '../drugs.api.js';
 import { formatProduct, getVariantKey } from '../drugText.js';
 import { DrugList } from './DrugList.js';
 
-/** Finds a medicine, then asks for its strength when it has several. */
+/** Finds a drug, then asks for its strength when it has several. */
 export function DrugPickerSheet({ onSelect, onClose }) {
   const client = useClient();
   const catalog = useCatalog();

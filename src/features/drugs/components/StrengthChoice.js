@@ -3,7 +3,7 @@ import { ChipGroup, SelectField } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { getVariantKey } from '../drugText.js';
 
-/** Switches between the forms and strengths of one medicine. */
+/** Switches between the forms and strengths of one drug group. */
 export function StrengthChoice({ drug, onChange }) {
   const catalog = useCatalog();
   const drugsByVariant = groupBy(catalog.getGroupDrugs(drug.groupId), getVariantKey);

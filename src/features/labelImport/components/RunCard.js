@@ -94,14 +94,14 @@ function listResults({ refresh, discovery }) {
 
 function StartButton({ isResumable }) {
   const { functions } = useServices();
-  const start = useServerAction(() => startLabelImport(functions));
+  const request = useServerAction(() => startLabelImport(functions));
   return (
     <Column gap="sm">
-      <FieldError message={start.errorMessage} />
+      <FieldError message={request.errorMessage} />
       <Button
         label={isResumable ? 'Resume import' : 'Start import'}
-        isLoading={start.isRunning}
-        onPress={start.run}
+        isLoading={request.isRunning}
+        onPress={request.run}
       />
     </Column>
   );

@@ -11,7 +11,7 @@ export function EndPlanButton({ editedPlans, onEnd }) {
   const { clock } = useServices();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const end = useAsyncAction(async () => {
+  const request = useAsyncAction(async () => {
     await stopPlans(client, { editedPlans, now: clock.getNow() });
     setIsConfirming(false);
     showToast({ message: 'Plan ended' });
@@ -28,11 +28,11 @@ export function EndPlanButton({ editedPlans, onEnd }) {
         confirmLabel="End it now"
         cancelLabel="Keep the plan"
         isDestructive
-        isLoading={end.isRunning}
-        onConfirm={end.run}
+        isLoading={request.isRunning}
+        onConfirm={request.run}
         onCancel={() => setIsConfirming(false)}
       >
-        <FieldError message={end.error && STORAGE_ERROR_MESSAGE} />
+        <FieldError message={request.error && STORAGE_ERROR_MESSAGE} />
       </ConfirmSheet>
     </>
   );

@@ -24,7 +24,7 @@ export function PlanResult({ plan, simulation }) {
           curves={curves}
           startAt={startAt}
           endAt={endAt}
-          describe={describeTimeInBand}
+          describeLevel={describeTimeInBand}
         />
       )}
       {curves.some((curve) => curve.timeInBandRatio < 1) && (

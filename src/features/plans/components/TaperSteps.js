@@ -16,27 +16,27 @@ export function TaperSteps({ form, drug }) {
   return (
     <>
       {steps.map((step, index) => {
-        const number = index + 1;
+        const stepNumber = index + 1;
         const isRunning = hasStarted && index === 0;
         const removeButton = !isRunning && steps.length > 1 && (
           <IconButton
             variant="plain"
             icon="trash-outline"
-            label={`Remove step ${number}`}
+            label={`Remove step ${stepNumber}`}
             onPress={() => remove(index)}
           />
         );
         return (
           <Card
             key={step.id}
-            title={isRunning ? 'Current step' : `Step ${number}`}
+            title={isRunning ? 'Current step' : `Step ${stepNumber}`}
             action={removeButton}
           >
             <FormField
               component={DoseField}
               control={control}
               name={`steps.${index}.dose`}
-              label={`Dose of step ${number}`}
+              label={`Dose of step ${stepNumber}`}
               isLabelHidden
               drug={drug}
             />
@@ -44,7 +44,7 @@ export function TaperSteps({ form, drug }) {
               control={control}
               name={`steps.${index}.dayCount`}
               label="For"
-              aria-label={`Days of step ${number}`}
+              aria-label={`Days of step ${stepNumber}`}
               hint={isRunning && 'Including the days that have passed.'}
             />
           </Card>

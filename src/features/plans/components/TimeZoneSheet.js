@@ -65,7 +65,7 @@ export function TimeZoneSheet({ movedPlans, onKeepHomeTime, onClose }) {
   const localName = formatTimeZone(timeZone);
   const homeName = formatTimeZone(movedPlans[0].timeZone);
 
-  const move = useAsyncAction(async () => {
+  const request = useAsyncAction(async () => {
     await moveToTimeZone(client, { movedPlans, timeZone, now: clock.getNow() });
     showToast({ message: `Your plans now follow ${localName} time` });
     onClose();
@@ -73,8 +73,12 @@ export function TimeZoneSheet({ movedPlans, onKeepHomeTime, onClose }) {
 
   const footer = (
     <>
-      <FieldError message={move.error && STORAGE_ERROR_MESSAGE} />
-      <Button label={`Move to ${localName} time`} isLoading={move.isRunning} onPress={move.run} />
+      <FieldError message={request.error && STORAGE_ERROR_MESSAGE} />
+      <Button
+        label={`Move to ${localName} time`}
+        isLoading={request.isRunning}
+        onPress={request.run}
+      />
       <Button variant="secondary" label={`Keep ${homeName} time`} onPress={onKeepHomeTime} />
     </>
   );

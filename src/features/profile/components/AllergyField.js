@@ -53,10 +53,10 @@ export function AllergyField({ value: allergyIds, error, onChange }) {
 function AllergySheet({ onSelect, onClose }) {
   const catalog = useCatalog();
   const [query, setQuery] = useState('');
-  const { families, ingredients } = findAllergens({ catalog, query });
+  const { classes, ingredients } = findAllergens({ catalog, query });
   const sections = [
     { key: 'ingredients', title: 'Ingredients', data: ingredients },
-    { key: 'families', title: 'Families of medicines', data: families },
+    { key: 'classes', title: 'Families of medicines', data: classes },
   ];
 
   return (

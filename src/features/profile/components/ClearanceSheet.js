@@ -30,7 +30,7 @@ function ClearanceCalculator({ values, onApply }) {
   const { clock } = useServices();
   const [unit, setUnit] = useState('mg/dL');
   const [text, setText] = useState('');
-  const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const { sex, birthDate } = values;
   const weightKg = parseWeight(values).value;
 
@@ -58,12 +58,12 @@ function ClearanceCalculator({ values, onApply }) {
         inputMode="decimal"
         maxLength={8}
         value={text}
-        error={wasSubmitted ? error : undefined}
+        error={isSubmitted ? error : undefined}
         onChangeText={setText}
       />
       <Button
         label={error ? 'Work it out' : `Use ${clearance} mL/min`}
-        onPress={() => (error ? setWasSubmitted(true) : onApply(clearance))}
+        onPress={() => (error ? setIsSubmitted(true) : onApply(clearance))}
       />
     </>
   );

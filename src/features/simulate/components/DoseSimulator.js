@@ -82,7 +82,7 @@ function DoseActions({ dose, timeError, onRecorded }) {
   const { drugId, doseMg, unitCount } = dose;
   const planParams = doseMg === null ? { drugId, unitCount } : { drugId, doseMg };
 
-  const record = useAsyncAction(async () => {
+  const request = useAsyncAction(async () => {
     const isSaved = await recordIntake(dose);
     if (!isSaved) return;
     // Left on screen, the recorded dose would be simulated again as a second one.
@@ -97,8 +97,8 @@ function DoseActions({ dose, timeError, onRecorded }) {
           variant="secondary"
           label="Record as taken"
           isDisabled={Boolean(timeError)}
-          isLoading={record.isRunning}
-          onPress={record.run}
+          isLoading={request.isRunning}
+          onPress={request.run}
         />
         <Button
           variant="secondary"

@@ -6,7 +6,7 @@ import { DrugPickerSheet, formatProduct } from '../../drugs/index.js';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-/** The start of Simulate: a search button and the medicines that were taken last. */
+/** The start of Simulate: a search button and the drugs that were taken last. */
 export function DrugChoice({ onSelect }) {
   const { catalog, intakes } = usePatientRecords();
   const [isPickerOpen, setIsPickerOpen] = useState(false);

@@ -36,7 +36,7 @@ export function SymptomSheet({ onClose }) {
   );
   const [query, setQuery] = useState('');
   const [elapsedH, setElapsedH] = useState(0);
-  const { terms, ownTerm } = query.trim()
+  const { terms, customTerm } = query.trim()
     ? searchTerms({ catalog, query })
     : { terms: suggestedTerms };
 
@@ -69,11 +69,11 @@ export function SymptomSheet({ onClose }) {
         {terms.map((term) => (
           <Chip key={term} label={term} onPress={() => logging.run(term)} />
         ))}
-        {ownTerm && (
+        {customTerm && (
           <Chip
             icon="add"
-            label={`Log “${ownTerm}”`}
-            onPress={() => logging.run(capitalize(ownTerm))}
+            label={`Log “${customTerm}”`}
+            onPress={() => logging.run(capitalize(customTerm))}
           />
         )}
       </Row>
