@@ -1,4 +1,4 @@
-import { HOUR_MS, sampleConcentration } from '@dosewave/domain';
+import { DAY_MS, sampleConcentration } from '@dosewave/domain';
 import { getEffectDurationsH } from '../build/regimens.js';
 import { listLabelledRegimens } from './labelledRegimens.js';
 import { createReferencePatient, simulateRegimen, START_AT } from './referencePatient.js';
@@ -32,7 +32,7 @@ function getWindowH(catalog, { model, amountMg }) {
     profile: createReferencePatient(catalog).profile,
     doses: [{ at: START_AT, doseMg: amountMg }],
     startAt: START_AT,
-    endAt: START_AT + 168 * HOUR_MS,
+    endAt: START_AT + 7 * DAY_MS,
   });
   return (
     samples.filter((sample) => sample.concentrationMgL >= model.mecMgL).length / SAMPLES_PER_HOUR

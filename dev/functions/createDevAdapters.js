@@ -3,7 +3,7 @@ import { createMailer } from '../../functions/src/support/createMailer.js';
 import { LOOPBACK_HOST, PORTS } from '../emulatorConfig.js';
 import { createFakePushGateway } from '../fakePushGateway.js';
 
-/** Returns the adapters of the functions in development: nothing leaves this machine. */
+/** Returns the adapters of the functions in development: all are in memory or on loopback. */
 export function createDevAdapters() {
   return {
     clock: { getNow: () => Date.now() },

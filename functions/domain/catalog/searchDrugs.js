@@ -3,12 +3,15 @@ import { splitWords } from './searchIndex.js';
 /** A number with an optional unit, which may be half typed: "500", "2,5 mg", "50 mc". */
 const STRENGTH_PATTERN = /(\d*[.,]?\d+)\s*(?:(?:m|mg|mc|mcg|ug|µg|ml|g)\b)?/gi;
 
-/** Strictest first, so that a correctly spelled name never lists its look-alikes. */
+/**
+ * Strictest first, so that a correctly spelled name never lists its look-alikes. `fuzzy` returns the
+ * maximum edit distance.
+ */
 const MATCH_OPTIONS = [
   { prefix: true },
-  { prefix: true, fuzzy: (word) => word.length >= 4 && 1 },
+  { prefix: true, fuzzy: (word) => (word.length >= 4 ? 1 : 0) },
   // Two swapped letters are two edits.
-  { prefix: true, fuzzy: (word) => word.length >= 5 && 2 },
+  { prefix: true, fuzzy: (word) => (word.length >= 5 ? 2 : 0) },
 ];
 
 const NAME_FIELDS = ['name', 'otherNames'];

@@ -97,7 +97,7 @@ export function createTimeline({ catalog, profile, intakes, plans, startAt, endA
           ),
         )
         .flat()
-        .sort((a, b) => a.at - b.at),
+        .sort((first, second) => first.at - second.at),
     ),
   };
 }

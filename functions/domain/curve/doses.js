@@ -15,7 +15,7 @@ export function getSystemicIngredients(catalog, drug) {
 /** Throws unless a record has a finite time and a finite, positive amount. */
 export function assertFiniteDose({ at, doseMg, unitCount }) {
   const amount = doseMg ?? unitCount;
-  if (!Number.isFinite(at + amount) || !(amount > 0)) {
+  if (!Number.isFinite(at) || !Number.isFinite(amount) || amount <= 0) {
     throw new RangeError(
       `at must be finite and doseMg or unitCount positive, received at=${at}, doseMg=${doseMg}, unitCount=${unitCount}`,
     );

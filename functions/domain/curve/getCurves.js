@@ -38,7 +38,9 @@ export function createCurve({ ingredient, profile, doses, startAt, endAt }) {
     effectType: getEffectType(ingredient, drug),
     mecMgL: model.mecMgL,
     mtcMgL: model.mtcMgL ?? null,
-    doses: dosesInRange.map(({ at, status }) => ({ at, status })).sort((a, b) => a.at - b.at),
+    doses: dosesInRange
+      .map(({ at, status }) => ({ at, status }))
+      .sort((first, second) => first.at - second.at),
     samples,
     baselineSamples: sampleWithoutStatus('simulated'),
     peak,

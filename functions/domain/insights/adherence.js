@@ -48,8 +48,8 @@ export function countTimings(doses) {
 }
 
 /**
- * Returns `[{ dayPart, counts }]` for the parts of the day that have a dose. The plan's own time
- * decides, which ends the occurrence id as HHmm, so a morning dose stays one after a journey.
+ * Returns `[{ dayPart, counts }]` for the parts of the day that have a dose. The time is the
+ * plan's own, read from the id's HHmm suffix, so the result is independent of the phone's zone.
  */
 export function countByDayPart(doses) {
   const dosesByPart = groupBy(doses, ({ id }) => getDayPart(`${id.slice(-4, -2)}:${id.slice(-2)}`));

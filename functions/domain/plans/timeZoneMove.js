@@ -31,7 +31,7 @@ function findLastHomeDose({ versions, intakes, timeZone, now }) {
 
 /**
  * Local times start after the local time of the last home dose, so that it is not repeated when
- * travelling west, and after half of its usual gap, so that doses do not bunch when travelling east.
+ * travelling west, and after half of its usual gap, so that doses stay apart when travelling east.
  */
 function getLocalStartAt({ lastHomeDose, versions, timeZone }) {
   const nextDose = findNextOccurrence({ plans: versions, at: lastHomeDose.at + 1 });

@@ -1,6 +1,6 @@
 import { getUniqueValues } from '../collections.js';
 import { HOUR_MS, MINUTE_MS } from '../time/index.js';
-import { isSatisfied } from './spacingConstraints.js';
+import { isSatisfied, moveSlot } from './spacingConstraints.js';
 
 const EARLIEST_TIME_MS = 6 * HOUR_MS;
 const LATEST_TIME_MS = 23 * HOUR_MS;
@@ -37,7 +37,7 @@ function getMoves({ constraints, slot, timesMs, movedSlots }) {
     )
     .map((timeMs) => ({
       costMs: Math.abs(timeMs - slot.timeMs) + MOVE_COST_MS,
-      timesMs: Object.assign([...timesMs], { [slot.index]: timeMs }),
+      timesMs: moveSlot(timesMs, slot, timeMs),
     }))
     .filter((move) =>
       fixedConstraints.every((constraint) => isSatisfied(constraint, move.timesMs)),

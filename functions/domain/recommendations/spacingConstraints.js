@@ -24,6 +24,13 @@ export function isSatisfied({ first, second, minGapMs, reverseMinGapMs }, timesM
   );
 }
 
+/** Returns a copy of `timesMs` in which `slot` is at `timeMs`. */
+export function moveSlot(timesMs, slot, timeMs) {
+  const movedTimesMs = [...timesMs];
+  movedTimesMs[slot.index] = timeMs;
+  return movedTimesMs;
+}
+
 function getPairs(items) {
   return items.flatMap((first, index) => items.slice(index + 1).map((second) => [first, second]));
 }

@@ -20,7 +20,7 @@ import { indexPatient } from './indexPatient.js';
 
 const DRAFT_ID = 'draft';
 const MAX_SIMULATION_MS = 60 * DAY_MS;
-const MAX_PERIOD_DAYS = 30;
+const MAX_SIMULATED_PERIOD_DAYS = 30;
 
 /** A week is the longest period that a dose limit covers. */
 const MIN_SIMULATION_MS = 7 * DAY_MS;
@@ -42,7 +42,7 @@ function addDraft({ plans, intakes, plan, now }) {
 function getPeriodMs({ recurrence }) {
   const { type, intervalDays, activeDays, inactiveDays } = recurrence;
   const periodDays = { weekly: 7, interval: intervalDays, cycle: activeDays + inactiveDays };
-  return Math.min(periodDays[type] ?? 1, MAX_PERIOD_DAYS) * DAY_MS;
+  return Math.min(periodDays[type] ?? 1, MAX_SIMULATED_PERIOD_DAYS) * DAY_MS;
 }
 
 function getAccumulationMs({ catalog, profile, drug }) {

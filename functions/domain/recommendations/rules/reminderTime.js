@@ -2,7 +2,7 @@ import { formatInSentence } from '../../catalog/index.js';
 import { groupBy } from '../../collections.js';
 import { DAY_MS, formatDuration, getLocalTime, MINUTE_MS } from '../../time/index.js';
 import { getScheduleChanges } from '../scheduleChanges.js';
-import { getSpacingConstraints, isSatisfied } from '../spacingConstraints.js';
+import { getSpacingConstraints, isSatisfied, moveSlot } from '../spacingConstraints.js';
 
 const OBSERVATION_MS = 14 * DAY_MS;
 const MIN_INTAKE_COUNT = 5;
@@ -13,7 +13,9 @@ const ROUNDING_MS = 15 * MINUTE_MS;
 /** Returns the median offset from the planned time if most intakes share its direction, else null. */
 function getUsualOffsetMs(intakes) {
   if (intakes.length < MIN_INTAKE_COUNT) return null;
-  const offsetsMs = intakes.map(({ at, plannedAt }) => at - plannedAt).sort((a, b) => a - b);
+  const offsetsMs = intakes
+    .map(({ at, plannedAt }) => at - plannedAt)
+    .sort((first, second) => first - second);
   const medianMs = offsetsMs[Math.floor(offsetsMs.length / 2)];
   const consistentOffsetsMs = offsetsMs.filter(
     (offsetMs) => offsetMs * Math.sign(medianMs) >= MIN_OFFSET_MS,
@@ -25,6 +27,7 @@ function getUsualOffsetMs(intakes) {
 /** Recommends the time at which a dose is really taken, if it keeps every gap and its day. */
 export function recommendReminderTime({ catalog, currentPlans, intakes, now, formatTimeOfDay }) {
   const { slots, constraints } = getSpacingConstraints({ catalog, plans: currentPlans, now });
+  const currentTimesMs = slots.map(({ timeMs }) => timeMs);
   const intakesByPlanId = groupBy(
     intakes.filter(
       ({ plannedAt, status }) => plannedAt > now - OBSERVATION_MS && status === 'taken',
@@ -42,7 +45,7 @@ export function recommendReminderTime({ catalog, currentPlans, intakes, now, for
     if (!drug || offsetMs === null) return [];
 
     const timeMs = slot.timeMs + offsetMs;
-    const timesMs = slots.map((other) => (other === slot ? timeMs : other.timeMs));
+    const timesMs = moveSlot(currentTimesMs, slot, timeMs);
     const keepsGaps = constraints
       .filter(({ first, second }) => first === slot || second === slot)
       .every((constraint) => isSatisfied(constraint, timesMs));

@@ -8,7 +8,9 @@ import { getLimitWindowMs } from './weekly.js';
 function addTakenDoses(exposure, addedDoses) {
   return {
     ...exposure,
-    takenDoses: [...exposure.takenDoses, ...addedDoses].sort((a, b) => a.at - b.at),
+    takenDoses: [...exposure.takenDoses, ...addedDoses].sort(
+      (first, second) => first.at - second.at,
+    ),
     assumedDoses: exposure.assumedDoses.filter((dose) => !addedDoses.includes(dose)),
   };
 }

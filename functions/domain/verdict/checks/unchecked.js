@@ -55,7 +55,7 @@ function limitsDailyTotal({ limits, dose, takenDoses }) {
   return Boolean(limits.maxSingleMg && (limits.minIntervalH || isOnlyDose));
 }
 
-/** A prescription lifts a product's limit, which then vouches only for a total within it. */
+/** A prescription lifts a product's limit, which then covers only a total within it. */
 function isWithinProductLimit(context, exposure) {
   const scope = getProductScope(exposure);
   if (!scope || !limitsDailyTotal(scope)) return false;

@@ -11,7 +11,10 @@ export const WEEKLY_WINDOW_MS = 5 * DAY_MS;
 
 /** A weekly dose can be divided over two days. A third day's dose can come 6 h before 48 h. */
 const DIVIDED_WEEKLY_DOSE_MS = DAY_MS + ONCE_DAILY_GAP_MS;
+/** A week is 1 h shorter when the clocks go forward. */
 const SHORTEST_WEEK_MS = 7 * DAY_MS - HOUR_MS;
+
+/** Labels count in days, so a dose can move from the evening to the morning of its day. */
 const TIME_OF_DAY_TOLERANCE_MS = 16 * HOUR_MS;
 
 /** Returns the longest window over which a limit sums the doses of `drug`. */

@@ -28,10 +28,10 @@ async function loadListedDrugs({ db, run, catalog, candidates }) {
 
 /** Returns the drugs to stage, and one outcome for each of `records`. */
 async function processLabels({ db, labelSource, loadCatalog }, run, records) {
-  const screenings = records
+  const labelOutcomes = records
     .map(parseLabel)
     .map((label) => ({ label, addedCount: 0, skipReason: getLabelSkipReason(label) }));
-  const labels = screenings.filter(({ skipReason }) => !skipReason).map(({ label }) => label);
+  const labels = labelOutcomes.filter(({ skipReason }) => !skipReason).map(({ label }) => label);
 
   const catalog = await loadCatalog();
   const productRecords = await labelSource.getProducts(labels.map(({ setId }) => setId));
@@ -40,7 +40,7 @@ async function processLabels({ db, labelSource, loadCatalog }, run, records) {
   const { changedDrugs, outcomes } = selectNewDrugs({ candidates, listedDrugs });
   return {
     changedDrugs,
-    outcomes: [...screenings.filter(({ skipReason }) => skipReason), ...outcomes],
+    outcomes: [...labelOutcomes.filter(({ skipReason }) => skipReason), ...outcomes],
   };
 }
 
