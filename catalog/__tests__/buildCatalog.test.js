@@ -1,8 +1,8 @@
+import { LABEL_SET_ID } from '../../test/factories/catalog.js';
 import {
   buildCatalogFiles,
   buildFigure,
   buildIngredientFile,
-  LABEL_SET_ID,
   LABELS,
 } from '../../test/factories/catalogFiles.js';
 import { buildCatalog } from '../build/buildCatalog.js';

@@ -3,11 +3,12 @@ import { getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from '@dosewave/domain
 import { buildIntake, buildPlan, buildProfile, TIME_ZONE } from '../factories/records.js';
 import { buildPlanIntakes, DRUG_A, DRUG_B } from '../factories/simulation.js';
 import { createPatient } from '../support/emulatorAccounts.js';
+import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { queryDocuments, writeDocuments } from '../support/emulatorDocuments.js';
 import { renderApp } from '../support/renderApp.js';
 import { enterText, pressButton } from '../support/screenActions.js';
 
-import { publishFixtureCatalog, renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 
 /** `buildRecords(userId)` returns arrays of documents by collection. */
 async function createPatientWithRecords(buildRecords = () => ({})) {

@@ -3,8 +3,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { buildIntake, buildProfile, TIME_ZONE } from '../factories/records.js';
 import { createPatient } from '../support/emulatorAccounts.js';
+import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { queryDocuments, writeDocuments } from '../support/emulatorDocuments.js';
-import { publishFixtureCatalog, renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 import { enterText, pickDrug, pressButton } from '../support/screenActions.js';
 
 beforeAll(() => publishFixtureCatalog());

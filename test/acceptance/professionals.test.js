@@ -9,9 +9,10 @@ import {
   createPatient,
 } from '../support/emulatorAccounts.js';
 import { createLinkedAccounts, listMail } from '../support/emulatorCareLinks.js';
+import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { queryDocuments } from '../support/emulatorDocuments.js';
 import { renderApp } from '../support/renderApp.js';
-import { publishFixtureCatalog, renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 import { enterText, pickDrug, pressButton, selectOption } from '../support/screenActions.js';
 
 // expo-router has one navigation queue, so a phone that navigates is mounted alone. Where one phone

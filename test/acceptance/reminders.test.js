@@ -2,8 +2,9 @@ import { addDays, getInstant, getLocalDate } from '@dosewave/domain';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildProfile, TIME_ZONE } from '../factories/records.js';
 import { createPatient } from '../support/emulatorAccounts.js';
+import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { queryDocuments } from '../support/emulatorDocuments.js';
-import { publishFixtureCatalog, renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 import { resumeAppAt } from '../support/resumeApp.js';
 import { pressButton, pressTab } from '../support/screenActions.js';
 

@@ -4,8 +4,9 @@ import dayjs from 'dayjs';
 import { getParisAt } from '../factories/instants.js';
 import { buildIntake, buildProfile } from '../factories/records.js';
 import { createPatient } from '../support/emulatorAccounts.js';
+import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { writeDocuments } from '../support/emulatorDocuments.js';
-import { publishFixtureCatalog, renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 import { pickDrug, pressButton, pressTab } from '../support/screenActions.js';
 
 async function createPatientWithIntakes(intakes) {

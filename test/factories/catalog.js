@@ -1,5 +1,5 @@
-const FIXTURE_SET_ID = '00000000-0000-4000-8000-000000000001';
-const DOSAGE_REF = `${FIXTURE_SET_ID}#dosage_and_administration`;
+export const LABEL_SET_ID = '00000000-0000-4000-8000-000000000001';
+const DOSAGE_REF = `${LABEL_SET_ID}#dosage_and_administration`;
 
 /** "drug-a" becomes "Drug A". */
 function formatName(id) {
@@ -50,7 +50,7 @@ export function buildDrug({ ingredientId = 'drug-a', strengthMg = 400, limits, .
     release: 'immediate',
     effectType: 'immediate',
     covered: true,
-    labelSetId: FIXTURE_SET_ID,
+    labelSetId: LABEL_SET_ID,
     sourceRef: DOSAGE_REF,
     modelVersion: '1',
     brandNames: [],
@@ -79,7 +79,7 @@ export function buildModel(fields = {}) {
     maxDailyMg: 1200,
     renalAdjust: false,
     isMecDerived: false,
-    sourceRefs: [`${FIXTURE_SET_ID}#clinical_pharmacology`],
+    sourceRefs: [`${LABEL_SET_ID}#clinical_pharmacology`],
     revisedAt: '2026-12-01',
     ...fields,
   };
@@ -95,7 +95,7 @@ export function buildInteraction({ drugA = 'drug-a', drugB = 'drug-b', ...fields
     mechanism: 'Both slow the clotting of blood.',
     advice: 'Ask your prescriber before taking them together.',
     minGapH: null,
-    sourceRefs: [`${FIXTURE_SET_ID}#drug_interactions`],
+    sourceRefs: [`${LABEL_SET_ID}#drug_interactions`],
     ...fields,
   };
 }
@@ -112,10 +112,10 @@ export function buildSnapshot(fields = {}) {
     classes: [],
     sources: [
       {
-        id: FIXTURE_SET_ID,
+        id: LABEL_SET_ID,
         kind: 'label',
         title: 'FDA label: Fixture',
-        url: `https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=${FIXTURE_SET_ID}`,
+        url: `https://dailymed.nlm.nih.gov/dailymed/drugInfo.cfm?setid=${LABEL_SET_ID}`,
         version: 1,
         date: '2026-12-01',
       },

@@ -1,4 +1,4 @@
-export const LABEL_SET_ID = '00000000-0000-4000-8000-000000000001';
+import { LABEL_SET_ID } from './catalog.js';
 
 export const LABELS = {
   main: { setId: LABEL_SET_ID, title: 'Examplin', version: 1, date: '2026-12-01' },

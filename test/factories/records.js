@@ -90,6 +90,10 @@ export function buildPlan({
   };
 }
 
+export function buildAsNeededPlan(overrides) {
+  return buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [], ...overrides });
+}
+
 /** 400 mg of Drug A, taken off plan. The default id derives from `drugId` and `at`. */
 export function buildIntake({
   userId = USER_ID,
@@ -143,10 +147,4 @@ export function buildInventory({ userId = USER_ID, drugId = DRUG_ID, ...override
     updatedAt: countedAt,
     ...overrides,
   };
-}
-
-/** Returns a collection after `writtenDocuments` are stored: each replaces the one with its id. */
-export function mergeDocuments(storedDocuments, writtenDocuments) {
-  const entries = [...storedDocuments, ...writtenDocuments].map((record) => [record.id, record]);
-  return [...new Map(entries).values()];
 }

@@ -10,10 +10,10 @@ import { reconcileAlerts } from '../../functions/src/alerts/reconcileAlerts.js';
 import { inviteHcp } from '../../functions/src/careLinks/inviteHcp.js';
 import { getQueryData } from '../../functions/src/support/documents.js';
 import { buildFixtureSnapshot } from '../factories/catalog.js';
+import { buildCatalogDocuments } from '../factories/catalogDocuments.js';
 import { getParisAt } from '../factories/instants.js';
 import { buildProfile, TIME_ZONE, USER_ID } from '../factories/records.js';
 import { assertIndexed } from './assertIndexed.js';
-import { createCatalogDocuments } from './emulatorCatalog.js';
 import { requestEmulator } from './emulatorRequest.js';
 import { createFakeClock } from './fakes/fakeClock.js';
 
@@ -141,7 +141,7 @@ export function setUpBackend() {
   beforeEach(async () => {
     Object.assign(context, createFakeAdapters());
     await clearProject();
-    const { chunks, deviceInfo } = createCatalogDocuments(buildFixtureSnapshot());
+    const { chunks, deviceInfo } = buildCatalogDocuments(buildFixtureSnapshot());
     await Promise.all([
       write('deviceInfo', deviceInfo),
       ...chunks.map((chunk) => write('catalogSnapshots', chunk)),

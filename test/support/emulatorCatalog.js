@@ -1,25 +1,16 @@
-import { createHash } from 'node:crypto';
-import { encodeSnapshot } from '@dosewave/domain';
+import { buildFixtureSnapshot } from '../factories/catalog.js';
+import { buildCatalogDocuments } from '../factories/catalogDocuments.js';
 import { writeDocuments } from './emulatorDocuments.js';
-
-/** Returns the `catalogSnapshots` chunks and the `deviceInfo` document that publish `snapshot`. */
-export function createCatalogDocuments(snapshot) {
-  const chunks = encodeSnapshot(snapshot);
-  const contentHash = createHash('sha256').update(chunks.join('')).digest('hex');
-  return {
-    chunks: chunks.map((data, index) => ({
-      id: `${contentHash}_${index}`,
-      contentHash,
-      index,
-      data,
-    })),
-    deviceInfo: { ...snapshot.deviceInfo, id: 'current', contentHash, chunkCount: chunks.length },
-  };
-}
 
 /** Makes `snapshot` the catalog that the app and the functions download. */
 export async function publishCatalog(snapshot) {
-  const { chunks, deviceInfo } = createCatalogDocuments(snapshot);
+  const { chunks, deviceInfo } = buildCatalogDocuments(snapshot);
   await writeDocuments('catalogSnapshots', chunks);
   await writeDocuments('deviceInfo', [deviceInfo]);
+}
+
+/** Publishes the fixture drugs with a content date of `updatedAt`. */
+export function publishFixtureCatalog({ updatedAt = Date.now() } = {}) {
+  const lastContentUpdate = new Date(updatedAt).toISOString().slice(0, 10);
+  return publishCatalog(buildFixtureSnapshot({ deviceInfo: { lastContentUpdate, version: '1' } }));
 }

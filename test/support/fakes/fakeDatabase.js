@@ -25,7 +25,7 @@ function runQuery(server, { collection, where = [], descendingBy, startAfter, li
   if (descendingBy) {
     const isAfter = (document, [value, id]) =>
       document[descendingBy] < value || (document[descendingBy] === value && document.id < id);
-    documents.sort((a, b) => (isAfter(a, [b[descendingBy], b.id]) ? 1 : -1));
+    documents.sort((first, second) => (isAfter(first, [second[descendingBy], second.id]) ? 1 : -1));
     if (startAfter) documents = documents.filter((document) => isAfter(document, startAfter));
   }
   return documents.slice(0, limit);

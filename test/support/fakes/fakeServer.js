@@ -1,5 +1,4 @@
-import { encodeSnapshot } from '@dosewave/domain';
-
+import { buildCatalogDocuments } from '../../factories/catalogDocuments.js';
 import { buildUser } from '../../factories/records.js';
 
 export const TEST_PASSWORD = 'test-password';
@@ -69,15 +68,9 @@ export function createFakeServer({ now }) {
     },
 
     publishCatalog(snapshot) {
-      const chunks = encodeSnapshot(snapshot);
-      const contentHash = `hash-${serverTime}`;
-      writeDocuments(
-        'catalogSnapshots',
-        chunks.map((data, index) => ({ id: `${contentHash}_${index}`, contentHash, index, data })),
-      );
-      writeDocuments('deviceInfo', [
-        { ...snapshot.deviceInfo, id: 'current', contentHash, chunkCount: chunks.length },
-      ]);
+      const { chunks, deviceInfo } = buildCatalogDocuments(snapshot);
+      writeDocuments('catalogSnapshots', chunks);
+      writeDocuments('deviceInfo', [deviceInfo]);
     },
   };
   return server;

@@ -5,7 +5,7 @@ import {
   buildModel,
 } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
+import { buildAsNeededPlan, buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import {
   buildEarlierIntake,
   buildExpiredCatalog,
@@ -76,7 +76,7 @@ describe('verdict alerts', () => {
 
   it('keeps one alert for the doses of an as-needed plan, also when they do not name it', () => {
     const scheduledPlan = buildPlan({ drugId: DRUG_B });
-    const plans = [scheduledPlan, buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })];
+    const plans = [scheduledPlan, buildAsNeededPlan()];
     const alerts = derive({
       catalog: buildFixtureCatalog({ interactions: [buildInteraction({ severity: 'moderate' })] }),
       plans,

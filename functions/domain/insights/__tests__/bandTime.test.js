@@ -1,6 +1,6 @@
 import { buildDrug } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
+import { buildAsNeededPlan, buildIntake, buildPlan } from '../../../../test/factories/records.js';
 import {
   buildFixtureCatalog,
   buildPatientRecords,
@@ -75,10 +75,7 @@ it('calls the band of a cumulative drug its usual range', () => {
 });
 
 it.each([
-  [
-    'an as-needed plan',
-    { plans: [buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })] },
-  ],
+  ['an as-needed plan', { plans: [buildAsNeededPlan()] }],
   ['an uncovered drug', { plans: [buildPlan({ drugId: DRUG_E })] }],
   [
     'a weekly product',

@@ -1,6 +1,7 @@
 import { buildDrug } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildAsNeededPlan,
   buildIntake,
   buildInventory,
   buildPlan,
@@ -18,7 +19,7 @@ import { addRefill, describeSupply, getSupplies } from '../index.js';
 
 // 10 tablets were counted at the start of 1 February. The plan is half a tablet twice a day.
 const plan = buildPlan({ doseMg: 200, timesOfDay: ['08:00', '20:00'], startDate: '2027-02-01' });
-const asNeededPlan = buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+const asNeededPlan = buildAsNeededPlan();
 
 function getSupply({ time = '02-01 07:00', inventory, ...overrides } = {}) {
   const records = {

@@ -1,9 +1,11 @@
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildAsNeededPlan,
   buildIntake,
   buildOccurrenceIntake,
   buildPlan,
 } from '../../../../test/factories/records.js';
+import { DRUG_B } from '../../../../test/factories/simulation.js';
 import { findNextOccurrence, getAgendaDoses, matchDoseToPlan } from '../index.js';
 
 const plan = buildPlan({ timesOfDay: ['08:00', '20:00'] });
@@ -52,14 +54,14 @@ describe('matchDoseToPlan', () => {
   it.each([
     ['more than 2 h early', '05:59', {}],
     ['of another amount', '08:00', { doseMg: 200 }],
-    ['of another drug', '08:00', { drugId: 'drug-b-400mg-tablet' }],
+    ['of another drug', '08:00', { drugId: DRUG_B }],
     ['after the occurrence was taken', '08:30', { intakes: [buildOccurrenceIntake(morningDose)] }],
   ])('answers no occurrence with a dose %s', (_, time, options) => {
     expect(matchDoseAt(time, options).id).toBeUndefined();
   });
 
   it('links a dose to the as-needed plan of its drug', () => {
-    const plans = [buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })];
+    const plans = [buildAsNeededPlan()];
     expect(matchDoseAt('08:00', { plans }).planId).toBe(plans[0].id);
   });
 });

@@ -1,10 +1,7 @@
 import * as fc from 'fast-check';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import {
-  buildOccurrenceIntake,
-  buildPlan,
-  mergeDocuments,
-} from '../../../../test/factories/records.js';
+import { buildOccurrenceIntake, buildPlan } from '../../../../test/factories/records.js';
+import { mergeById } from '../../collections.js';
 import { MINUTE_MS } from '../../time/index.js';
 import {
   createPlan,
@@ -22,7 +19,7 @@ function getRevision(plans, nowText, changes, { intakes = [] } = {}) {
   return revisePlan({ plans, seriesId, id: `patient1_${now}`, changes, intakes, now });
 }
 
-const applyRevision = (plans, ...rest) => mergeDocuments(plans, getRevision(plans, ...rest));
+const applyRevision = (plans, ...rest) => mergeById(plans, getRevision(plans, ...rest));
 const expandRange = (plans, start, end) =>
   expandPlans({ plans, startAt: getParisAt(start), endAt: getParisAt(end) });
 /** Returns the dose times of 12 and 13 January. */
@@ -129,7 +126,7 @@ describe('endPlan', () => {
   it('also ends a version that would start tomorrow', () => {
     const retimed = applyRevision([buildPlan()], '01-12 09:00', { timesOfDay: ['20:00'] });
     const ended = endPlan({ plans: retimed, seriesId, now: getParisAt('01-12 10:00') });
-    expect(getTimes(mergeDocuments(retimed, ended))).toEqual([getParisAt('01-12 08:00')]);
+    expect(getTimes(mergeById(retimed, ended))).toEqual([getParisAt('01-12 08:00')]);
   });
 });
 
@@ -139,14 +136,14 @@ describe('two phones that change one plan offline', () => {
 
   it('follow the later edit', () => {
     const secondEdit = getRevision(original, '01-12 07:30', { timesOfDay: ['21:00'] });
-    expect(getTimes(mergeDocuments(firstEdit, secondEdit))).toEqual(
+    expect(getTimes(mergeById(firstEdit, secondEdit))).toEqual(
       ['01-12 21:00', '01-13 21:00'].map(getParisAt),
     );
   });
 
   it('do not double a dose that fell due between the edits', () => {
     const secondEdit = getRevision(original, '01-12 10:00', { timesOfDay: ['21:00'] });
-    expect(getTimes(mergeDocuments(firstEdit, secondEdit))).toEqual(
+    expect(getTimes(mergeById(firstEdit, secondEdit))).toEqual(
       ['01-12 08:00', '01-13 21:00'].map(getParisAt),
     );
   });
@@ -165,7 +162,7 @@ describe('two phones that change one plan offline', () => {
 
   it('follow a stop that came after the other edit', () => {
     const stop = endPlan({ plans: original, seriesId, now: getParisAt('01-12 07:30') });
-    expect(getTimes(mergeDocuments(firstEdit, stop))).toEqual([]);
+    expect(getTimes(mergeById(firstEdit, stop))).toEqual([]);
   });
 
   it('never give a once-daily plan two doses on one date', () => {
@@ -191,8 +188,8 @@ describe('two phones that change one plan offline', () => {
             intakes: [],
             now,
           });
-          plansByPhone[phoneIndex] = mergeDocuments(plans, documents);
-          serverPlans = mergeDocuments(serverPlans, documents);
+          plansByPhone[phoneIndex] = mergeById(plans, documents);
+          serverPlans = mergeById(serverPlans, documents);
         }
         const dates = expandRange(serverPlans, '01-11 00:00', '01-18 00:00').map(({ id }) =>
           id.split('_').at(-2),

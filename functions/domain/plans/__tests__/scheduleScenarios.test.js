@@ -1,9 +1,5 @@
 import { getParisAt } from '../../../../test/factories/instants.js';
-import {
-  buildOccurrenceIntake,
-  buildPlan,
-  mergeDocuments,
-} from '../../../../test/factories/records.js';
+import { buildOccurrenceIntake, buildPlan } from '../../../../test/factories/records.js';
 import {
   buildPatientRecords,
   buildPlanIntakes,
@@ -18,6 +14,7 @@ import {
   getCurves,
   getReminders,
   mergeAlerts,
+  mergeById,
   movePlanToTimeZone,
   revisePlan,
 } from '../../index.js';
@@ -43,7 +40,7 @@ function getMissedTimes(records) {
 function buildRecordsAfterChange({ plan, now, getDocuments }) {
   const intakes = buildPlanIntakes([plan], now);
   const documents = getDocuments({ plans: [plan], seriesId, id, intakes, now });
-  return buildPatientRecords({ plans: mergeDocuments([plan], documents), intakes, now });
+  return buildPatientRecords({ plans: mergeById([plan], documents), intakes, now });
 }
 
 it('gives a Monday plan no missed alert on other days', () => {

@@ -1,5 +1,6 @@
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildPlan, mergeDocuments } from '../../../../test/factories/records.js';
+import { buildPlan } from '../../../../test/factories/records.js';
+import { mergeById } from '../../collections.js';
 import { DAY_MS, HOUR_MS } from '../../time/index.js';
 import { expandPlans, getPlansInOtherZones, movePlanToTimeZone } from '../index.js';
 
@@ -14,7 +15,7 @@ function movePlan({ timesOfDay, timeZone, now }) {
     intakes: [],
     now,
   });
-  const plans = mergeDocuments([plan], move.documents);
+  const plans = mergeById([plan], move.documents);
   const nextDoses = expandPlans({ plans, startAt: now, endAt: now + 3 * DAY_MS });
   return { ...move, nextTimes: nextDoses.slice(0, 2).map((dose) => dose.at) };
 }

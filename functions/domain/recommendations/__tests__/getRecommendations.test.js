@@ -1,5 +1,10 @@
 import { buildDrug, buildIngredient, buildModel } from '../../../../test/factories/catalog.js';
-import { buildPlan, buildProfile, TIME_ZONE } from '../../../../test/factories/records.js';
+import {
+  buildAsNeededPlan,
+  buildPlan,
+  buildProfile,
+  TIME_ZONE,
+} from '../../../../test/factories/records.js';
 import {
   buildEarlierIntake,
   buildExpiredCatalog,
@@ -194,9 +199,7 @@ describe('an over-the-counter drug labelled for 10 days', () => {
   });
 
   it('may be used for longer on prescription', () => {
-    const plans = [
-      buildPlan({ isPrescribed: true, recurrence: { type: 'asNeeded' }, timesOfDay: [] }),
-    ];
+    const plans = [buildAsNeededPlan({ isPrescribed: true })];
     expect(getTexts({ catalog, plans, intakes: buildDailyIntakes(11) })).toEqual([]);
   });
 });

@@ -1,19 +1,16 @@
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import {
-  buildOccurrenceIntake,
-  buildPlan,
-  mergeDocuments,
-  TIME_ZONE,
-} from '../../../../test/factories/records.js';
+import { buildOccurrenceIntake, buildPlan, TIME_ZONE } from '../../../../test/factories/records.js';
+import { DRUG_B } from '../../../../test/factories/simulation.js';
 import { createCatalog } from '../../catalog/index.js';
+import { mergeById } from '../../collections.js';
 import { endPlan, findNextOccurrence, revisePlan } from '../../plans/index.js';
 import { formatTime } from '../../time/index.js';
 import { getReminders } from '../index.js';
 
 const catalog = createCatalog(buildFixtureSnapshot());
 const planA = buildPlan();
-const planB = buildPlan({ drugId: 'drug-b-400mg-tablet' });
+const planB = buildPlan({ drugId: DRUG_B });
 
 const getFirstDose = (plan) => findNextOccurrence({ plans: [plan], at: getParisAt('01-12 00:00') });
 const buildSnooze = (plan, untilText) =>
@@ -82,7 +79,7 @@ describe('dose reminders', () => {
       intakes: [],
       now: getParisAt('01-12 10:00'),
     });
-    const reminders = getRemindersAt('01-12 10:00', { plans: mergeDocuments([plan], documents) });
+    const reminders = getRemindersAt('01-12 10:00', { plans: mergeById([plan], documents) });
     expect(getTimes(filterByKind(reminders, 'dose'))).toEqual([getParisAt('01-12 15:30')]);
   });
 });

@@ -1,5 +1,5 @@
 import { buildDrug, buildModel } from '../../../../test/factories/catalog.js';
-import { buildPlan } from '../../../../test/factories/records.js';
+import { buildAsNeededPlan, buildPlan } from '../../../../test/factories/records.js';
 import {
   buildCatalogWithLimits,
   buildDoseArguments,
@@ -150,7 +150,7 @@ describe('a usualMaxSingleMg of 400', () => {
 describe('a product’s own limit', () => {
   const product = { isOverTheCounter: true, limits: { maxDailyMg: 400 } };
   const catalog = buildCatalogWithLimits({ maxDailyMg: 1200 }, product);
-  const asNeededPlan = buildPlan({ doseMg: 800, recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+  const asNeededPlan = buildAsNeededPlan({ doseMg: 800 });
 
   it.each([
     [{}, { dailyLimit: 'danger' }],

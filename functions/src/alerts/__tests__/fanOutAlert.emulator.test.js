@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import { buildInvite } from '../../../../test/factories/care.js';
 import { buildIntake, buildPlan } from '../../../../test/factories/records.js';
-import { buildPlanIntakes, DRUG_A, DRUG_B } from '../../../../test/factories/simulation.js';
+import { buildPlanIntakes, DRUG_A, DRUG_B, DRUG_D } from '../../../../test/factories/simulation.js';
 import {
   expectRefusal,
   HCP,
@@ -33,7 +33,7 @@ async function raiseDanger() {
 }
 
 /** Stores plans whose only past dose, at `time` today, is unanswered. */
-async function missDoses({ time = '10:30', drugIds = ['drug-d-400mg-tablet'] } = {}) {
+async function missDoses({ time = '10:30', drugIds = [DRUG_D] } = {}) {
   for (const [index, drugId] of drugIds.entries()) {
     const validFrom = NOW - 6 * HOUR_MS;
     await sync(
@@ -144,7 +144,7 @@ describe('pushes', () => {
   });
 
   it('pushes once to the patient for doses that are missed together', async () => {
-    await missDoses({ drugIds: ['drug-a-400mg-tablet', 'drug-d-400mg-tablet'] });
+    await missDoses({ drugIds: [DRUG_A, DRUG_D] });
 
     expect(getRecipientIds()).toEqual([PATIENT.uid]);
   });

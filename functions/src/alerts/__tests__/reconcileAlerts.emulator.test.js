@@ -1,11 +1,13 @@
 import { DAY_MS, expandPlan, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildAsNeededPlan,
   buildIntake,
   buildOccurrenceIntake,
   buildPlan,
   buildProfile,
 } from '../../../../test/factories/records.js';
+import { DRUG_B } from '../../../../test/factories/simulation.js';
 import {
   NOW,
   OTHER_PATIENT,
@@ -18,7 +20,6 @@ import { reconcileAlerts } from '../reconcileAlerts.js';
 
 const { context, read, list, write, remove, addAccount, runFanOut, sync } = setUpBackend();
 
-const DRUG_B = 'drug-b-400mg-tablet';
 const FIRST_HALF = buildIntake({ at: NOW - 6 * HOUR_MS, doseMg: 800 });
 const SECOND_HALF = buildIntake({ at: NOW, doseMg: 800 });
 const OPEN_OVERDOSE = { kind: 'overdose', severity: 'danger', resolvedAt: null };
@@ -134,7 +135,7 @@ describe('reconcileAlerts', () => {
   });
 
   it("does not hold last week's dose against a new allergy when a plan is ended", async () => {
-    const plan = buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+    const plan = buildAsNeededPlan();
     await write('plans', plan);
     await write('intakes', buildIntake({ at: NOW - 7 * DAY_MS }));
     await sync('profiles', buildProfile({ allergyIds: ['drug-a'] }));
