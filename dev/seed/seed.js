@@ -1,5 +1,5 @@
 // Publishes the catalog to the running emulators, and creates the demo accounts and their history.
-import { MINUTE_MS } from '@dosewave/domain';
+import { getLocalDate, MINUTE_MS } from '@dosewave/domain';
 import { buildCatalog } from '../../catalog/build/buildCatalog.js';
 import { publishCatalog } from '../../catalog/publish/publishCatalog.js';
 import { createUserDocument, getClaims } from '../../functions/src/accounts/userDocument.js';
@@ -12,12 +12,14 @@ import { DEMO_PATIENTS } from './demoPatients.js';
 import { seedCare } from './seedCare.js';
 
 /** A file with an error is reported but does not stop the app, so that it can be edited meanwhile. */
-async function seedCatalog({ db }) {
+async function seedCatalog({ db, clock }) {
   const { snapshot, errors } = buildCatalog();
   if (errors.length > 0) {
     console.warn(`The catalog has ${errors.length} errors. "npm run catalog:build" lists them.`);
   }
-  await publishCatalog({ firestore: db, snapshot });
+  // The emulator runs no weekly import, which in production keeps the device from expiring.
+  const deviceInfo = { lastContentUpdate: getLocalDate(clock.getNow(), 'UTC') };
+  await publishCatalog({ firestore: db, snapshot: { ...snapshot, deviceInfo } });
 }
 
 async function seedAccount({ db, auth, clock }, { password, hcpStatus = null, ...account }) {

@@ -1,4 +1,4 @@
-import { addDays, getInstant, getLocalDate } from '@dosewave/domain';
+import { addDays, DAY_MS, getInstant, getLocalDate } from '@dosewave/domain';
 import { buildPlan, buildProfile, TIME_ZONE } from '../../test/factories/records.js';
 import { createPatient } from '../../test/support/emulatorAccounts.js';
 import { writeDocuments } from '../../test/support/emulatorDocuments.js';
@@ -11,9 +11,9 @@ export const getTestAt = (time) => getInstant({ date: TEST_DATE, time, timeZone:
 /** Creates a patient with a plan for each of `planFields`; by default they start on TEST_DATE. */
 export async function createPlannedPatient(planFields) {
   const account = await createPatient({ profile: buildProfile() });
-  const plans = planFields.map((fields) =>
-    buildPlan({ userId: account.uid, startDate: TEST_DATE, ...fields }),
-  );
+  const createdAt = Date.now() - 30 * DAY_MS;
+  const defaults = { userId: account.uid, startDate: TEST_DATE, createdAt, validFrom: createdAt };
+  const plans = planFields.map((fields) => buildPlan({ ...defaults, ...fields }));
   if (plans.length > 0) await writeDocuments('plans', plans);
   return { account, plans };
 }

@@ -1,6 +1,6 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
-import { buildIntake, buildPlan, buildProfile, TIME_ZONE } from '../factories/records.js';
+import { buildIntake, buildPlan, buildProfile } from '../factories/records.js';
 import { buildPlanIntakes, DRUG_A, DRUG_B } from '../factories/simulation.js';
 import { createPatient } from '../support/emulatorAccounts.js';
 import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
@@ -19,14 +19,17 @@ async function createPatientWithRecords(buildRecords = () => ({})) {
   return account;
 }
 
-/** A plan with a dose every 8 h: two taken ones, then an unmarked one `elapsedMin` ago. */
-function buildUnmarkedDoseRecords(userId, elapsedMin) {
-  const at = Date.now() - elapsedMin * MINUTE_MS;
+/**
+ * A plan with a dose every 8 h: two taken ones, then an unmarked one at `at`. It is in UTC, where
+ * no clock change can move a dose.
+ */
+function buildUnmarkedDoseRecords(userId, at) {
   const validFrom = at - 17 * HOUR_MS;
   const plan = buildPlan({
     userId,
-    timesOfDay: [-8, 0, 8].map((offsetH) => getLocalTime(at + offsetH * HOUR_MS, TIME_ZONE)).sort(),
-    startDate: getLocalDate(validFrom, TIME_ZONE),
+    timesOfDay: [-8, 0, 8].map((offsetH) => getLocalTime(at + offsetH * HOUR_MS, 'UTC')).sort(),
+    startDate: getLocalDate(validFrom, 'UTC'),
+    timeZone: 'UTC',
     validFrom,
     createdAt: validFrom,
   });
@@ -94,7 +97,8 @@ it('alerts on a logged symptom that an active drug lists', async () => {
 });
 
 it('stores the acknowledgement of a missed dose’s alert', async () => {
-  const account = await createPatientWithRecords((userId) => buildUnmarkedDoseRecords(userId, 62));
+  const at = Date.now() - 62 * MINUTE_MS;
+  const account = await createPatientWithRecords((userId) => buildUnmarkedDoseRecords(userId, at));
   await renderEmulatorApp({ account, url: '/alerts' });
   await pressButton(/^Caution: No dose recorded/);
   await pressButton('Acknowledge');
@@ -103,10 +107,12 @@ it('stores the acknowledgement of a missed dose’s alert', async () => {
 });
 
 it('notes a low level, without a push, when a dose is skipped', async () => {
-  const account = await createPatientWithRecords((userId) => buildUnmarkedDoseRecords(userId, 1));
+  const at = Date.now() - MINUTE_MS;
+  const account = await createPatientWithRecords((userId) => buildUnmarkedDoseRecords(userId, at));
   await renderEmulatorApp({
     account,
-    url: `/agenda?date=${getLocalDate(Date.now() - MINUTE_MS, TIME_ZONE)}`,
+    url: `/agenda?date=${getLocalDate(at, 'UTC')}`,
+    timeZone: 'UTC',
   });
   await pressButton(/^Skip /);
 

@@ -15,10 +15,11 @@ const readIntakes = (account) => queryDocuments('intakes', { userId: account.uid
 /** Opens History for a patient who took 400 mg of Drug A yesterday at 08:00. */
 async function renderHistoryWithIntake() {
   const account = await createPatient({ profile: buildProfile() });
-  const date = addDays(getLocalDate(Date.now(), TIME_ZONE), -1);
+  const now = Date.now();
+  const date = addDays(getLocalDate(now, TIME_ZONE), -1);
   const at = getInstant({ date, time: '08:00', timeZone: TIME_ZONE });
   await writeDocuments('intakes', [buildIntake({ userId: account.uid, at })]);
-  await renderEmulatorApp({ account, url: '/history' });
+  await renderEmulatorApp({ account, url: '/history', now });
   return account;
 }
 
