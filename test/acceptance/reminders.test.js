@@ -26,32 +26,28 @@ async function createMorningPlan() {
 
 beforeAll(() => publishFixtureCatalog());
 
-describe('acceptance check 5: reminder', () => {
-  it('stores a taken intake when Taken is tapped on the 08:00 reminder', async () => {
-    const { services, userId } = await createMorningPlan();
+it('check 5: stores a taken intake when Taken is tapped on the 08:00 reminder', async () => {
+  const { services, userId } = await createMorningPlan();
 
-    services.clock.setNow(getAt('08:00'));
-    const [reminder] = services.notifications.getDeliveredReminders();
-    await act(async () => services.notifications.respondToReminder(reminder, 'take'));
+  services.clock.setNow(getAt('08:00'));
+  const [reminder] = services.notifications.getDeliveredReminders();
+  await act(async () => services.notifications.respondToReminder(reminder, 'take'));
 
-    await waitFor(async () =>
-      expect(await queryDocuments('intakes', { userId })).toMatchObject([
-        { status: 'taken', doseMg: 400, at: getAt('08:00') },
-      ]),
-    );
-  });
+  await waitFor(async () =>
+    expect(await queryDocuments('intakes', { userId })).toMatchObject([
+      { status: 'taken', doseMg: 400, at: getAt('08:00') },
+    ]),
+  );
 });
 
-describe('acceptance check 6: missed dose', () => {
-  it('lists a missed alert when the 08:00 dose is unmarked at 09:01', async () => {
-    const { services } = await createMorningPlan();
-    await pressTab('Home');
-    await pressButton(/^Alerts/);
+it('check 6: lists a missed alert when the 08:00 dose is unmarked at 09:01', async () => {
+  const { services } = await createMorningPlan();
+  await pressTab('Home');
+  await pressButton(/^Alerts/);
 
-    await resumeAppAt(services, getAt('09:00'));
-    expect(screen.getByText('No alerts')).toBeOnTheScreen();
+  await resumeAppAt(services, getAt('09:00'));
+  expect(screen.getByText('No alerts')).toBeOnTheScreen();
 
-    await resumeAppAt(services, getAt('09:01'));
-    expect(screen.getByText('No dose recorded')).toBeOnTheScreen();
-  });
+  await resumeAppAt(services, getAt('09:01'));
+  expect(screen.getByText('No dose recorded')).toBeOnTheScreen();
 });

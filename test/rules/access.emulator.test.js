@@ -109,26 +109,26 @@ async function isAllowed(request) {
 /** Tries each operation on the patient's document as every actor, and returns those that succeed. */
 async function getAccess(name) {
   const document = DOCUMENTS[name] ?? { id: USER_ID, userId: USER_ID };
-  const write = (db) => writeDocument(db, name, document);
-  const remove = (db) => deleteDoc(doc(db, name, document.id));
+  const writeTarget = (db) => writeDocument(db, name, document);
+  const deleteTarget = (db) => deleteDoc(doc(db, name, document.id));
   const operations = {
     get: (db) => getDoc(doc(db, name, document.id)),
     list: (db) => listWhere(db, name, name === 'careLinks' ? 'patientId' : 'userId', USER_ID),
-    update: write,
-    delete: remove,
-    create: write,
+    update: writeTarget,
+    delete: deleteTarget,
+    create: writeTarget,
   };
   const otherActors = Object.keys(DATABASES).filter((actor) => actor !== USER_ID);
 
   const access = {};
-  for (const [operation, perform] of Object.entries(operations)) {
-    async function tryAs(actor) {
-      if (await isAllowed(perform(DATABASES[actor]))) (access[actor] ??= []).push(operation);
+  for (const [operation, sendRequest] of Object.entries(operations)) {
+    async function recordAccess(actor) {
+      if (await isAllowed(sendRequest(DATABASES[actor]))) (access[actor] ??= []).push(operation);
     }
-    await (operation === 'create' ? remove(serverDb) : write(serverDb));
+    await (operation === 'create' ? deleteTarget(serverDb) : writeTarget(serverDb));
     // The owner goes last, so that the others meet the state that the operation needs.
-    await Promise.all(otherActors.map(tryAs));
-    await tryAs(USER_ID);
+    await Promise.all(otherActors.map(recordAccess));
+    await recordAccess(USER_ID);
   }
   return access;
 }

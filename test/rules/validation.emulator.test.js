@@ -10,7 +10,7 @@ const ownerDb = createDatabase('owner', { sub: USER_ID, role: 'patient' });
 const USER = buildUser({ userId: USER_ID });
 const DOCUMENTS = { ...buildClientDocuments(), users: USER };
 
-const writeWith = (name, changes) =>
+const writeChanges = (name, changes) =>
   writeDocument(ownerDb, name, { ...DOCUMENTS[name], ...changes });
 const createTimes = (count) => Array.from({ length: count }, (_, index) => `${10 + index}:00`);
 
@@ -69,22 +69,24 @@ describe('fields', () => {
   ])(
     'accepts only the valid value of %s.%s (case %#)',
     async (name, key, validValue, invalidValue) => {
-      await assertSucceeds(writeWith(name, { [key]: validValue }));
-      await assertFails(writeWith(name, { [key]: invalidValue }));
+      await assertSucceeds(writeChanges(name, { [key]: validValue }));
+      await assertFails(writeChanges(name, { [key]: invalidValue }));
     },
   );
 
   it.each(Object.keys(DOCUMENTS))('refuses an unknown key in %s', async (name) => {
-    await assertFails(writeWith(name, { unknownKey: true }));
+    await assertFails(writeChanges(name, { unknownKey: true }));
   });
 
   it('allows pregnant for female only', async () => {
-    await assertSucceeds(writeWith('profiles', { sex: 'female', pregnant: true }));
-    await assertFails(writeWith('profiles', { sex: 'male', pregnant: true }));
+    await assertSucceeds(writeChanges('profiles', { sex: 'female', pregnant: true }));
+    await assertFails(writeChanges('profiles', { sex: 'male', pregnant: true }));
   });
 
   it('accepts an as-needed plan with no times', async () => {
-    await assertSucceeds(writeWith('plans', { recurrence: { type: 'asNeeded' }, timesOfDay: [] }));
+    await assertSucceeds(
+      writeChanges('plans', { recurrence: { type: 'asNeeded' }, timesOfDay: [] }),
+    );
   });
 });
 
@@ -113,7 +115,7 @@ describe('alerts', () => {
   );
 
   it('refuses an overwrite that removes the content', async () => {
-    await assertFails(writeWith('alerts', {}));
+    await assertFails(writeChanges('alerts', {}));
   });
 });
 
@@ -132,7 +134,7 @@ describe('prescribedBy', () => {
   });
 
   it('cannot be shown through prescriberName alone', async () => {
-    await assertFails(writeWith('plans', { prescriberName: 'Professional A' }));
+    await assertFails(writeChanges('plans', { prescriberName: 'Professional A' }));
   });
 
   it('cannot be added to a stored plan', async () => {
@@ -196,7 +198,7 @@ describe('prescribedBy', () => {
 
 describe("a second phone's queue", () => {
   const assertEveryWriteFails = () =>
-    Promise.all(Object.keys(DOCUMENTS).map((name) => assertFails(writeWith(name, {}))));
+    Promise.all(Object.keys(DOCUMENTS).map((name) => assertFails(writeChanges(name, {}))));
 
   it('is refused while the account is being erased', async () => {
     await writeDocument(serverDb, 'users', { ...USER, accountStatus: 'deleting' });

@@ -87,17 +87,17 @@ export function setUpBackend() {
   const { db, auth } = context;
   const getSpy = jest.spyOn(Query.prototype, 'get');
 
-  const read = async (path) => (await db.doc(path).get()).data() ?? null;
-  const list = (collection) => getQueryData(db.collection(collection));
+  const readDocument = async (path) => (await db.doc(path).get()).data() ?? null;
+  const listDocuments = (collection) => getQueryData(db.collection(collection));
 
   /** Stores a document and returns the change that its trigger would receive. */
-  async function write(collection, after) {
-    const before = await read(`${collection}/${after.id}`);
+  async function writeDocument(collection, after) {
+    const before = await readDocument(`${collection}/${after.id}`);
     await db.collection(collection).doc(after.id).set(after);
     return { collection, id: after.id, before, after };
   }
 
-  async function remove(collection, before) {
+  async function deleteDocument(collection, before) {
     await db.collection(collection).doc(before.id).delete();
     return { collection, id: before.id, before, after: null };
   }
@@ -110,32 +110,33 @@ export function setUpBackend() {
     });
     if (!account.role) return;
     const user = createUserDocument({ ...account, noticeAcceptedAt: NOW, now: NOW });
-    await write('users', { ...user, hcpStatus });
-    if (account.role === 'patient') await write('profiles', buildProfile({ userId: account.uid }));
+    await writeDocument('users', { ...user, hcpStatus });
+    if (account.role === 'patient')
+      await writeDocument('profiles', buildProfile({ userId: account.uid }));
   }
 
   /** Calls a callable's handler as `account`, which has just signed in, or signed out if null. */
-  function call(handler, account, data) {
+  function callHandler(handler, account, data) {
     const token = { auth_time: context.clock.getNow() / 1000 };
     return handler(context, { auth: account && { uid: account.uid, token }, data });
   }
 
   async function addLinkedAccounts() {
     await Promise.all([addAccount(PATIENT), addAccount(HCP)]);
-    await call(inviteHcp, PATIENT, { hcpEmail: HCP.email });
+    await callHandler(inviteHcp, PATIENT, { hcpEmail: HCP.email });
   }
 
   /** Delivers the event of every alert, then that of every message in the outbox. */
   async function runFanOut() {
-    for (const alert of await list('alerts'))
+    for (const alert of await listDocuments('alerts'))
       await fanOutAlert(context, { id: alert.id, after: alert });
     const outbox = await db.collection('pushMessages').get();
     for (const { id } of outbox.docs) await sendPushMessage(context, { id });
   }
 
   /** Stores a patient's record and delivers its event to `reconcileAlerts`. */
-  async function sync(collection, record) {
-    await reconcileAlerts(context, await write(collection, record));
+  async function syncRecord(collection, record) {
+    await reconcileAlerts(context, await writeDocument(collection, record));
   }
 
   beforeEach(async () => {
@@ -143,8 +144,8 @@ export function setUpBackend() {
     await clearProject();
     const { chunks, deviceInfo } = buildCatalogDocuments(buildFixtureSnapshot());
     await Promise.all([
-      write('deviceInfo', deviceInfo),
-      ...chunks.map((chunk) => write('catalogSnapshots', chunk)),
+      writeDocument('deviceInfo', deviceInfo),
+      ...chunks.map((chunk) => writeDocument('catalogSnapshots', chunk)),
     ]);
   });
 
@@ -157,15 +158,15 @@ export function setUpBackend() {
 
   return {
     context,
-    read,
-    list,
-    write,
-    remove,
+    readDocument,
+    listDocuments,
+    writeDocument,
+    deleteDocument,
     addAccount,
     addLinkedAccounts,
-    call,
+    callHandler,
     runFanOut,
-    sync,
+    syncRecord,
   };
 }
 

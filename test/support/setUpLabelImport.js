@@ -22,7 +22,7 @@ export function setUpLabelImport() {
     return server;
   }
 
-  const readLastRun = async () => (await backend.list('labelImports')).at(-1);
+  const readLastRun = async () => (await backend.listDocuments('labelImports')).at(-1);
 
   const deliverEvent = (run) => advanceLabelImport(context, { id: run.id, after: run });
 

@@ -87,7 +87,7 @@ export function getProductScope(exposure) {
   return { ...exposure, name: 'product', limits: drug.limits, dose, takenDoses };
 }
 
-/** A prescription lifts an over-the-counter product's limits, and softens those of any other. */
+/** A prescription lifts an over-the-counter product's limits, and caps any other's at a caution. */
 function getApplicableProductScope(context, exposure) {
   const scope = getProductScope(exposure);
   if (!scope || !isPrescribed(context, exposure)) return scope;

@@ -16,7 +16,7 @@ import { proposePlan } from '../proposals/proposePlan.js';
 import { respondToProposal } from '../proposals/respondToProposal.js';
 import { withdrawProposal } from '../proposals/withdrawProposal.js';
 
-const { addAccount, call } = setUpBackend();
+const { addAccount, callHandler } = setUpBackend();
 
 const ACCOUNTS = [PATIENT, HCP, ADMIN, { uid: 'user1', email: 'no.role@example.com' }];
 
@@ -45,27 +45,27 @@ const ROLE_CALLABLES = [
 
 describe.each(ROLE_CALLABLES)('$handler.name', ({ handler, caller, invalidInput }) => {
   it('refuses a signed-out caller', async () => {
-    await expectRefusal(call(handler, null, {}), 'signedOut');
+    await expectRefusal(callHandler(handler, null, {}), 'signedOut');
   });
 
   it(`refuses every role but ${caller.role}`, async () => {
     for (const account of ACCOUNTS.filter((other) => other !== caller)) {
       await addAccount(account);
-      await expectRefusal(call(handler, account, {}), 'wrongRole');
+      await expectRefusal(callHandler(handler, account, {}), 'wrongRole');
     }
   });
 
   it('refuses invalid or absent input', async () => {
     await addAccount(caller);
 
-    await expectRefusal(call(handler, caller, invalidInput), 'invalidInput');
-    await expectRefusal(call(handler, caller, null), 'invalidInput');
+    await expectRefusal(callHandler(handler, caller, invalidInput), 'invalidInput');
+    await expectRefusal(callHandler(handler, caller, null), 'invalidInput');
   });
 });
 
 it.each([{ handler: setUserRole }, { handler: deleteAccount }])(
   '$handler.name refuses a signed-out caller',
   async ({ handler }) => {
-    await expectRefusal(call(handler, null, {}), 'signedOut');
+    await expectRefusal(callHandler(handler, null, {}), 'signedOut');
   },
 );

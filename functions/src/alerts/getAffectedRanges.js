@@ -28,8 +28,8 @@ function extendToPresent({ startAt, endAt }, now) {
  * two if an edit moved a record far in time. `before` or `after` is null for a create or a delete.
  */
 export function getAffectedRanges({ collection, before, after }, { catalog, profile, now }) {
-  // A plan edit changes nothing before its own time. Deriving earlier alerts again would judge old
-  // doses by today's profile.
+  // A plan edit changes nothing before its own time. Deriving earlier alerts again would check old
+  // doses against today's profile.
   const records = collection === 'plans' ? [after ?? before] : [before, after];
   const [first, second = first] = records
     .filter(Boolean)

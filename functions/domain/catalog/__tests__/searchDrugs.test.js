@@ -48,7 +48,7 @@ describe('searchDrugs', () => {
     ['a decimal comma', 'examplin 2,5', '2.5mg'],
     ['a release', 'examplin XR', 'extended'],
     ['two ingredients in any order', 'examplin additive', 'combination'],
-  ])('ranks the right drug first for %s', (description, query, drugId) => {
+  ])('ranks the expected drug first for %s', (description, query, drugId) => {
     expect(searchIds(query)[0]).toBe(drugId);
   });
 

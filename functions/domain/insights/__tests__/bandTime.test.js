@@ -10,7 +10,7 @@ import {
 import { DAY_MS, MINUTE_MS } from '../../time/index.js';
 import { describeBandTime, getBandTime, getScheduledIngredients } from '../index.js';
 
-/** By the spec's formula, 400 mg of Drug A is above its mec from 11.5 to 464.9 min. */
+/** By the one-compartment formula, 400 mg of Drug A is above its mec from 11.5 to 464.9 min. */
 const EFFECTIVE_DURATION_MIN = 453.4;
 
 const startAt = getParisAt('01-05 00:00');

@@ -52,7 +52,7 @@ describe('the period', () => {
 });
 
 describe('adherence', () => {
-  it('tells taken, skipped and unrecorded doses apart', () => {
+  it('counts taken, skipped and missed doses separately', () => {
     const answers = changeLastIntake({ status: 'skipped' }).filter(
       ({ at }) => at >= getParisAt('01-08 00:00'),
     );
@@ -90,7 +90,7 @@ describe('adherence', () => {
     ).toEqual([]);
   });
 
-  it('does not call a dose missed whose intake may lie before the history', () => {
+  it('does not count a dose as missed whose intake may lie before the history', () => {
     const historyStartAt = getParisAt('01-10 07:30');
     const insights = computeInsights({ plans, intakes: intakes.slice(-2), historyStartAt });
     expect(insights.adherence.counts.missed).toBe(0);

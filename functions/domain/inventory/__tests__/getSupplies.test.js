@@ -177,7 +177,7 @@ describe('the forecast', () => {
 });
 
 describe('addRefill', () => {
-  function refillAt(time) {
+  function addRefillAt(time) {
     const intakes = takeDosesUntil(time);
     const supply = getSupply({ time, intakes });
     return {
@@ -188,15 +188,15 @@ describe('addRefill', () => {
   }
 
   it('adds to what is left', () => {
-    expect(getSupply(refillAt('02-10 07:00')).remainingUnitCount).toBe(31);
+    expect(getSupply(addRefillAt('02-10 07:00')).remainingUnitCount).toBe(31);
   });
 
   it('starts from zero when more was taken than counted', () => {
-    expect(getSupply(refillAt('02-20 07:00')).remainingUnitCount).toBe(30);
+    expect(getSupply(addRefillAt('02-20 07:00')).remainingUnitCount).toBe(30);
   });
 
   it('still restores a dose from before the refill that is undone', () => {
-    const refill = refillAt('02-10 07:00');
+    const refill = addRefillAt('02-10 07:00');
     expect(getSupply({ ...refill, intakes: refill.intakes.slice(0, -1) }).remainingUnitCount).toBe(
       31.5,
     );

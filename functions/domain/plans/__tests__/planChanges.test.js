@@ -26,7 +26,7 @@ const expandRange = (plans, start, end) =>
 const getTimes = (plans) => expandRange(plans, '01-12 00:00', '01-14 00:00').map((dose) => dose.at);
 
 describe('createPlan', () => {
-  const createAt = (now) =>
+  const createPlanAt = (now) =>
     createPlan({
       id: seriesId,
       userId: 'patient1',
@@ -36,11 +36,13 @@ describe('createPlan', () => {
     });
 
   it('plans no dose before the plan was entered', () => {
-    expect(getTimes([createAt(getParisAt('01-12 10:00'))])).toEqual([getParisAt('01-13 08:00')]);
+    expect(getTimes([createPlanAt(getParisAt('01-12 10:00'))])).toEqual([
+      getParisAt('01-13 08:00'),
+    ]);
   });
 
   it('keeps a dose planned for the current minute', () => {
-    const plan = createAt(getParisAt('01-12 08:00') + 30_000);
+    const plan = createPlanAt(getParisAt('01-12 08:00') + 30_000);
     expect(getTimes([plan])).toContain(getParisAt('01-12 08:00'));
   });
 });

@@ -18,7 +18,7 @@ import {
 } from '../../../../test/factories/simulation.js';
 import { DAY_MS, getLocalTime, getRecommendations, MINUTE_MS } from '../../index.js';
 
-function recommend(overrides) {
+function listRecommendations(overrides) {
   return getRecommendations({
     ...buildPatientRecords(overrides),
     formatDayTime: (at) => getLocalTime(at, TIME_ZONE),
@@ -26,14 +26,14 @@ function recommend(overrides) {
   });
 }
 
-const getTexts = (overrides) => recommend(overrides).map(({ text }) => text);
+const getTexts = (overrides) => listRecommendations(overrides).map(({ text }) => text);
 
 describe('the next as-needed dose', () => {
   const intakes = [14, 8, 2].map((elapsedH) => buildEarlierIntake(elapsedH));
   const conditions = [{ when: { crClBelow: 30 }, severity: 'caution', advice: 'Wait 12 hours.' }];
 
   it('gets its earliest time, a reason, a source and an action', () => {
-    expect(recommend({ intakes })).toMatchObject([
+    expect(listRecommendations({ intakes })).toMatchObject([
       {
         text: 'No more Drug A before 22:00',
         reason: expect.stringContaining('outside the label’s limits'),
@@ -66,7 +66,7 @@ describe('the next as-needed dose', () => {
     ['with an incomplete history', { intakes, isHistoryComplete: false }],
     ['on an expired device', { intakes, catalog: buildExpiredCatalog() }],
   ])('gets no time %s', (_, overrides) => {
-    expect(recommend(overrides)).toEqual([]);
+    expect(listRecommendations(overrides)).toEqual([]);
   });
 });
 
@@ -90,13 +90,13 @@ describe('after a missed dose', () => {
     const catalog = buildFixtureCatalog({
       ingredients: [buildIngredient({ missedDose: 'Take it when you remember.' })],
     });
-    expect(recommend({ catalog, plans })[0].reason).toBe(
+    expect(listRecommendations({ catalog, plans })[0].reason).toBe(
       'No dose is recorded for 08:00. Take it when you remember.',
     );
   });
 
   it('refers to a pharmacist when the label has none', () => {
-    expect(recommend({ plans })[0].reason).toContain('ask your pharmacist');
+    expect(listRecommendations({ plans })[0].reason).toContain('ask your pharmacist');
   });
 
   it('names together the drugs that have the same time and advice', () => {
@@ -109,15 +109,17 @@ describe('after a missed dose', () => {
     const drug = buildDrug({ strengthMg: 200 });
     const catalog = buildFixtureCatalog({ drugs: [drug] });
     const intakes = [buildEarlierIntake(1, { drugId: drug.id })];
-    expect(recommend({ catalog, plans, intakes })).toEqual([]);
+    expect(listRecommendations({ catalog, plans, intakes })).toEqual([]);
   });
 
   it('gives no advice once the next dose is due', () => {
-    expect(recommend({ plans: [buildPlan({ timesOfDay: ['08:00', '11:30'] })] })).toEqual([]);
+    expect(listRecommendations({ plans: [buildPlan({ timesOfDay: ['08:00', '11:30'] })] })).toEqual(
+      [],
+    );
   });
 
   it('gives no advice once the drug was taken as an unplanned dose', () => {
-    expect(recommend({ plans, intakes: [buildEarlierIntake(1)] })).toEqual([]);
+    expect(listRecommendations({ plans, intakes: [buildEarlierIntake(1)] })).toEqual([]);
   });
 });
 
@@ -156,7 +158,7 @@ describe('a profile value', () => {
   it('is not a child’s clearance', () => {
     const catalog = buildFixtureCatalog({ drugModels: [buildModel({ renalAdjust: true })] });
     const profile = buildProfile({ birthDate: '2022-01-01' });
-    expect(recommend({ catalog, intakes, profile })).toEqual([]);
+    expect(listRecommendations({ catalog, intakes, profile })).toEqual([]);
   });
 
   it.each([

@@ -40,7 +40,7 @@ it('moves one dose by the smallest amount', () => {
   expect(getMoves({ plans })).toEqual([[DRUG_C, '08:00', '10:10']]);
 });
 
-it('leaves plans alone that keep the gap exactly', () => {
+it('recommends nothing for plans that keep the gap exactly', () => {
   const plans = buildPlans({ [DRUG_A]: ['08:00'], [DRUG_C]: ['12:00'] });
   expect(findSpacingRecommendation({ plans })).toBeUndefined();
 });

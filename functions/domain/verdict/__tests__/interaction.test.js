@@ -67,7 +67,7 @@ describe('a major interaction', () => {
     ['stopped', { status: 'ended', endReason: 'stopped', validUntil: NOW - 1 }, {}],
     ['proposed', { status: 'proposed', validFrom: null }, {}],
     ['as needed', { recurrence: { type: 'asNeeded' }, timesOfDay: [] }, { interaction: 'caution' }],
-  ])('is judged for a plan that is %s', (_, fields, expected) => {
+  ])('has the expected severity for a plan that is %s', (_, fields, expected) => {
     expect(getSeveritiesByRule({ plans: [buildPlan({ drugId: DRUG_B, ...fields })] })).toEqual(
       expected,
     );
@@ -162,7 +162,7 @@ describe('a minimum gap', () => {
   it.each([
     [1, { spacing: 'danger' }],
     [5, DANGER],
-  ])('does not soften a major interaction after %s h', (elapsedH, expected) => {
+  ])('does not lower the severity of a major interaction after %s h', (elapsedH, expected) => {
     const catalog = buildFixtureCatalog({ interactions: [buildInteraction({ minGapH: 4 })] });
     expect(getSeveritiesByRule({ catalog, intakes: [buildIntakeOfB(elapsedH)] })).toEqual(expected);
   });

@@ -67,7 +67,7 @@ it.each([
   [true, { duplicateTherapy: 'caution' }],
   [false, {}],
 ])(
-  'judges two active drugs of a class with isDuplicateTherapy %s',
+  'two active drugs of a class with isDuplicateTherapy %s give %j',
   (isDuplicateTherapy, expected) => {
     const catalog = buildFixtureCatalog({
       classes: [{ id: 'nsaid', name: 'NSAIDs', isDuplicateTherapy }],
@@ -152,7 +152,7 @@ it.each([
   [71.9, { recentOverdose: 'caution' }],
   [72, {}],
   [72.1, {}],
-])('judges a usual dose %s h after an overdose as %j', (elapsedH, expected) => {
+])('a usual dose %s h after an overdose gives %j', (elapsedH, expected) => {
   const intakes = [buildEarlierIntake(elapsedH, { doseMg: 2000 })];
   expect(getSeveritiesByRule({ intakes })).toEqual(expected);
 });

@@ -96,8 +96,8 @@ const simulation = fc
     };
   });
 
-const evaluate = (input) => evaluateDose({ ...input, catalog });
-const getVerdictRank = (input) => VERDICTS.indexOf(evaluate(input).verdict);
+const getEvaluation = (input) => evaluateDose({ ...input, catalog });
+const getVerdictRank = (input) => VERDICTS.indexOf(getEvaluation(input).verdict);
 
 function getLeafValues(value) {
   return typeof value === 'object' && value !== null
@@ -107,7 +107,7 @@ function getLeafValues(value) {
 
 it('gives the same findings for any order of intakes', () => {
   const describeFindings = (input) =>
-    evaluate(input).findings.map((finding) => describeFinding({ catalog, finding }));
+    getEvaluation(input).findings.map((finding) => describeFinding({ catalog, finding }));
   const withShuffledIntakes = simulation.chain((input) =>
     fc.tuple(
       fc.constant(input),

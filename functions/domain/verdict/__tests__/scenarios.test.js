@@ -21,14 +21,14 @@ import {
   simulatePlan,
 } from '../../index.js';
 
-const evaluate = (overrides) => evaluateDose(buildDoseArguments(overrides));
+const getEvaluation = (overrides) => evaluateDose(buildDoseArguments(overrides));
 
 describe('with the fixture drugs', () => {
   it('does not reset the daily total at midnight', () => {
     const intakes = ['14:00', '18:00', '23:00'].map((time) =>
       buildIntake({ at: getParisAt(`01-12 ${time}`) }),
     );
-    expect(evaluate({ intakes, now: getParisAt('01-13 01:00') })).toMatchObject({
+    expect(getEvaluation({ intakes, now: getParisAt('01-13 01:00') })).toMatchObject({
       verdict: 'danger',
       findings: [{ kind: 'overdose', totalMg: 1600 }],
     });
@@ -36,7 +36,9 @@ describe('with the fixture drugs', () => {
 
   it('finds an overdose for a dose backdated before a large one', () => {
     const intakes = [buildIntake({ at: getParisAt('01-12 12:00'), doseMg: 1000 })];
-    expect(evaluate({ intakes, dose: { at: getParisAt('01-12 09:00') } }).verdict).toBe('danger');
+    expect(getEvaluation({ intakes, dose: { at: getParisAt('01-12 09:00') } }).verdict).toBe(
+      'danger',
+    );
   });
 
   describe('a plan at the limit, taken up to 30 min off for four weeks over a clock change', () => {
@@ -50,7 +52,7 @@ describe('with the fixture drugs', () => {
     it('is always ok', () => {
       const verdicts = intakes.map(
         (dose, index) =>
-          evaluate({ plans, intakes: intakes.slice(0, index), dose, now: dose.at }).verdict,
+          getEvaluation({ plans, intakes: intakes.slice(0, index), dose, now: dose.at }).verdict,
       );
       expect(new Set(verdicts)).toEqual(new Set(['ok']));
     });
@@ -74,7 +76,7 @@ describe('with the fixture drugs', () => {
   });
 
   it('finds a major interaction between first doses in the same minute', () => {
-    expect(evaluate({ intakes: [buildEarlierIntake(0, { drugId: DRUG_B })] }).verdict).toBe(
+    expect(getEvaluation({ intakes: [buildEarlierIntake(0, { drugId: DRUG_B })] }).verdict).toBe(
       'danger',
     );
   });
@@ -84,11 +86,11 @@ describe('with the fixture drugs', () => {
       interactions: [buildInteraction({ severity: 'moderate' })],
     });
     const intakes = [buildEarlierIntake(365 * 24, { drugId: DRUG_B })];
-    expect(evaluate({ catalog, intakes }).findings).toEqual([]);
+    expect(getEvaluation({ catalog, intakes }).findings).toEqual([]);
   });
 
   it('is not ok on a new phone whose history has not loaded', () => {
-    expect(evaluate({ isHistoryComplete: false }).verdict).toBe('caution');
+    expect(getEvaluation({ isHistoryComplete: false }).verdict).toBe('caution');
   });
 });
 
@@ -107,7 +109,7 @@ describe('with the real catalog', () => {
     const intakes = [18, 12, 6].map((elapsedH) => buildEarlierIntake(elapsedH, acetaminophen));
     const dose = { drugId: 'hydrocodone-acetaminophen-5-325mg-tablet', doseMg: 20 };
 
-    const finding = evaluate({ catalog, intakes, dose }).findings.find(
+    const finding = getEvaluation({ catalog, intakes, dose }).findings.find(
       ({ totalMg }) => totalMg === 4300,
     );
 
@@ -131,13 +133,13 @@ describe('with the real catalog', () => {
     ['warfarin 50 mg', { drugId: 'warfarin-5mg-tablet', doseMg: 50 }, {}],
     ['levothyroxine 1,000 mcg', { drugId: 'levothyroxine-100mcg-tablet', doseMg: 1 }, {}],
   ])('gives danger for %s', (_, dose, profileFields) => {
-    expect(evaluate({ catalog, dose, profile: buildProfile(profileFields) }).verdict).toBe(
+    expect(getEvaluation({ catalog, dose, profile: buildProfile(profileFields) }).verdict).toBe(
       'danger',
     );
   });
 
   it('warns about ibuprofen in pregnancy', () => {
-    const { findings } = evaluate({
+    const { findings } = getEvaluation({
       catalog,
       dose: ibuprofen,
       profile: buildProfile({ pregnant: true }),
@@ -149,7 +151,7 @@ describe('with the real catalog', () => {
   });
 
   it('finds no problem in ibuprofen 400 mg for a healthy adult', () => {
-    expect(evaluate({ catalog, dose: ibuprofen }).verdict).toBe('ok');
+    expect(getEvaluation({ catalog, dose: ibuprofen }).verdict).toBe('ok');
   });
 
   function simulateMethotrexate(recurrence) {
@@ -171,7 +173,7 @@ describe('with the real catalog', () => {
     const plans = [buildPlan({ ...alendronate, recurrence: { type: 'weekly', weekdays: [2] } })];
     const [previousDose, dose] = buildPlanIntakes(plans);
     const intakes = [{ ...previousDose, at: getParisAt('01-09 08:00') }];
-    expect(evaluate({ catalog, plans, intakes, dose }).verdict).toBe('ok');
+    expect(getEvaluation({ catalog, plans, intakes, dose }).verdict).toBe('ok');
   });
 
   it('gives danger for weekly alendronate planned daily', () => {
@@ -182,17 +184,17 @@ describe('with the real catalog', () => {
   it('gives danger for sertraline 4 days after phenelzine', () => {
     const intakes = [buildEarlierIntake(96, { drugId: 'phenelzine-15mg-tablet', doseMg: 15 })];
     const dose = { drugId: 'sertraline-50mg-tablet', doseMg: 50 };
-    expect(evaluate({ catalog, intakes, dose }).verdict).toBe('danger');
+    expect(getEvaluation({ catalog, intakes, dose }).verdict).toBe('danger');
   });
 
   it('finds no overdose in a night dose of acetaminophen/diphenhydramine after 500 mg at noon', () => {
     const intakes = [buildEarlierIntake(0, { ...acetaminophen, doseMg: 500 })];
     const dose = { drugId: 'acetaminophen-diphenhydramine-500-25mg-tablet', doseMg: 1000 };
-    expectNoOverdose(evaluate({ catalog, intakes, dose, now: getParisAt('01-12 22:00') }));
+    expectNoOverdose(getEvaluation({ catalog, intakes, dose, now: getParisAt('01-12 22:00') }));
   });
 
   it('finds no overdose in zolpidem at 23:00 and at 22:30 the next night', () => {
     const dose = { drugId: 'zolpidem-10mg-tablet', doseMg: 10 };
-    expectNoOverdose(evaluate({ catalog, intakes: [buildEarlierIntake(23.5, dose)], dose }));
+    expectNoOverdose(getEvaluation({ catalog, intakes: [buildEarlierIntake(23.5, dose)], dose }));
   });
 });

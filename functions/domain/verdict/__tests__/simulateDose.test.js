@@ -19,30 +19,33 @@ import {
   validateDose,
 } from '../../index.js';
 
-const simulate = (overrides) => simulateDose(buildDoseArguments(overrides));
+const runSimulation = (overrides) => simulateDose(buildDoseArguments(overrides));
 
 describe('simulateDose', () => {
   it('gives the onset, peak and end of the formula', () => {
-    const [{ onsetAt, peakAt, endAt }] = simulate().effects;
+    const [{ onsetAt, peakAt, endAt }] = runSimulation().effects;
     const offsetsMin = [onsetAt, peakAt, endAt].map((at) => Math.round((at - NOW) / MINUTE_MS));
     expect(offsetsMin).toEqual([12, 90, 465]);
   });
 
   it('gives no onset for a dose that stays below the mec', () => {
-    expect(simulate({ dose: { doseMg: 100 } }).effects).toMatchObject([
+    expect(runSimulation({ dose: { doseMg: 100 } }).effects).toMatchObject([
       { onsetAt: null, endAt: null },
     ]);
   });
 
   it('gives no end for an effect beyond 48 h', () => {
     const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.01 })] });
-    expect(simulate({ catalog }).effects).toMatchObject([
+    expect(runSimulation({ catalog }).effects).toMatchObject([
       { onsetAt: expect.any(Number), endAt: null },
     ]);
   });
 
   it('returns the dose’s curve with its baseline first, then the other drugs', () => {
-    const { curves } = simulate({ intakes: [buildEarlierIntake(1)], dose: { drugId: DRUG_D } });
+    const { curves } = runSimulation({
+      intakes: [buildEarlierIntake(1)],
+      dose: { drugId: DRUG_D },
+    });
     expect(curves.map((curve) => [curve.ingredientId, curve.baselineSamples?.length])).toEqual([
       ['drug-d', 289],
       ['drug-a', undefined],
@@ -50,7 +53,7 @@ describe('simulateDose', () => {
   });
 
   it('gives an uncovered drug a verdict but no curve', () => {
-    expect(simulate({ dose: { drugId: DRUG_E, doseMg: 1600 } })).toMatchObject({
+    expect(runSimulation({ dose: { drugId: DRUG_E, doseMg: 1600 } })).toMatchObject({
       verdict: 'danger',
       curves: [],
       effects: [],
@@ -58,7 +61,7 @@ describe('simulateDose', () => {
   });
 
   it('says how the profile changed the curve', () => {
-    const { checks } = simulate({ profile: buildProfile({ hepatic: 'moderate' }) });
+    const { checks } = runSimulation({ profile: buildProfile({ hepatic: 'moderate' }) });
     expect(checks.profileValues).toContainEqual({
       field: 'hepatic',
       label: 'Liver function',
@@ -67,7 +70,7 @@ describe('simulateDose', () => {
   });
 
   it('gives no verdict and no findings on an expired device', () => {
-    const result = simulate({ catalog: buildExpiredCatalog(), dose: { doseMg: 1600 } });
+    const result = runSimulation({ catalog: buildExpiredCatalog(), dose: { doseMg: 1600 } });
     expect(result).toMatchObject({ verdict: null, findings: [] });
   });
 
@@ -78,12 +81,12 @@ describe('simulateDose', () => {
     ['an intake with no time', { intakes: [buildIntake({ at: NaN })] }],
     ['a weightKg of NaN', { profile: buildProfile({ weightKg: NaN }), dose: { drugId: DRUG_E } }],
   ])('throws for %s', (_, overrides) => {
-    expect(() => simulate(overrides)).toThrow(RangeError);
+    expect(() => runSimulation(overrides)).toThrow(RangeError);
   });
 });
 
 describe('validateDose', () => {
-  const validate = (overrides) => validateDose(buildDoseArguments(overrides));
+  const getDoseError = (overrides) => validateDose(buildDoseArguments(overrides));
 
   it.each([
     [0, 'doseMg'],
@@ -91,7 +94,7 @@ describe('validateDose', () => {
     [4000, undefined],
     [4001, 'doseMg'],
   ])('for %s mg of a 400 mg tablet refuses the field %s', (doseMg, field) => {
-    expect(validate({ dose: { doseMg } })?.field).toBe(field);
+    expect(getDoseError({ dose: { doseMg } })?.field).toBe(field);
   });
 
   it.each([
@@ -99,16 +102,16 @@ describe('validateDose', () => {
     [60, undefined],
     [61, 'at'],
   ])('for a time %s min ahead refuses the field %s', (offsetMin, field) => {
-    expect(validate({ dose: { at: NOW + offsetMin * MINUTE_MS } })?.field).toBe(field);
+    expect(getDoseError({ dose: { at: NOW + offsetMin * MINUTE_MS } })?.field).toBe(field);
   });
 
   it('gives emergency advice for a refused amount that is over a limit', () => {
-    expect(validate({ dose: { doseMg: 4400 } }).message).toContain('emergency number');
+    expect(getDoseError({ dose: { doseMg: 4400 } }).message).toContain('emergency number');
   });
 
   it('gives no emergency advice for a refused amount within the limits', () => {
     const catalog = buildFixtureCatalog({ drugs: [buildDrug({ id: DRUG_A, strengthMg: 10 })] });
-    expect(validate({ catalog }).message).toBe(
+    expect(getDoseError({ catalog }).message).toBe(
       'One entry can hold up to 100 mg (10 tablets). If the amount is right, choose a higher strength or record it as two entries.',
     );
   });
@@ -143,7 +146,7 @@ describe('describeFinding', () => {
     });
   });
 
-  it('sends a taken overdose to emergency care', () => {
+  it('gives emergency advice for a taken overdose', () => {
     const { advice } = describeWorstFinding({ dose: { doseMg: 1600 }, isTaken: true });
     expect(advice).toMatch(/^Call your local emergency number or poison centre/);
   });
@@ -159,7 +162,7 @@ describe('describeFinding', () => {
     );
   });
 
-  it('leads with a toxic peak rather than with an over-the-counter limit', () => {
+  it('ranks a toxic peak before an over-the-counter limit', () => {
     const catalog = buildFixtureCatalog({
       drugs: [buildDrug({ isOverTheCounter: true, limits: { maxDailyMg: 400 } })],
       drugModels: [buildModel({ mtcMgL: 10 })],

@@ -13,7 +13,7 @@ import { describeFinding, simulatePlan } from '../../index.js';
 
 const THREE_TIMES = ['06:00', '14:00', '22:00'];
 
-function simulate({ plan, ...overrides } = {}) {
+function runSimulation({ plan, ...overrides } = {}) {
   return simulatePlan({
     ...buildPatientRecords(overrides),
     plan: buildPlan({ id: 'new', ...plan }),
@@ -23,7 +23,7 @@ function simulate({ plan, ...overrides } = {}) {
 const getRules = ({ findings }) => findings.map(({ rule }) => rule);
 
 it('finds no problem in a plan at the daily limit', () => {
-  expect(simulate({ plan: { timesOfDay: THREE_TIMES } })).toMatchObject({
+  expect(runSimulation({ plan: { timesOfDay: THREE_TIMES } })).toMatchObject({
     verdict: 'ok',
     findings: [],
   });
@@ -31,23 +31,23 @@ it('finds no problem in a plan at the daily limit', () => {
 
 it('finds no problem in a plan at the daily limit across a clock change', () => {
   const now = getParisAt('03-27 05:00');
-  expect(simulate({ now, plan: { timesOfDay: THREE_TIMES } }).verdict).toBe('ok');
+  expect(runSimulation({ now, plan: { timesOfDay: THREE_TIMES } }).verdict).toBe('ok');
 });
 
 it('reports a plan over the daily limit once', () => {
-  const { findings } = simulate({ plan: { doseMg: 600, timesOfDay: THREE_TIMES } });
+  const { findings } = runSimulation({ plan: { doseMg: 600, timesOfDay: THREE_TIMES } });
   expect(findings).toMatchObject([{ rule: 'dailyLimit', severity: 'danger', totalMg: 1800 }]);
 });
 
 it('finds a toxic level that only accumulation reaches', () => {
   // One dose peaks near 8 mg/L, and the steady state near 37 mg/L.
   const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.01, mtcMgL: 36 })] });
-  expect(getRules(simulate({ catalog }))).toEqual(['toxicPeak']);
+  expect(getRules(runSimulation({ catalog }))).toEqual(['toxicPeak']);
 });
 
 it('does not accumulate beyond the end of a short course', () => {
   const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.01 })] });
-  expect(simulate({ catalog, plan: { endDate: '2027-01-15' } })).toMatchObject({
+  expect(runSimulation({ catalog, plan: { endDate: '2027-01-15' } })).toMatchObject({
     verdict: 'ok',
     isSteadyState: false,
   });
@@ -59,12 +59,12 @@ it.each([
   [null, ['courseLength']],
 ])('checks a course from 13 January to %s against 21 days', (endDate, expectedRules) => {
   const catalog = buildFixtureCatalog({ drugs: [buildDrug({ limits: { maxUseDays: 21 } })] });
-  expect(getRules(simulate({ catalog, plan: { endDate } }))).toEqual(expectedRules);
+  expect(getRules(runSimulation({ catalog, plan: { endDate } }))).toEqual(expectedRules);
 });
 
 it('stops after 60 days', () => {
   const catalog = buildFixtureCatalog({ drugModels: [buildModel({ ke: 0.0005 })] });
-  expect(simulate({ catalog })).toMatchObject({
+  expect(runSimulation({ catalog })).toMatchObject({
     startAt: getParisAt('03-13 00:00'),
     isSteadyState: false,
   });
@@ -72,19 +72,19 @@ it('stops after 60 days', () => {
 
 it('gives the share of the day in the band', () => {
   // One dose is effective for 453 of 1,440 min.
-  expect(simulate().curves[0].timeInBandRatio).toBeCloseTo(0.315, 1);
+  expect(runSimulation().curves[0].timeInBandRatio).toBeCloseTo(0.315, 1);
 });
 
 it('replaces the stored version of its series', () => {
   const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
   const plan = { ...plans[0], timesOfDay: ['07:00', '15:00', '23:00'] };
-  expect(simulate({ plans, intakes: buildPlanIntakes(plans), plan }).verdict).toBe('ok');
+  expect(runSimulation({ plans, intakes: buildPlanIntakes(plans), plan }).verdict).toBe('ok');
 });
 
 it('attributes to earlier doses an excess that a reduced plan has only on its first day', () => {
   const plans = [buildPlan({ doseMg: 800, timesOfDay: THREE_TIMES })];
   const plan = { ...plans[0], doseMg: 400 };
-  const [finding] = simulate({ plans, intakes: buildPlanIntakes(plans), plan }).findings;
+  const [finding] = runSimulation({ plans, intakes: buildPlanIntakes(plans), plan }).findings;
   expect(describeFinding({ catalog: buildFixtureCatalog(), finding }).message).toMatch(
     /^With the doses before it, the first day of this plan makes/,
   );
@@ -92,33 +92,33 @@ it('attributes to earlier doses an excess that a reduced plan has only on its fi
 
 it('adds to another plan for the same drug', () => {
   const plans = [buildPlan({ timesOfDay: THREE_TIMES })];
-  expect(getRules(simulate({ plans }))).toEqual(['dailyLimit', 'duplicatePlan']);
+  expect(getRules(runSimulation({ plans }))).toEqual(['dailyLimit', 'duplicatePlan']);
 });
 
 it('finds an interaction with a plan that starts weeks later', () => {
   const plans = [buildPlan({ drugId: DRUG_B, startDate: '2027-02-10' })];
-  expect(simulate({ plans }).verdict).toBe('danger');
+  expect(runSimulation({ plans }).verdict).toBe('danger');
 });
 
 it('finds a short gap to a drug that is planned once a week', () => {
   const plans = [buildPlan({ drugId: DRUG_C, recurrence: { type: 'weekly', weekdays: [6] } })];
-  expect(getRules(simulate({ plans }))).toEqual(['spacing']);
+  expect(getRules(runSimulation({ plans }))).toEqual(['spacing']);
 });
 
 it('checks a proposal, which has no validFrom', () => {
   const plan = { doseMg: 1600, status: 'proposed', validFrom: null };
-  expect(simulate({ plan }).verdict).toBe('danger');
+  expect(runSimulation({ plan }).verdict).toBe('danger');
 });
 
 it('checks an as-needed plan as one dose', () => {
   const plan = { doseMg: 1600, recurrence: { type: 'asNeeded' }, timesOfDay: [] };
-  expect(getRules(simulate({ plan }))).toEqual(['dailyLimit']);
+  expect(getRules(runSimulation({ plan }))).toEqual(['dailyLimit']);
 });
 
 it('is never ok with an incomplete history', () => {
-  expect(simulate({ isHistoryComplete: false }).verdict).toBe('caution');
+  expect(runSimulation({ isHistoryComplete: false }).verdict).toBe('caution');
 });
 
 it('gives no verdict on an expired device', () => {
-  expect(simulate({ catalog: buildExpiredCatalog() }).verdict).toBeNull();
+  expect(runSimulation({ catalog: buildExpiredCatalog() }).verdict).toBeNull();
 });

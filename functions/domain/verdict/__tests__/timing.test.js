@@ -46,13 +46,13 @@ describe('a plan at the daily limit', () => {
     expect(getSeveritiesByRule(input)).toEqual({ dailyLimit: 'danger' });
   });
 
-  it('is not exempt for a second dose that claims an answered occurrence', () => {
+  it('is not exempt for a second dose that names an answered occurrence', () => {
     const input = getEarlyDoseArguments({ plan, earlyMin: -30 });
     const intakes = buildPlanIntakes([plan], NOW + 1);
     expect(getSeveritiesByRule({ ...input, intakes }).dailyLimit).toBe('danger');
   });
 
-  it('is not exempt when new times crowd the doses of two versions', () => {
+  it('is not exempt when new times put the doses of two versions in one window', () => {
     const midnight = getParisAt('01-12 00:00');
     const oldPlan = { ...plan, timesOfDay: ['14:00', '18:00', '22:00'], validUntil: midnight };
     const newPlan = { ...plan, id: 'new', validFrom: midnight, createdAt: midnight };
@@ -172,17 +172,17 @@ describe('a catch-up dose', () => {
 });
 
 describe('findEarliestDoseTime', () => {
-  const findEarliest = (overrides) => findEarliestDoseTime(buildDoseArguments(overrides));
+  const findEarliestTime = (overrides) => findEarliestDoseTime(buildDoseArguments(overrides));
 
   it('waits until enough doses have left the 24 h window', () => {
     const intakes = [20, 14, 2].map((elapsedH) => buildEarlierIntake(elapsedH));
-    expect(findEarliest({ intakes, dose: { doseMg: 800 } })).toBe(getParisAt('01-12 22:00'));
+    expect(findEarliestTime({ intakes, dose: { doseMg: 800 } })).toBe(getParisAt('01-12 22:00'));
   });
 
   it('waits for minIntervalH', () => {
     const limits = { maxDailyMg: 1200, minIntervalH: 6 };
     const catalog = buildFixtureCatalog({ ingredients: [buildIngredient({ limits })] });
-    expect(findEarliest({ catalog, intakes: [buildEarlierIntake(1)] })).toBe(
+    expect(findEarliestTime({ catalog, intakes: [buildEarlierIntake(1)] })).toBe(
       getParisAt('01-12 17:00'),
     );
   });
@@ -190,13 +190,13 @@ describe('findEarliestDoseTime', () => {
   it('also keeps the gap to a planned dose of the other drug', () => {
     const plans = [buildPlan({ drugId: DRUG_C, timesOfDay: ['16:00'] })];
     const intakes = [buildEarlierIntake(1, { drugId: DRUG_C })];
-    expect(findEarliest({ plans, intakes })).toBe(getParisAt('01-12 20:00'));
+    expect(findEarliestTime({ plans, intakes })).toBe(getParisAt('01-12 20:00'));
   });
 
   it('waits until the peak is within mtcMgL', () => {
     const catalog = buildFixtureCatalog({ drugModels: [buildModel({ mtcMgL: 8 })] });
     const intakes = [buildEarlierIntake(1)];
-    const at = findEarliest({ catalog, intakes });
+    const at = findEarliestTime({ catalog, intakes });
     const getSeveritiesAt = (doseAt) =>
       getSeveritiesByRule({ catalog, intakes, dose: { at: doseAt } });
     expect([at - 15 * MINUTE_MS, at].map(getSeveritiesAt)).toEqual([{ toxicPeak: 'danger' }, {}]);
@@ -212,7 +212,7 @@ describe('findEarliestDoseTime', () => {
       { intakes, plans: [buildPlan({ drugId: DRUG_B })] },
     ],
     [
-      'a plan that leaves no room',
+      'a plan at the daily limit',
       { intakes, plans: [buildPlan({ timesOfDay: ['06:00', '14:00', '22:00'] })] },
     ],
     ['the day after an overdose', { intakes: [buildEarlierIntake(2, { doseMg: 2000 })] }],
@@ -223,6 +223,6 @@ describe('findEarliestDoseTime', () => {
     ['an incomplete history', { intakes, isHistoryComplete: false }],
     ['an expired device', { intakes, catalog: buildExpiredCatalog() }],
   ])('suggests no time for %s', (_, overrides) => {
-    expect(findEarliest(overrides)).toBeNull();
+    expect(findEarliestTime(overrides)).toBeNull();
   });
 });

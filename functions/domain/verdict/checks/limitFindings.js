@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../time/index.js';
 import { createFinding, getDrugIds } from '../findings.js';
 import { exceedsLimit, getRollingWindows } from '../totals.js';
 
-/** Entries this close together are one dose, so that splitting an entry evades no limit. */
+/** Entries this close together are one dose, so that a split entry has the same limit. */
 export const SINGLE_DOSE_WINDOW_MS = 15 * MINUTE_MS;
 
 /** Returns the finding for a `window` of doses above the limit `limitName` of a scope. */

@@ -16,16 +16,25 @@ import { deleteAccount } from '../deleteAccount.js';
 import { findAuthUser } from '../findAuthUser.js';
 import { resumeErasures } from '../resumeErasures.js';
 
-const { context, read, list, write, addAccount, addLinkedAccounts, call, sync } = setUpBackend();
+const {
+  context,
+  readDocument,
+  listDocuments,
+  writeDocument,
+  addAccount,
+  addLinkedAccounts,
+  callHandler,
+  syncRecord,
+} = setUpBackend();
 
 const OVERDOSE = buildIntake({ at: NOW, doseMg: 1600 });
 
 async function fillEveryCollection() {
   await addLinkedAccounts();
   await Promise.all([
-    ...Object.entries(buildClientDocuments()).map((entry) => write(...entry)),
-    write('plans', buildProposal()),
-    write(
+    ...Object.entries(buildClientDocuments()).map((entry) => writeDocument(...entry)),
+    writeDocument('plans', buildProposal()),
+    writeDocument(
       'plans',
       buildPlan({
         id: 'patient1_prescribed',
@@ -34,13 +43,13 @@ async function fillEveryCollection() {
       }),
     ),
   ]);
-  await sync('intakes', OVERDOSE);
-  const alert = (await list('alerts')).find(({ severity }) => severity === 'danger');
-  await fanOutAlert(context, await write('alerts', { ...alert, sharedWith: [HCP.uid] }));
+  await syncRecord('intakes', OVERDOSE);
+  const alert = (await listDocuments('alerts')).find(({ severity }) => severity === 'danger');
+  await fanOutAlert(context, await writeDocument('alerts', { ...alert, sharedWith: [HCP.uid] }));
 }
 
 /** Scans the whole database, and returns the collections that mention the account. */
-async function findTraces({ uid, email, displayName }) {
+async function findReferencingCollections({ uid, email, displayName }) {
   const collections = await context.db.listCollections();
   const results = await Promise.all(collections.map((collection) => collection.get()));
   return collections
@@ -58,7 +67,7 @@ async function interruptErasure(account, commitCount) {
     .spyOn(WriteBatch.prototype, 'commit')
     .mockRejectedValue(new Error('unavailable'));
   for (let index = 0; index < commitCount; index += 1) spy.mockImplementationOnce(commit);
-  await expect(call(deleteAccount, account)).rejects.toThrow('unavailable');
+  await expect(callHandler(deleteAccount, account)).rejects.toThrow('unavailable');
   spy.mockRestore();
 }
 
@@ -71,42 +80,42 @@ it('erases a patient from every collection and from Auth', async () => {
     'missedDoseTimers',
     'pushMessages',
   ];
-  expect(await findTraces(PATIENT)).toEqual(
+  expect(await findReferencingCollections(PATIENT)).toEqual(
     [...Object.keys(buildClientDocuments()), ...serverCollections].sort(),
   );
 
-  await call(deleteAccount, PATIENT);
+  await callHandler(deleteAccount, PATIENT);
 
-  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findReferencingCollections(PATIENT)).toEqual([]);
   expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
 });
 
 it('erases a professional, also from the documents of their patients', async () => {
   await fillEveryCollection();
 
-  await call(deleteAccount, HCP);
+  await callHandler(deleteAccount, HCP);
 
-  expect(await findTraces(HCP)).toEqual([]);
+  expect(await findReferencingCollections(HCP)).toEqual([]);
 });
 
 it('keeps the accepted plan of an erased professional, and withdraws the open proposal', async () => {
   await fillEveryCollection();
 
-  await call(deleteAccount, HCP);
+  await callHandler(deleteAccount, HCP);
 
-  expect(await read('plans/patient1_prescribed')).toMatchObject({
+  expect(await readDocument('plans/patient1_prescribed')).toMatchObject({
     status: 'active',
     isPrescribed: true,
   });
-  expect(await read('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
+  expect(await readDocument('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
 });
 
 it("keeps another patient's documents", async () => {
   await Promise.all([addAccount(PATIENT), addAccount(OTHER_PATIENT)]);
 
-  await call(deleteAccount, PATIENT);
+  await callHandler(deleteAccount, PATIENT);
 
-  expect(await findTraces(OTHER_PATIENT)).toEqual(['profiles', 'users']);
+  expect(await findReferencingCollections(OTHER_PATIENT)).toEqual(['profiles', 'users']);
 });
 
 it('erases more documents than one batch holds', async () => {
@@ -116,18 +125,18 @@ it('erases more documents than one batch holds', async () => {
     batch.set(context.db.doc(`intakes/patient1_${at}`), buildIntake({ at }));
   await batch.commit();
 
-  await call(deleteAccount, PATIENT);
+  await callHandler(deleteAccount, PATIENT);
 
-  expect(await list('intakes')).toEqual([]);
+  expect(await listDocuments('intakes')).toEqual([]);
 });
 
 it('erases an account that never chose a role', async () => {
   await addAccount({ uid: PATIENT.uid, email: PATIENT.email });
 
-  await call(deleteAccount, PATIENT);
+  await callHandler(deleteAccount, PATIENT);
 
   expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
-  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findReferencingCollections(PATIENT)).toEqual([]);
 });
 
 it.each([1, 6, 13])('finishes an erasure that failed after %i commits', async (commitCount) => {
@@ -136,28 +145,28 @@ it.each([1, 6, 13])('finishes an erasure that failed after %i commits', async (c
 
   await resumeErasures(context);
 
-  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findReferencingCollections(PATIENT)).toEqual([]);
   expect(await findAuthUser(context, { uid: PATIENT.uid })).toBeNull();
 });
 
 it('stores no alert for an account that is being erased', async () => {
   await addAccount(PATIENT);
-  await write('intakes', OVERDOSE);
+  await writeDocument('intakes', OVERDOSE);
   await interruptErasure(PATIENT, 1);
 
   await reconcileAlertsSince(context, PATIENT.uid, NOW);
 
-  expect(await list('alerts')).toEqual([]);
+  expect(await listDocuments('alerts')).toEqual([]);
 });
 
 it('recreates nothing when an event arrives after the erasure', async () => {
   await addAccount(PATIENT);
-  const change = await write('intakes', OVERDOSE);
-  await call(deleteAccount, PATIENT);
+  const change = await writeDocument('intakes', OVERDOSE);
+  await callHandler(deleteAccount, PATIENT);
 
   await reconcileAlerts(context, change);
 
-  expect(await findTraces(PATIENT)).toEqual([]);
+  expect(await findReferencingCollections(PATIENT)).toEqual([]);
 });
 
 it('refuses a sign-in that is more than 5 minutes old', async () => {

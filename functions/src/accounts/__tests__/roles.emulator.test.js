@@ -11,7 +11,7 @@ import { resubmitCredentials } from '../resubmitCredentials.js';
 import { reviewHcp } from '../reviewHcp.js';
 import { setUserRole } from '../setUserRole.js';
 
-const { context, read, addAccount, addLinkedAccounts, call } = setUpBackend();
+const { context, readDocument, addAccount, addLinkedAccounts, callHandler } = setUpBackend();
 
 const NEW_USER = { uid: 'user1', email: 'user@example.com' };
 const PATIENT_INPUT = { role: 'patient', displayName: ' Patient A ', noticeAcceptedAt: NOW };
@@ -24,16 +24,19 @@ describe('setUserRole', () => {
   it('creates the document and claims of a patient', async () => {
     await addAccount({ ...NEW_USER, isEmailVerified: false });
 
-    await call(setUserRole, NEW_USER, PATIENT_INPUT);
+    await callHandler(setUserRole, NEW_USER, PATIENT_INPUT);
 
-    expect(await read('users/user1')).toMatchObject({ role: 'patient', displayName: 'Patient A' });
+    expect(await readDocument('users/user1')).toMatchObject({
+      role: 'patient',
+      displayName: 'Patient A',
+    });
     expect(await readClaims(NEW_USER)).toEqual({ role: 'patient', hcpStatus: null, admin: false });
   });
 
   it('leaves a professional pending whatever the input claims', async () => {
     await addAccount(NEW_USER);
 
-    await call(setUserRole, NEW_USER, { ...HCP_INPUT, hcpStatus: 'verified', admin: true });
+    await callHandler(setUserRole, NEW_USER, { ...HCP_INPUT, hcpStatus: 'verified', admin: true });
 
     expect(await readClaims(NEW_USER)).toEqual({ role: 'hcp', hcpStatus: 'pending', admin: false });
   });
@@ -42,7 +45,7 @@ describe('setUserRole', () => {
     await addAccount(NEW_USER);
 
     await expectRefusal(
-      call(setUserRole, NEW_USER, { ...PATIENT_INPUT, role: 'admin' }),
+      callHandler(setUserRole, NEW_USER, { ...PATIENT_INPUT, role: 'admin' }),
       'invalidInput',
     );
   });
@@ -50,28 +53,28 @@ describe('setUserRole', () => {
   it('refuses a professional whose email is not verified', async () => {
     await addAccount({ ...NEW_USER, isEmailVerified: false });
 
-    await expectRefusal(call(setUserRole, NEW_USER, HCP_INPUT), 'emailNotVerified');
+    await expectRefusal(callHandler(setUserRole, NEW_USER, HCP_INPUT), 'emailNotVerified');
   });
 
   it('refuses a change of role', async () => {
     await addAccount(PATIENT);
 
-    await expectRefusal(call(setUserRole, PATIENT, HCP_INPUT), 'roleAlreadySet');
+    await expectRefusal(callHandler(setUserRole, PATIENT, HCP_INPUT), 'roleAlreadySet');
   });
 
   it('keeps the credentials of a verified professional when it is called again', async () => {
     await addAccount(HCP);
 
-    await call(setUserRole, HCP, HCP_INPUT);
+    await callHandler(setUserRole, HCP, HCP_INPUT);
 
-    expect(await read('users/hcp1')).toMatchObject({
+    expect(await readDocument('users/hcp1')).toMatchObject({
       hcpStatus: 'verified',
       licenceNumber: 'TEST-0001',
     });
   });
 
   it('refuses the token of a deleted account', async () => {
-    await expectRefusal(call(setUserRole, NEW_USER, PATIENT_INPUT), 'signedOut');
+    await expectRefusal(callHandler(setUserRole, NEW_USER, PATIENT_INPUT), 'signedOut');
   });
 });
 
@@ -79,18 +82,18 @@ describe('reviewHcp', () => {
   it.each(['verified', 'rejected'])('sets %s in the document and the claims', async (hcpStatus) => {
     await Promise.all([addAccount(ADMIN), addAccount({ ...HCP, hcpStatus: 'pending' })]);
 
-    await call(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus });
+    await callHandler(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus });
 
-    expect(await read('users/hcp1')).toMatchObject({ hcpStatus });
+    expect(await readDocument('users/hcp1')).toMatchObject({ hcpStatus });
     expect(await readClaims(HCP)).toMatchObject({ hcpStatus });
   });
 
   it('revokes the links of a professional whose verification is withdrawn', async () => {
     await Promise.all([addAccount(ADMIN), addLinkedAccounts()]);
 
-    await call(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus: 'rejected' });
+    await callHandler(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus: 'rejected' });
 
-    expect(await read('careLinks/patient1_hcp@example.com')).toMatchObject({
+    expect(await readDocument('careLinks/patient1_hcp@example.com')).toMatchObject({
       status: 'revoked',
       summary: null,
     });
@@ -100,7 +103,7 @@ describe('reviewHcp', () => {
     await Promise.all([addAccount(ADMIN), addAccount(PATIENT)]);
 
     await expectRefusal(
-      call(reviewHcp, ADMIN, { hcpId: PATIENT.uid, hcpStatus: 'verified' }),
+      callHandler(reviewHcp, ADMIN, { hcpId: PATIENT.uid, hcpStatus: 'verified' }),
       'hcpNotFound',
     );
   });
@@ -110,25 +113,28 @@ describe('resubmitCredentials', () => {
   it('returns a rejected professional to pending', async () => {
     await addAccount({ ...HCP, hcpStatus: 'rejected' });
 
-    await call(resubmitCredentials, HCP, CREDENTIALS);
+    await callHandler(resubmitCredentials, HCP, CREDENTIALS);
 
-    expect(await read('users/hcp1')).toMatchObject({ ...CREDENTIALS, hcpStatus: 'pending' });
+    expect(await readDocument('users/hcp1')).toMatchObject({
+      ...CREDENTIALS,
+      hcpStatus: 'pending',
+    });
   });
 
   it.each(['pending', 'verified'])('refuses a %s professional', async (hcpStatus) => {
     await addAccount({ ...HCP, hcpStatus });
 
-    await expectRefusal(call(resubmitCredentials, HCP, CREDENTIALS), 'notRejected');
+    await expectRefusal(callHandler(resubmitCredentials, HCP, CREDENTIALS), 'notRejected');
   });
 });
 
 describe('grantAdmin', () => {
-  const grant = ({ email }) => grantAdmin(context, { email, displayName: 'Admin' });
+  const grantAdminRole = ({ email }) => grantAdmin(context, { email, displayName: 'Admin' });
 
   it('gives the admin claim to an account with no role', async () => {
     await addAccount(NEW_USER);
 
-    await grant(NEW_USER);
+    await grantAdminRole(NEW_USER);
 
     expect(await readClaims(NEW_USER)).toMatchObject({ role: 'admin', admin: true });
   });
@@ -136,12 +142,12 @@ describe('grantAdmin', () => {
   it('refuses an unverified address', async () => {
     await addAccount({ ...NEW_USER, isEmailVerified: false });
 
-    await expect(grant(NEW_USER)).rejects.toThrow('No account has the verified email');
+    await expect(grantAdminRole(NEW_USER)).rejects.toThrow('No account has the verified email');
   });
 
   it('refuses a patient', async () => {
     await addAccount(PATIENT);
 
-    await expect(grant(PATIENT)).rejects.toThrow('has role patient');
+    await expect(grantAdminRole(PATIENT)).rejects.toThrow('has role patient');
   });
 });

@@ -16,37 +16,47 @@ import { updateSummaries } from '../../careLinks/updateSummaries.js';
 import { fanOutAlert } from '../fanOutAlert.js';
 import { reconcileAlerts } from '../reconcileAlerts.js';
 
-const { context, read, list, write, remove, addAccount, addLinkedAccounts, call, runFanOut, sync } =
-  setUpBackend();
+const {
+  context,
+  readDocument,
+  listDocuments,
+  writeDocument,
+  deleteDocument,
+  addAccount,
+  addLinkedAccounts,
+  callHandler,
+  runFanOut,
+  syncRecord,
+} = setUpBackend();
 
 const OVERDOSE = buildIntake({ id: 'patient1_intake', at: NOW, doseMg: 1600 });
 
 const getRecipientIds = () => context.pushGateway.sentMessages.map(({ userId }) => userId).sort();
-const readSummary = async () => (await read('careLinks/patient1_hcp@example.com')).summary;
-const markViewed = (alertIds, hcp = HCP) =>
-  call(markAlertsViewed, hcp, { patientId: PATIENT.uid, alertIds });
+const readSummary = async () => (await readDocument('careLinks/patient1_hcp@example.com')).summary;
+const viewAlerts = (alertIds, hcp = HCP) =>
+  callHandler(markAlertsViewed, hcp, { patientId: PATIENT.uid, alertIds });
 
-async function raiseDanger() {
-  await sync('intakes', OVERDOSE);
+async function createDangerAlert() {
+  await syncRecord('intakes', OVERDOSE);
   await runFanOut();
-  return (await list('alerts')).find(({ severity }) => severity === 'danger');
+  return (await listDocuments('alerts')).find(({ severity }) => severity === 'danger');
 }
 
 /** Stores plans whose only past dose, at `time` today, is unanswered. */
-async function missDoses({ time = '10:30', drugIds = [DRUG_D] } = {}) {
+async function createMissedAlert({ time = '10:30', drugIds = [DRUG_D] } = {}) {
   for (const [index, drugId] of drugIds.entries()) {
     const validFrom = NOW - 6 * HOUR_MS;
-    await sync(
+    await syncRecord(
       'plans',
       buildPlan({ id: `patient1_plan${index}`, drugId, timesOfDay: [time], validFrom }),
     );
   }
   await runFanOut();
-  return (await list('alerts')).find(({ kind }) => kind === 'missed');
+  return (await listDocuments('alerts')).find(({ kind }) => kind === 'missed');
 }
 
 async function editAlert(alert, changes) {
-  await write('alerts', { ...alert, ...changes });
+  await writeDocument('alerts', { ...alert, ...changes });
   await runFanOut();
 }
 
@@ -55,19 +65,21 @@ beforeEach(addLinkedAccounts);
 describe('pushes', () => {
   it('pushes a danger alert to the patient and the active professional only', async () => {
     await addAccount({ ...OTHER_HCP, hcpStatus: 'pending' });
-    await write('careLinks', buildInvite({ hcpEmail: OTHER_HCP.email }));
+    await writeDocument('careLinks', buildInvite({ hcpEmail: OTHER_HCP.email }));
 
-    await raiseDanger();
+    await createDangerAlert();
 
     expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
   });
 
   it('alerts the professional to one unplanned dose on top of a plan at its limit', async () => {
     const plan = buildPlan({ timesOfDay: ['06:00', '14:00', '22:00'], startDate: '2027-01-30' });
-    await write('plans', plan);
-    await Promise.all(buildPlanIntakes([plan], NOW).map((intake) => write('intakes', intake)));
+    await writeDocument('plans', plan);
+    await Promise.all(
+      buildPlanIntakes([plan], NOW).map((intake) => writeDocument('intakes', intake)),
+    );
 
-    await sync('intakes', buildIntake({ at: NOW - 2 * HOUR_MS }));
+    await syncRecord('intakes', buildIntake({ at: NOW - 2 * HOUR_MS }));
     await runFanOut();
 
     expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
@@ -82,23 +94,23 @@ describe('pushes', () => {
     const countHcpPushes = () => getRecipientIds().filter((userId) => userId === HCP.uid).length;
 
     beforeEach(async () => {
-      await Promise.all(plans.map((plan) => write('plans', plan)));
-      await sync('intakes', intake);
+      await Promise.all(plans.map((plan) => writeDocument('plans', plan)));
+      await syncRecord('intakes', intake);
       await runFanOut();
-      await reconcileAlerts(context, await remove('intakes', intake));
+      await reconcileAlerts(context, await deleteDocument('intakes', intake));
     });
 
     it('are sent again when the dose is really taken', async () => {
       context.clock.advanceBy(30 * MINUTE_MS);
 
-      await sync('intakes', { ...intake, at: context.clock.getNow() });
+      await syncRecord('intakes', { ...intake, at: context.clock.getNow() });
       await runFanOut();
 
       expect(countHcpPushes()).toBe(2);
     });
 
     it('are not sent again when the deletion is undone', async () => {
-      await sync('intakes', intake);
+      await syncRecord('intakes', intake);
       await runFanOut();
 
       expect(countHcpPushes()).toBe(1);
@@ -106,17 +118,17 @@ describe('pushes', () => {
   });
 
   it('gives a revoked professional neither a push nor a summary', async () => {
-    await call(revokeCareLink, PATIENT, { hcpEmail: HCP.email });
+    await callHandler(revokeCareLink, PATIENT, { hcpEmail: HCP.email });
 
-    await raiseDanger();
+    await createDangerAlert();
 
     expect(getRecipientIds()).toEqual([PATIENT.uid]);
     expect(await readSummary()).toBeNull();
   });
 
   it('pushes once when the event is delivered three times at once', async () => {
-    await sync('intakes', OVERDOSE);
-    const [alert] = await list('alerts');
+    await syncRecord('intakes', OVERDOSE);
+    const [alert] = await listDocuments('alerts');
 
     await Promise.all([1, 2, 3].map(() => fanOutAlert(context, { id: alert.id, after: alert })));
     await runFanOut();
@@ -126,7 +138,7 @@ describe('pushes', () => {
 
   it('sends a push on the retry after the gateway failed', async () => {
     jest.spyOn(context.pushGateway, 'send').mockRejectedValueOnce(new Error('unavailable'));
-    await expect(raiseDanger()).rejects.toThrow('unavailable');
+    await expect(createDangerAlert()).rejects.toThrow('unavailable');
 
     await runFanOut();
 
@@ -134,8 +146,8 @@ describe('pushes', () => {
   });
 
   it('puts no drug, amount, finding or name in a payload', async () => {
-    await raiseDanger();
-    await editAlert(await missDoses(), { sharedWith: [HCP.uid] });
+    await createDangerAlert();
+    await editAlert(await createMissedAlert(), { sharedWith: [HCP.uid] });
 
     expect(context.pushGateway.sentMessages).toHaveLength(4);
     expect(JSON.stringify(context.pushGateway.sentMessages)).not.toMatch(
@@ -144,13 +156,13 @@ describe('pushes', () => {
   });
 
   it('pushes once to the patient for doses that are missed together', async () => {
-    await missDoses({ drugIds: [DRUG_A, DRUG_D] });
+    await createMissedAlert({ drugIds: [DRUG_A, DRUG_D] });
 
     expect(getRecipientIds()).toEqual([PATIENT.uid]);
   });
 
   it('does not push a dose that was missed hours ago', async () => {
-    await missDoses({ time: '07:00' });
+    await createMissedAlert({ time: '07:00' });
 
     expect(getRecipientIds()).toEqual([]);
   });
@@ -158,13 +170,13 @@ describe('pushes', () => {
   it('does not push a missed dose when reminders are off', async () => {
     await context.db.doc('users/patient1').update({ 'settings.remindersEnabled': false });
 
-    await missDoses();
+    await createMissedAlert();
 
     expect(getRecipientIds()).toEqual([]);
   });
 
   it('pushes an alert that the patient sends to the professional once', async () => {
-    const alert = await missDoses({ time: '07:00' });
+    const alert = await createMissedAlert({ time: '07:00' });
 
     await editAlert(alert, { sharedWith: [HCP.uid] });
     await runFanOut();
@@ -175,8 +187,8 @@ describe('pushes', () => {
 
 describe('link summary', () => {
   it('lists the worst alert first and counts all open ones', async () => {
-    await raiseDanger();
-    await missDoses();
+    await createDangerAlert();
+    await createMissedAlert();
 
     expect(await readSummary()).toMatchObject({
       openAlertCount: 2,
@@ -188,41 +200,41 @@ describe('link summary', () => {
   });
 
   it('keeps an acknowledged danger alert open until the professional has viewed it', async () => {
-    const alert = await raiseDanger();
+    const alert = await createDangerAlert();
 
     await editAlert(alert, { acknowledged: true });
     expect(await readSummary()).toMatchObject({ openAlertCount: 1 });
 
-    await markViewed([alert.id]);
+    await viewAlerts([alert.id]);
     expect(await readSummary()).toMatchObject({ openAlertCount: 0 });
   });
 
   it('leaves unviewed an alert that the professional did not have on screen', async () => {
-    await raiseDanger();
+    await createDangerAlert();
 
-    await markViewed([]);
+    await viewAlerts([]);
 
     expect(await readSummary()).toMatchObject({ alerts: [{ isUnviewed: true }] });
   });
 
   it('drops a danger alert whose intake was corrected', async () => {
-    await raiseDanger();
+    await createDangerAlert();
 
-    await sync('intakes', { ...OVERDOSE, doseMg: 400 });
+    await syncRecord('intakes', { ...OVERDOSE, doseMg: 400 });
     await runFanOut();
 
     expect(await readSummary()).toMatchObject({ openAlertCount: 0 });
   });
 
   it('lists an acknowledged alert that the patient sent', async () => {
-    await editAlert(await missDoses(), { acknowledged: true, sharedWith: [HCP.uid] });
+    await editAlert(await createMissedAlert(), { acknowledged: true, sharedWith: [HCP.uid] });
 
     expect(await readSummary()).toMatchObject({ alerts: [{ isShared: true, isUnviewed: true }] });
   });
 
   it('keeps a viewed danger alert first behind 40 newer missed doses', async () => {
-    const alert = await raiseDanger();
-    await markViewed([alert.id]);
+    const alert = await createDangerAlert();
+    await viewAlerts([alert.id]);
     const batch = context.db.batch();
     for (let index = 1; index <= 40; index += 1) {
       const id = `patient1_missed${index}`;
@@ -243,6 +255,6 @@ describe('link summary', () => {
   it('does not let an unlinked professional mark alerts viewed', async () => {
     await addAccount(OTHER_HCP);
 
-    await expectRefusal(markViewed([], OTHER_HCP), 'notLinked');
+    await expectRefusal(viewAlerts([], OTHER_HCP), 'notLinked');
   });
 });

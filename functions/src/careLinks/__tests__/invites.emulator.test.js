@@ -18,16 +18,25 @@ import { copyUserToCareLinks } from '../copyUserToCareLinks.js';
 import { inviteHcp } from '../inviteHcp.js';
 import { revokeCareLink } from '../revokeCareLink.js';
 
-const { context, read, write, addAccount, addLinkedAccounts, call, runFanOut, sync } =
-  setUpBackend();
+const {
+  context,
+  readDocument,
+  writeDocument,
+  addAccount,
+  addLinkedAccounts,
+  callHandler,
+  runFanOut,
+  syncRecord,
+} = setUpBackend();
 
-const invite = (hcpEmail = HCP.email) => call(inviteHcp, PATIENT, { hcpEmail });
-const revoke = (patient = PATIENT) => call(revokeCareLink, patient, { hcpEmail: HCP.email });
-const readLink = () => read('careLinks/patient1_hcp@example.com');
+const sendInvite = (hcpEmail = HCP.email) => callHandler(inviteHcp, PATIENT, { hcpEmail });
+const revokeLink = (patient = PATIENT) =>
+  callHandler(revokeCareLink, patient, { hcpEmail: HCP.email });
+const readLink = () => readDocument('careLinks/patient1_hcp@example.com');
 
 async function signUpAndVerifyHcp() {
   await Promise.all([addAccount(ADMIN), addAccount({ ...HCP, hcpStatus: 'pending' })]);
-  await call(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus: 'verified' });
+  await callHandler(reviewHcp, ADMIN, { hcpId: HCP.uid, hcpStatus: 'verified' });
 }
 
 describe('activation', () => {
@@ -36,7 +45,7 @@ describe('activation', () => {
   it('links a professional who was verified before the invite, however the address is typed', async () => {
     await addAccount(HCP);
 
-    await invite(' HCP@Example.com ');
+    await sendInvite(' HCP@Example.com ');
 
     expect(await readLink()).toMatchObject({
       status: 'active',
@@ -52,7 +61,7 @@ describe('activation', () => {
   ])(
     'is $expectedStatus when verification follows the invite by $delayMs ms',
     async ({ delayMs, expectedStatus }) => {
-      await invite();
+      await sendInvite();
       context.clock.advanceBy(delayMs);
 
       await signUpAndVerifyHcp();
@@ -64,7 +73,7 @@ describe('activation', () => {
   it.each(['pending', 'rejected'])('does not link a %s professional', async (hcpStatus) => {
     await addAccount({ ...HCP, hcpStatus });
 
-    await invite();
+    await sendInvite();
 
     expect(await readLink()).toMatchObject({ status: 'invited', hcpId: null, summary: null });
   });
@@ -73,17 +82,17 @@ describe('activation', () => {
     await Promise.all([addAccount(ADMIN), addAccount(OTHER_HCP)]);
     await context.auth.updateUser(OTHER_HCP.uid, { email: HCP.email, emailVerified: false });
 
-    await invite();
-    await call(reviewHcp, ADMIN, { hcpId: OTHER_HCP.uid, hcpStatus: 'verified' });
+    await sendInvite();
+    await callHandler(reviewHcp, ADMIN, { hcpId: OTHER_HCP.uid, hcpStatus: 'verified' });
 
     expect(await readLink()).toMatchObject({ status: 'invited', hcpId: null });
   });
 
   it('renews an expired invite for 14 days', async () => {
-    await invite();
+    await sendInvite();
     context.clock.advanceBy(20 * DAY_MS);
 
-    await invite();
+    await sendInvite();
 
     expect(await readLink()).toMatchObject({ expiresAt: NOW + 34 * DAY_MS });
   });
@@ -93,37 +102,37 @@ describe('limits', () => {
   const addInvites = (count) =>
     Promise.all(
       Array.from({ length: count }, (_, index) =>
-        write('careLinks', buildInvite({ hcpEmail: `hcp${index}@example.com` })),
+        writeDocument('careLinks', buildInvite({ hcpEmail: `hcp${index}@example.com` })),
       ),
     );
 
   beforeEach(() => addAccount(PATIENT));
 
   it("refuses the patient's own address", async () => {
-    await expectRefusal(invite(PATIENT.email), 'ownEmail');
+    await expectRefusal(sendInvite(PATIENT.email), 'ownEmail');
   });
 
   it('refuses a professional who already has access', async () => {
     await addAccount(HCP);
-    await invite();
+    await sendInvite();
 
-    await expectRefusal(invite(), 'alreadyLinked');
+    await expectRefusal(sendInvite(), 'alreadyLinked');
   });
 
   it('allows the 20th link and refuses the 21st', async () => {
     await addInvites(19);
-    await invite();
+    await sendInvite();
 
-    await expectRefusal(invite(OTHER_HCP.email), 'tooManyLinks');
+    await expectRefusal(sendInvite(OTHER_HCP.email), 'tooManyLinks');
   });
 
   it('refuses an 11th invite until 24 h have passed', async () => {
-    for (let index = 0; index < 10; index += 1) await invite();
-    await expectRefusal(invite(), 'tooManyInvites');
+    for (let index = 0; index < 10; index += 1) await sendInvite();
+    await expectRefusal(sendInvite(), 'tooManyInvites');
 
     context.clock.advanceBy(DAY_MS);
 
-    expect(await invite()).toMatchObject({ status: 'invited' });
+    expect(await sendInvite()).toMatchObject({ status: 'invited' });
   });
 });
 
@@ -146,9 +155,9 @@ describe('mail', () => {
 
   it('names the patient and holds no health data', async () => {
     await Promise.all([addAccount(PATIENT), addAccount(HCP)]);
-    await sync('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
+    await syncRecord('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
 
-    expect(await invite()).toEqual({ status: 'active', mailStatus: 'sent' });
+    expect(await sendInvite()).toEqual({ status: 'active', mailStatus: 'sent' });
 
     expect(messages[0].text).toContain('Patient A invited you');
     expect(JSON.stringify(messages)).not.toMatch(/drug.a|\bmg\b|\bkg\b|1987|danger/i);
@@ -157,7 +166,7 @@ describe('mail', () => {
   it('keeps a name with markup and line breaks as text', async () => {
     await addAccount({ ...PATIENT, displayName: '<b>x</b>\r\nBcc: other@example.com' });
 
-    await invite();
+    await sendInvite();
 
     expect(messages).toEqual([
       {
@@ -173,7 +182,7 @@ describe('mail', () => {
     await addAccount(PATIENT);
     smtpController.abort();
 
-    await invite();
+    await sendInvite();
 
     expect(await readLink()).toMatchObject({ status: 'invited', mailStatus: 'failed' });
   });
@@ -182,7 +191,7 @@ describe('mail', () => {
     await addAccount(PATIENT);
     smtpController.abort();
 
-    await invite();
+    await sendInvite();
 
     expect(context.logger.error.mock.calls).toEqual([
       ['The invite mail was not sent', { code: 'ESOCKET' }],
@@ -194,10 +203,10 @@ describe('revokeCareLink', () => {
   beforeEach(addLinkedAccounts);
 
   it('clears all patient data from the link', async () => {
-    await sync('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
+    await syncRecord('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
     await runFanOut();
 
-    await revoke();
+    await revokeLink();
 
     expect(await readLink()).toMatchObject({
       status: 'revoked',
@@ -207,19 +216,22 @@ describe('revokeCareLink', () => {
   });
 
   it("withdraws that professional's open proposals only", async () => {
-    await write('plans', buildProposal());
-    await write('plans', buildProposal({ id: 'patient1_other', prescribedBy: OTHER_HCP.uid }));
+    await writeDocument('plans', buildProposal());
+    await writeDocument(
+      'plans',
+      buildProposal({ id: 'patient1_other', prescribedBy: OTHER_HCP.uid }),
+    );
 
-    await revoke();
+    await revokeLink();
 
-    expect(await read('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
-    expect(await read('plans/patient1_other')).toMatchObject({ status: 'proposed' });
+    expect(await readDocument('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
+    expect(await readDocument('plans/patient1_other')).toMatchObject({ status: 'proposed' });
   });
 
   it("cannot end another patient's link", async () => {
     await addAccount(OTHER_PATIENT);
 
-    await revoke(OTHER_PATIENT);
+    await revokeLink(OTHER_PATIENT);
 
     expect(await readLink()).toMatchObject({ status: 'active' });
   });
@@ -229,7 +241,7 @@ describe('copyUserToCareLinks', () => {
   async function updateUser({ uid }, changes) {
     await copyUserToCareLinks(
       context,
-      await write('users', { ...(await read(`users/${uid}`)), ...changes }),
+      await writeDocument('users', { ...(await readDocument(`users/${uid}`)), ...changes }),
     );
   }
 

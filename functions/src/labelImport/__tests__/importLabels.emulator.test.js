@@ -13,7 +13,15 @@ import { readCatalogCollections } from '../../publishSnapshot.js';
 import { importLabels, startLabelImport } from '../importLabels.js';
 
 const backend = setUpLabelImport();
-const { context, read, list, publishFixture, serveRecords, advanceRun, runImport } = backend;
+const {
+  context,
+  readDocument,
+  listDocuments,
+  publishFixture,
+  serveRecords,
+  advanceRun,
+  runImport,
+} = backend;
 
 const [CITED_SOURCE] = buildFixtureSnapshot().sources;
 const CITED_LABEL = buildLabelRecord({ set_id: CITED_SOURCE.id, effective_time: '20261201' });
@@ -34,9 +42,9 @@ const loadSource = async (id) => (await context.loadCatalog()).getSource(id);
 
 async function readPublishedState() {
   return {
-    ...(await read('deviceInfo/current')),
+    ...(await readDocument('deviceInfo/current')),
     ...(await readCatalogCollections(context.db)),
-    chunks: await list('catalogSnapshots'),
+    chunks: await listDocuments('catalogSnapshots'),
   };
 }
 
@@ -79,8 +87,8 @@ describe('a complete run', () => {
     const { refresh } = await importRecords([CITED_LABEL]);
 
     expect(refresh).toMatchObject({ readCount: 61, missingCount: 60 });
-    expect(await list('sources')).toHaveLength(61);
-    expect(await read(`skippedLabels/${createSetId(59)}`)).toMatchObject({
+    expect(await listDocuments('sources')).toHaveLength(61);
+    expect(await readDocument(`skippedLabels/${createSetId(59)}`)).toMatchObject({
       skipReason: 'notFound',
     });
   });
@@ -89,7 +97,7 @@ describe('a complete run', () => {
     const { discovery } = await importRecords([CITED_LABEL, ...SIXTY_LABELS]);
 
     expect(discovery.skipCounts).toEqual({ alreadyListed: 59, noProducts: 1 });
-    expect(await list('skippedLabels')).toHaveLength(60);
+    expect(await listDocuments('skippedLabels')).toHaveLength(60);
   });
 
   it('changes only lastContentUpdate when repeated', async () => {
@@ -152,7 +160,7 @@ describe('a failed run', () => {
   });
 
   it('results when the collections hold an unfinished publish', async () => {
-    await backend.write('drugs', buildDrug({ strengthMg: 800 }));
+    await backend.writeDocument('drugs', buildDrug({ strengthMg: 800 }));
 
     expect((await importRecords([CITED_LABEL])).failure.reason).toBe('unpublishedChanges');
   });
@@ -183,7 +191,7 @@ describe('resumption', () => {
     const finishedRun = await advanceRun();
     await backend.deliverEvent(run);
 
-    expect(await list('labelImports')).toEqual([finishedRun]);
+    expect(await listDocuments('labelImports')).toEqual([finishedRun]);
   });
 
   it.each([
@@ -196,7 +204,7 @@ describe('resumption', () => {
 
     await runImport();
 
-    expect(await list('labelImports')).toMatchObject(expectedRuns);
+    expect(await listDocuments('labelImports')).toMatchObject(expectedRuns);
   });
 });
 
@@ -204,19 +212,21 @@ describe('startLabelImport', () => {
   it('creates one run for simultaneous starts', async () => {
     await backend.addAccount(ADMIN);
 
-    await Promise.all([backend.call(startLabelImport, ADMIN), importLabels(context)]);
+    await Promise.all([backend.callHandler(startLabelImport, ADMIN), importLabels(context)]);
 
-    expect(await list('labelImports')).toMatchObject([{ status: 'running', stepIndex: 0 }]);
+    expect(await listDocuments('labelImports')).toMatchObject([
+      { status: 'running', stepIndex: 0 },
+    ]);
   });
 
   it('refuses a signed-out caller', async () => {
-    await expectRefusal(backend.call(startLabelImport, null), 'signedOut');
+    await expectRefusal(backend.callHandler(startLabelImport, null), 'signedOut');
   });
 
   it.each([PATIENT, HCP])('refuses role $role', async (account) => {
     await backend.addAccount(account);
 
-    await expectRefusal(backend.call(startLabelImport, account), 'wrongRole');
+    await expectRefusal(backend.callHandler(startLabelImport, account), 'wrongRole');
   });
 });
 
