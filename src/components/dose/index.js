@@ -1,3 +1,3 @@
 export { DoseField } from './DoseField.js';
-export { createDoseInput, parseDoseInput } from './doseInput.js';
+export { createDoseInput, getDoseUnitLabel, parseDoseInput } from './doseInput.js';
 export { DrugTile } from './DrugTile.js';

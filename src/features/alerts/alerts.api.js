@@ -1,3 +1,5 @@
+import { createOwnLinksQuery } from '../sharing/index.js';
+
 export function setAlertsAcknowledged(client, { alerts, acknowledged }) {
   return client.enqueueWrite(
     alerts.map(({ id }) => ({ type: 'merge', collection: 'alerts', id, data: { acknowledged } })),
@@ -9,10 +11,7 @@ export function setAlertsAcknowledged(client, { alerts, acknowledged }) {
  * their links, and rejects with the code `unavailable` when offline.
  */
 export async function shareWithHcps({ client, database }, alert) {
-  const links = await database.getDocuments({
-    collection: 'careLinks',
-    where: [['patientId', '==', alert.userId]],
-  });
+  const links = await database.getDocuments(createOwnLinksQuery(alert.userId));
   const activeLinks = links.filter(({ status }) => status === 'active');
   if (activeLinks.length > 0) {
     const data = { sharedWith: activeLinks.map(({ hcpId }) => hcpId) };

@@ -17,6 +17,7 @@ import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { chooseRole } from './auth.api.js';
 import { getAuthErrorMessage } from './authErrors.js';
 import { roleFormSchema } from './authSchemas.js';
+import { CredentialsFields } from './components/CredentialsFields.js';
 import { VerifyEmailCard } from './components/VerifyEmailCard.js';
 
 const ROLES = [
@@ -69,14 +70,7 @@ export function RoleScreen() {
         />
         {role === 'hcp' && (
           <>
-            <FormTextField
-              control={control}
-              name="licenceNumber"
-              label="Licence number"
-              autoCapitalize="characters"
-              autoCorrect={false}
-            />
-            <FormTextField control={control} name="specialty" label="Specialty" />
+            <CredentialsFields control={control} />
             <Text variant="caption">We check your licence before you can see any patient.</Text>
           </>
         )}

@@ -5,4 +5,5 @@ export {
   newPasswordSchema,
   passwordSchema,
 } from './authSchemas.js';
+export { CredentialsFields } from './components/CredentialsFields.js';
 export { VerifyEmailCard } from './components/VerifyEmailCard.js';

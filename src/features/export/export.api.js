@@ -1,5 +1,6 @@
 import { loadAllRecords } from '../../sync/loadRecords.js';
 import { compareRecords, mergeRecords, RECORD_COLLECTIONS } from '../../sync/patientState.js';
+import { createOwnLinksQuery } from '../sharing/index.js';
 
 const ACCOUNT_FORMAT_VERSION = 1;
 
@@ -35,8 +36,8 @@ export async function loadHistory(source, { drugId, startAt, endAt }, onPage) {
 export async function loadAccountData({ client, database, now }, onPage) {
   const source = client.patientSource;
   const { uid } = client.sessionStore.getState();
-  const loadDocuments = (collection, ownerField) =>
-    database.getDocuments({ collection, where: [[ownerField, '==', uid]] });
+  const loadDocuments = (collection) =>
+    database.getDocuments({ collection, where: [['userId', '==', uid]] });
 
   const pagedRecords = {};
   for (const collection of PAGED_COLLECTIONS) {
@@ -47,9 +48,9 @@ export async function loadAccountData({ client, database, now }, onPage) {
     );
   }
   const [careLinks, pushTokens, tombstones] = await Promise.all([
-    loadDocuments('careLinks', 'patientId'),
-    loadDocuments('pushTokens', 'userId'),
-    loadDocuments('tombstones', 'userId'),
+    database.getDocuments(createOwnLinksQuery(uid)),
+    loadDocuments('pushTokens'),
+    loadDocuments('tombstones'),
   ]);
 
   const patient = source.store.getState();

@@ -1,11 +1,12 @@
-import { formatNumber, getDecimalErrorMessage, getUnitName, parseDecimal } from '@dosewave/domain';
+import { formatNumber, getDecimalErrorMessage, parseDecimal } from '@dosewave/domain';
 import { z } from 'zod';
+import { getDoseUnitLabel } from '../../components/dose/index.js';
 
 const MAX_AMOUNT = 10_000;
 
 /** Returns the unit in which a supply of `drug` is entered: 'tablets', 'puffs' or 'mL'. */
 export function getAmountUnit(drug) {
-  return drug.unitVolumeMl ? 'mL' : getUnitName({ drug, unitCount: 2 });
+  return getDoseUnitLabel({ drug, unit: 'count' });
 }
 
 /** Parses the text of `unitCount`, in `getAmountUnit`. If optional, an empty text gives null. */

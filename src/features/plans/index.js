@@ -3,6 +3,5 @@ export { PlanPreview } from './components/PlanPreview.js';
 export { PlanResult } from './components/PlanResult.js';
 export { TimeZonePrompt } from './components/TimeZonePrompt.js';
 export { formatPlanDates } from './planDates.js';
-export { applyPlanDocuments } from './planDraft.js';
 export { writePlans } from './plans.api.js';
 export { usePlanForm } from './usePlanForm.js';

@@ -6,6 +6,7 @@ import {
   getCurrentPlans,
   getDayRange,
   getLocalDate,
+  mergeById,
   MINUTE_MS,
   revisePlan,
   simulatePlan,
@@ -38,12 +39,6 @@ export function createDraft(
   };
 }
 
-/** Returns `plans` as they would be once `documents` are written. */
-export function applyPlanDocuments(plans, documents) {
-  const writtenIds = new Set(documents.map(({ id }) => id));
-  return [...plans.filter(({ id }) => !writtenIds.has(id)), ...documents];
-}
-
 /** True for a new course that starts today after one of its times, and so is a dose short. */
 function isShortenedCourse(plan) {
   const { previousPlanId, startDate, endDate, validFrom, timeZone } = plan;
@@ -65,7 +60,7 @@ export function previewDraft(options, records) {
     { ...options, createId: () => `preview${idCount++}` },
     records,
   );
-  const plans = applyPlanDocuments(records.plans, documents);
+  const plans = mergeById(records.plans, documents);
 
   const [simulation] = versions
     .map((plan) => simulatePlan({ ...records, plans, plan, now }))

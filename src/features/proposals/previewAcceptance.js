@@ -1,5 +1,5 @@
-import { acceptProposal, findNextOccurrence, simulatePlan } from '@dosewave/domain';
-import { applyPlanDocuments } from '../plans/index.js';
+import { acceptProposal, findNextOccurrence, mergeById, simulatePlan } from '@dosewave/domain';
+import { mergeById } from '../plans/index.js';
 
 /**
  * Returns the `simulatePlan` result and the `nextDose` that accepting a new or changed plan at `now`
@@ -13,7 +13,7 @@ export function previewAcceptance({ proposal, records, now }) {
     now,
   });
   const [plan] = documents;
-  const plans = applyPlanDocuments(records.plans, documents);
+  const plans = mergeById(records.plans, documents);
   const seriesPlans = plans.filter(({ seriesId }) => seriesId === plan.seriesId);
   return {
     ...simulatePlan({ ...records, plans, plan, now }),

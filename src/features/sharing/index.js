@@ -1,0 +1,1 @@
+export { createOwnLinksQuery } from './sharing.api.js';
