@@ -1,5 +1,7 @@
 import { getLocalDate } from '@dosewave/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
+import isEqual from 'fast-deep-equal';
+import memoizeOne from 'memoize-one';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../contexts/ClientContext.js';
@@ -54,14 +56,17 @@ export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount, 
     return form.watch(() => form.trigger()).unsubscribe;
   }, [form, isSubmitted]);
 
-  const getPreview = useCallback(
+  const createPreview = useCallback(
     (steps) => previewDraft({ steps, editedPlans, timeZone, now: clock.getNow() }, records),
     [editedPlans, timeZone, clock, records],
   );
 
+  // The Prescribe screen has two PlanPreviews, which share one simulation.
+  const getPreview = useMemo(() => memoizeOne(createPreview, isEqual), [createPreview]);
+
   return {
     ...form,
-    handleSubmit: (onValid) => form.handleSubmit((steps) => onValid(steps, getPreview(steps))),
+    handleSubmit: (onValid) => form.handleSubmit((steps) => onValid(steps, createPreview(steps))),
     schema,
     getPreview,
     editedPlans,
