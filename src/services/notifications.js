@@ -115,8 +115,9 @@ export function createNotifications({ clock }) {
     // Cancelling only the obsolete ones keeps the rest pending if the app is killed midway.
     const reminderIds = new Set(reminders.map((reminder) => reminder.id));
     for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
-      if (!reminderIds.has(identifier))
+      if (!reminderIds.has(identifier)) {
         await Notifications.cancelScheduledNotificationAsync(identifier);
+      }
     }
     // Android still lists alarms that the system has cancelled, so each one is scheduled again.
     for (const reminder of reminders) {

@@ -36,8 +36,9 @@ export function useIntakeForm(intake) {
     // Only a user who saw the dose as taken may replace a taken dose.
     const preservesTaken = intake.status !== 'taken';
     const result = await writeIntakes([{ type: 'set', id: data.id, data, preservesTaken }]);
-    if (result.isSaved)
+    if (result.isSaved) {
       showToast({ message: `${formatIntake(data)} skipped`, action: result.undoAction });
+    }
     return result.isSaved;
   }
 

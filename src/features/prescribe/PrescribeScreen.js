@@ -24,8 +24,9 @@ function Prescription({ patientName, seriesId }) {
   const plans = usePatient((patient) => patient.plans);
   const plan = findCurrentPlan({ plans, seriesId, now: useNow() });
 
-  if (profile && (plan || !seriesId))
+  if (profile && (plan || !seriesId)) {
     return <PrescribeForm patientName={patientName} plan={plan} />;
+  }
   return (
     <Screen title="Prescribe" overline={patientName}>
       {profile ? (

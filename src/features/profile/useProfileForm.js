@@ -35,9 +35,9 @@ export function useProfileForm(profile) {
   });
 
   const submit = form.handleSubmit(async (fields) => {
-    if (profile && isLargeWeightChange(profile.weightKg, fields.weightKg))
+    if (profile && isLargeWeightChange(profile.weightKg, fields.weightKg)) {
       setUnconfirmedFields(fields);
-    else await save.run(fields);
+    } else await save.run(fields);
   });
 
   function changeUnitSystem(unitSystem) {

@@ -10,12 +10,15 @@ export function useLinkStatus(link) {
     formatRelativeDate(getLocalDate(at, timeZone), getLocalDate(now, timeZone));
   const state = getCareLinkState(link, now);
 
-  if (state === 'active')
+  if (state === 'active') {
     return { label: 'Active', color: 'brand', detail: `since ${formatDay(link.activatedAt)}` };
-  if (state === 'expired')
+  }
+  if (state === 'expired') {
     return { label: 'Expired', color: 'textMuted', icon: 'hourglass', detail: 'tap to send again' };
-  if (link.mailStatus === 'failed')
+  }
+  if (link.mailStatus === 'failed') {
     return { label: 'Not sent', color: 'caution', icon: 'warning', detail: 'tap to send again' };
+  }
   return {
     label: link.mailStatus === 'sent' ? 'Invited' : 'Sending',
     color: 'info',

@@ -15,8 +15,9 @@ export function SimulateScreen() {
   const changeDrug = (nextDrug) => navigation.setParams({ drugId: nextDrug?.id });
 
   // The key resets the amount, which must never carry over to another drug.
-  if (hasProfile && drug)
+  if (hasProfile && drug) {
     return <DoseSimulator key={drug.id} drug={drug} onChangeDrug={changeDrug} />;
+  }
   return (
     <Screen title="Simulate">
       <ExpiryBanner />

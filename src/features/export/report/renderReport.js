@@ -91,9 +91,10 @@ function renderSummary({ insights: { adherence, timing, symptoms }, alerts }) {
 }
 
 function renderProfile({ profile, catalog, user }) {
-  if (!profile)
+  if (!profile) {
     return html`<h2>Profile</h2>
       <p>No profile was entered, so no levels were estimated.</p>`;
+  }
   const details = getProfileDetails(profile, { catalog, unitSystem: user.settings.unitSystem });
   return html`
     <h2>Profile</h2>

@@ -7,8 +7,9 @@ import { createStyles } from '../SimulateScreen.style.js';
 
 /** Returns why a dose has no onset and end to show, or null when it has them. */
 function getNoWindowReason({ effect, effectType }) {
-  if (effectType === 'cumulative')
+  if (effectType === 'cumulative') {
     return 'This medicine works through regular use, not dose by dose.';
+  }
   return effect.onsetAt === null
     ? 'By this estimate, the dose does not reach the effective level. That is no reason to take more.'
     : null;
