@@ -1,5 +1,5 @@
 import { DAY_MS, getCurrentPlans } from '@dosewave/domain';
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 import { useMemo } from 'react';
 import { useServices } from '../contexts/ClientContext.js';
 import { useTheme } from '../contexts/ThemeContext.js';

@@ -1,3 +1,6 @@
+/** The format of all of an account's documents, so that a migration can find older accounts. */
+const ACCOUNT_FORMAT_VERSION = 1;
+
 /** Returns a new `users` document. `licenceNumber` and `specialty` apply to the `hcp` role only. */
 export function createUserDocument({
   uid,
@@ -12,6 +15,7 @@ export function createUserDocument({
   return {
     id: uid,
     userId: uid,
+    formatVersion: ACCOUNT_FORMAT_VERSION,
     role,
     email: email.toLowerCase(),
     displayName,

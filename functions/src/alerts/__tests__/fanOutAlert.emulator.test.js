@@ -79,7 +79,7 @@ describe('pushes', () => {
       buildPlanIntakes([plan], NOW).map((intake) => writeDocument('intakes', intake)),
     );
 
-    await syncRecord('intakes', buildIntake({ at: NOW - 2 * HOUR_MS }));
+    await syncRecord('intakes', buildIntake({ at: NOW }));
     await runFanOut();
 
     expect(getRecipientIds()).toEqual([HCP.uid, PATIENT.uid]);
