@@ -34,6 +34,7 @@ describe('the catalog', () => {
     (classId) => {
       const members = catalog.ingredients.filter(({ classIds }) => classIds.includes(classId));
 
+      expect(members).not.toEqual([]);
       expect(getIds(members.filter(({ washoutH }) => !washoutH))).toEqual([]);
     },
   );

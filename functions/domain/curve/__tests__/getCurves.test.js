@@ -54,13 +54,17 @@ describe('getCurves', () => {
     expect(curve.samples.find(({ at }) => at === NOW).concentrationMgL).toBeCloseTo(5.845 + 7.216);
   });
 
-  it('lists each window with interpolated ends', () => {
-    const [{ windows }] = getDayCurves({
-      intakes: [buildEarlierIntake(12), buildEarlierIntake(-9)],
-    });
+  it('interpolates the ends of a window', () => {
+    const [{ windows }] = getDayCurves({ intakes: [buildEarlierIntake(12)] });
     expect((windows[0].startAt - DAY.startAt) / MINUTE_MS).toBeCloseTo(11.5, 0);
     expect((windows[0].endAt - DAY.startAt) / MINUTE_MS).toBeCloseTo(464.9, 0);
-    expect(windows[1].endAt).toBeNull();
+  });
+
+  it('gives no endAt to a window that outlasts the range', () => {
+    const intakes = [buildEarlierIntake(12), buildEarlierIntake(-9)];
+    const [{ windows }] = getDayCurves({ intakes });
+
+    expect(windows).toMatchObject([{ endAt: expect.any(Number) }, { endAt: null }]);
   });
 
   it.each([

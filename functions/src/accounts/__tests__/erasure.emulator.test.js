@@ -98,7 +98,7 @@ it('erases a professional, also from the documents of their patients', async () 
   expect(await findReferencingCollections(HCP)).toEqual([]);
 });
 
-it('keeps the accepted plan of an erased professional, and withdraws the open proposal', async () => {
+it('keeps the accepted plan of an erased professional', async () => {
   await fillEveryCollection();
 
   await callHandler(deleteAccount, HCP);
@@ -107,6 +107,13 @@ it('keeps the accepted plan of an erased professional, and withdraws the open pr
     status: 'active',
     isPrescribed: true,
   });
+});
+
+it('withdraws the open proposal of an erased professional', async () => {
+  await fillEveryCollection();
+
+  await callHandler(deleteAccount, HCP);
+
   expect(await readDocument('plans/patient1_proposal')).toMatchObject({ endReason: 'withdrawn' });
 });
 

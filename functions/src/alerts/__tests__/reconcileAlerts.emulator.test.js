@@ -70,15 +70,22 @@ describe('reconcileAlerts', () => {
     expect(await listDocuments('alerts')).toEqual([]);
   });
 
-  it('resolves an alert when an earlier dose is deleted, and reopens it on undo', async () => {
-    await writeDocument('intakes', FIRST_HALF);
-    await syncRecord('intakes', SECOND_HALF);
+  describe('after an earlier dose of an overdose is deleted', () => {
+    beforeEach(async () => {
+      await writeDocument('intakes', FIRST_HALF);
+      await syncRecord('intakes', SECOND_HALF);
+      await reconcileAlerts(context, await deleteDocument('intakes', FIRST_HALF));
+    });
 
-    await reconcileAlerts(context, await deleteDocument('intakes', FIRST_HALF));
-    expect(await listDocuments('alerts')).toMatchObject([{ resolvedAt: NOW }]);
+    it('resolves the alert', async () => {
+      expect(await listDocuments('alerts')).toMatchObject([{ resolvedAt: NOW }]);
+    });
 
-    await syncRecord('intakes', FIRST_HALF);
-    expect(await listDocuments('alerts')).toMatchObject([OPEN_OVERDOSE]);
+    it('reopens the alert on undo', async () => {
+      await syncRecord('intakes', FIRST_HALF);
+
+      expect(await listDocuments('alerts')).toMatchObject([OPEN_OVERDOSE]);
+    });
   });
 
   it('resolves a year-old alert when one of its doses is moved to today', async () => {

@@ -153,13 +153,20 @@ describe('mail', () => {
 
   afterEach(() => smtpController.abort());
 
-  it('names the patient and holds no health data', async () => {
+  it('names the patient', async () => {
+    await Promise.all([addAccount(PATIENT), addAccount(HCP)]);
+
+    expect(await sendInvite()).toEqual({ status: 'active', mailStatus: 'sent' });
+    expect(messages[0].text).toContain('Patient A invited you');
+  });
+
+  it('holds no health data', async () => {
     await Promise.all([addAccount(PATIENT), addAccount(HCP)]);
     await syncRecord('intakes', buildIntake({ at: NOW, doseMg: 1600 }));
 
-    expect(await sendInvite()).toEqual({ status: 'active', mailStatus: 'sent' });
+    await sendInvite();
 
-    expect(messages[0].text).toContain('Patient A invited you');
+    expect(messages).toHaveLength(1);
     expect(JSON.stringify(messages)).not.toMatch(/drug.a|\bmg\b|\bkg\b|1987|danger/i);
   });
 
