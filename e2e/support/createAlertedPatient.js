@@ -1,5 +1,11 @@
 import { DAY_MS, getLocalDate, getLocalTime, HOUR_MS } from '@dosewave/domain';
-import { buildIntake, buildPlan, buildProfile, TIME_ZONE } from '../../test/factories/records.js';
+import {
+  buildIntake,
+  buildPlan,
+  buildProfile,
+  buildSymptom,
+  TIME_ZONE,
+} from '../../test/factories/records.js';
 import { buildPlanIntakes } from '../../test/factories/simulation.js';
 import { createPatient } from '../../test/support/emulatorAccounts.js';
 import { writeDocuments } from '../../test/support/emulatorDocuments.js';
@@ -38,8 +44,6 @@ export async function createAlertedPatient() {
     buildUnplannedIntake('hydrocodone-acetaminophen-5-325mg-tablet', 20, 1),
   ]);
   await writeDocuments('plans', plans);
-  await writeDocuments('symptoms', [
-    { id: `${userId}_symptom`, userId, term: 'Dizziness', at: now, updatedAt: now },
-  ]);
+  await writeDocuments('symptoms', [buildSymptom({ userId, term: 'Dizziness', at: now })]);
   return account;
 }

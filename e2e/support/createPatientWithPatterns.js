@@ -1,9 +1,11 @@
 import { addDays, DAY_MS, expandPlans, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import {
+  buildCustomDrug,
   buildIntake,
   buildInventory,
   buildOccurrenceIntake,
   buildPlan,
+  buildSymptom,
 } from '../../test/factories/records.js';
 import { writeDocuments } from '../../test/support/emulatorDocuments.js';
 import { createPlannedPatient, getTestAt, TEST_DATE } from './plannedPatient.js';
@@ -43,7 +45,7 @@ export async function createPatientWithPatterns() {
   const userId = account.uid;
   const getEarlierAt = (elapsedH) => PATTERNS_NOW - elapsedH * HOUR_MS;
   const name = 'Magnesium glycinate with vitamin B6 and valerian root extract';
-  const customDrug = { id: `${userId}_custom`, userId, name, form: 'capsule' };
+  const customDrug = buildCustomDrug({ userId, name, form: 'capsule' });
   const customPlan = buildPlan({
     userId,
     drugId: customDrug.id,
@@ -64,12 +66,7 @@ export async function createPatientWithPatterns() {
   ]);
   await writeDocuments(
     'symptoms',
-    [45, 66, 68].map((elapsedH) => ({
-      id: `${userId}_symptom${elapsedH}`,
-      userId,
-      term: 'Nausea',
-      at: getEarlierAt(elapsedH),
-    })),
+    [45, 66, 68].map((elapsedH) => buildSymptom({ userId, at: getEarlierAt(elapsedH) })),
   );
   await writeDocuments(
     'inventories',

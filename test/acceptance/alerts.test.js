@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { getLocalDate, getLocalTime, HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import { buildIntake, buildPlan, buildProfile } from '../factories/records.js';
 import { buildPlanIntakes, DRUG_A, DRUG_B } from '../factories/simulation.js';
@@ -9,6 +9,7 @@ import { renderApp } from '../support/renderApp.js';
 import { enterText, pressButton } from '../support/screenActions.js';
 
 import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
+import { setOnline } from '../support/setOnline.js';
 
 /** `buildRecords(userId)` returns arrays of documents by collection. */
 async function createPatientWithRecords(buildRecords = () => ({})) {
@@ -58,7 +59,7 @@ it('alerts on an overdose of which two offline phones each recorded half', async
     const phone = await renderEmulatorApp({ account, url: `/simulate?drugId=${DRUG_A}` });
     await enterText('Dose', '800');
     await screen.findByText('No problem found');
-    await act(async () => phone.services.network.setOnline(false));
+    await setOnline(phone.services, false);
     await pressButton('Record as taken');
     await screen.findByText(/800 mg recorded/);
     phone.unmount();

@@ -1,5 +1,5 @@
 import { addDays, getInstant, getLocalDate } from '@dosewave/domain';
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildIntake, buildProfile, TIME_ZONE } from '../factories/records.js';
 import { createPatient } from '../support/emulatorAccounts.js';
@@ -7,6 +7,7 @@ import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { queryDocuments, writeDocuments } from '../support/emulatorDocuments.js';
 import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
 import { enterText, pickDrug, pressButton } from '../support/screenActions.js';
+import { setOnline } from '../support/setOnline.js';
 
 beforeAll(() => publishFixtureCatalog());
 
@@ -52,14 +53,14 @@ it('check 12: shows an offline intake as pending, and syncs it on reconnection',
   const account = await createPatient({ profile: buildProfile() });
   const { services } = await renderEmulatorApp({ account, url: '/history' });
   await pressButton('Record a dose');
-  await act(async () => services.network.setOnline(false));
+  await setOnline(services, false);
 
   await pressButton(/^Medicine/);
   await pickDrug('Drug A');
   await pressButton('Record as taken');
   expect(await screen.findByText('Pending')).toBeOnTheScreen();
   expect(await readIntakes(account)).toEqual([]);
-  await act(async () => services.network.setOnline(true));
+  await setOnline(services, true);
 
   await waitFor(() => expect(screen.queryAllByText('Pending')).toHaveLength(0));
   expect(await readIntakes(account)).toMatchObject([{ doseMg: 400, status: 'taken' }]);

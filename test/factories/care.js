@@ -1,4 +1,13 @@
-import { buildIntake, buildPlan, buildProfile, buildUser, USER_ID } from './records.js';
+import {
+  buildCustomDrug,
+  buildIntake,
+  buildInventory,
+  buildPlan,
+  buildProfile,
+  buildSymptom,
+  buildUser,
+  USER_ID,
+} from './records.js';
 
 const CREATED_AT = Date.parse('2027-01-25T12:00:00+01:00');
 
@@ -110,20 +119,15 @@ export function buildClientDocuments() {
     plans: buildPlan(),
     intakes: buildIntake(),
     alerts: addOwner('alert', { acknowledged: true, sharedWith: [] }),
-    customDrugs: addOwner('drug', { name: 'Herbal tea', form: 'other' }),
-    symptoms: addOwner('symptom', { term: 'Nausea', at: CREATED_AT }),
+    customDrugs: buildCustomDrug(),
+    symptoms: buildSymptom(),
     recommendations: addOwner('recommendation', {
       text: 'Text',
       reason: 'Reason',
       createdAt: CREATED_AT,
       dismissed: true,
     }),
-    inventories: addOwner('inventory', {
-      drugId: 'drug-a-400mg-tablet',
-      unitCount: 10,
-      countedAt: CREATED_AT,
-      refillLeadDays: 7,
-    }),
+    inventories: buildInventory(),
     pushTokens: addOwner('installation', { token: 'token' }),
     tombstones: addOwner('deleted_intakes', {
       collection: 'intakes',

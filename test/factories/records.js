@@ -148,3 +148,19 @@ export function buildInventory({ userId = USER_ID, drugId = DRUG_ID, ...override
     ...overrides,
   };
 }
+
+/** Nausea, logged at `at`. The default id derives from `at`. */
+export function buildSymptom({ userId = USER_ID, at = CREATED_AT, ...overrides } = {}) {
+  return { id: `${userId}_symptom-${at}`, userId, term: 'Nausea', at, updatedAt: at, ...overrides };
+}
+
+export function buildCustomDrug({ userId = USER_ID, ...overrides } = {}) {
+  return {
+    id: `${userId}_custom`,
+    userId,
+    name: 'Herbal tea',
+    form: 'tablet',
+    updatedAt: CREATED_AT,
+    ...overrides,
+  };
+}
