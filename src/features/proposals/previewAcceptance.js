@@ -1,5 +1,4 @@
 import { acceptProposal, findNextOccurrence, mergeById, simulatePlan } from '@dosewave/domain';
-import { mergeById } from '../plans/index.js';
 
 /**
  * Returns the `simulatePlan` result and the `nextDose` that accepting a new or changed plan at `now`
