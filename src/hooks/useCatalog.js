@@ -1,5 +1,5 @@
 import { addCustomDrugs } from '@dosewave/domain';
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 import { useMemo } from 'react';
 
 import { useCatalogState } from './useCatalogState.js';

@@ -1,7 +1,7 @@
 import { getLocalDate } from '@dosewave/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import isEqual from 'fast-deep-equal';
-import memoizeOne from 'memoize-one';
+import { memoizeOne } from 'memoize-one';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useServices } from '../../contexts/ClientContext.js';
