@@ -1,11 +1,11 @@
 import { screen } from '@testing-library/react-native';
-import { buildPlan } from '../../../test/factories/records.js';
+import { buildAsNeededPlan } from '../../../test/factories/records.js';
 import { buildEarlierIntake, NOW } from '../../../test/factories/simulation.js';
 import { renderPatientApp } from '../../../test/support/renderApp.js';
 import { pressButton } from '../../../test/support/screenActions.js';
 
 it('warns after a dose of an as-needed plan that repeats a recent one', async () => {
-  const plans = [buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] })];
+  const plans = [buildAsNeededPlan()];
   const intakes = [buildEarlierIntake(1)];
   await renderPatientApp({ url: '/home', now: NOW, records: { plans, intakes } });
   await pressButton(/Drug A 400 mg/);

@@ -2,6 +2,7 @@ import { findNextOccurrence } from '@dosewave/domain';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildAsNeededPlan,
   buildIntake,
   buildOccurrenceIntake,
   buildPlan,
@@ -9,12 +10,13 @@ import {
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
 import { resumeAppAt } from '../../../../test/support/resumeApp.js';
 import { pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 const startDate = '2027-02-01';
 const planA = buildPlan({ startDate });
 const planB = buildPlan({ startDate, drugId: 'drug-b-400mg-tablet' });
 const planD = buildPlan({ startDate, drugId: 'drug-d-400mg-tablet' });
-const asNeededPlan = buildPlan({ recurrence: { type: 'asNeeded' }, timesOfDay: [] });
+const asNeededPlan = buildAsNeededPlan();
 const morningDose = findNextOccurrence({ plans: [planA], at: getParisAt('02-01 00:00') });
 const ROW_NAME = /^Drug A 400 mg, 08:00/;
 
@@ -94,7 +96,7 @@ describe('a due dose', () => {
 
   it('shows as pending when taken offline', async () => {
     const { services } = await renderAt('08:20');
-    await act(async () => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Take Drug A 400 mg');
     expect(getRow(/Taken, Pending$/)).toBeOnTheScreen();
   });

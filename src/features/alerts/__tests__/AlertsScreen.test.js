@@ -12,6 +12,7 @@ import {
 } from '../../../../test/factories/simulation.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 const OVERDOSE = buildEarlierIntake(1, { doseMg: 1600 });
 const OVERDOSE_ROW = /^Danger: Over the daily limit/;
@@ -94,7 +95,7 @@ describe('acknowledging', () => {
   it('works offline, before the server knows the alert', async () => {
     const services = await renderAlerts();
     await pressButton(OVERDOSE_ROW);
-    await act(async () => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Acknowledge');
     expect(await screen.findByText('No alerts')).toBeOnTheScreen();
   });
@@ -180,7 +181,7 @@ describe('sharing', () => {
   it('says that sending needs the internet', async () => {
     const services = await renderAlerts({ records: { careLinks: [link] } });
     await openShareOptions();
-    await act(async () => services.network.setOnline(false));
+    await setOnline(services, false);
     await pressButton('Send to my professionals');
     expect(await screen.findByText(/needs the internet/)).toBeOnTheScreen();
   });

@@ -6,9 +6,11 @@ import { buildCareLink } from '../../../../test/factories/care.js';
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildCustomDrug,
   buildIntake,
   buildInventory,
   buildPlan,
+  buildSymptom,
   buildUser,
   USER_ID,
 } from '../../../../test/factories/records.js';
@@ -21,6 +23,7 @@ import {
   pressTab,
   selectOption,
 } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 const now = getParisAt('02-10 12:00');
 const OLD_AT = now - 400 * DAY_MS;
@@ -30,17 +33,8 @@ const oldIntakes = Array.from({ length: 1001 }, (_, index) =>
   buildIntake({ id: `${USER_ID}_old${index}`, at: OLD_AT }),
 );
 
-const buildSymptom = (fields) => ({
-  id: `${USER_ID}_symptom`,
-  userId: USER_ID,
-  term: 'Nausea',
-  at: now,
-  updatedAt: 0,
-  ...fields,
-});
-
 function buildCustomDrugRecords(name) {
-  const drug = { id: `${USER_ID}_custom`, userId: USER_ID, name, form: 'tablet', updatedAt: 0 };
+  const drug = buildCustomDrug({ name });
   return {
     customDrugs: [drug],
     intakes: [buildIntake({ drugId: drug.id, doseMg: null, unitCount: 1, at: now })],
@@ -62,7 +56,6 @@ const shareReport = async (services) => (await shareFile(services, 'PDF')).html;
 const shareRows = async (services) =>
   Papa.parse((await shareFile(services, 'CSV')).content, { header: true }).data;
 const shareAccount = async (services) => JSON.parse((await shareFile(services, 'JSON')).content);
-const goOffline = ({ network }) => act(async () => network.setOnline(false));
 
 /** Holds every page after the first. Returns a function that lets them continue. */
 function pauseAfterFirstPage({ database }) {
@@ -90,7 +83,7 @@ describe('the report', () => {
   it('has the profile, plans, a chart, alerts, symptoms, sources and the notice', async () => {
     const intakes = [buildIntake({ at: now - 1, doseMg: 1600 })];
     const html = await shareReport(
-      await renderExport({ plans: [buildPlan()], intakes, symptoms: [buildSymptom()] }),
+      await renderExport({ plans: [buildPlan()], intakes, symptoms: [buildSymptom({ at: now })] }),
     );
     const expectedTexts = [
       '70 kg',
@@ -124,7 +117,7 @@ describe('the report', () => {
       }),
     ];
     const services = await renderExport(
-      { ...records, plans, symptoms: [buildSymptom({ term: text })] },
+      { ...records, plans, symptoms: [buildSymptom({ term: text, at: now })] },
       { user: buildUser({ displayName: text }) },
     );
     const html = await shareReport(services);
@@ -135,7 +128,7 @@ describe('the report', () => {
 
   it('is made offline, and says so', async () => {
     const services = await renderExport();
-    await goOffline(services);
+    await setOnline(services, false);
 
     expect(await shareReport(services)).toContain('Made offline');
   });
@@ -158,7 +151,7 @@ describe('the spreadsheet', () => {
       { intakes: times.map((time) => buildIntake({ at: getParisAt(time) })) },
       { url: '/history' },
     );
-    await goOffline(services);
+    await setOnline(services, false);
     await pressButton(/^Filter by date/);
     await pickDateTime('From', '2027-02-01');
     await pickDateTime('To', '2027-02-07');
@@ -178,7 +171,7 @@ describe('the spreadsheet', () => {
       buildIntake({ at, drugId: DRUG_B }),
     ]);
     const services = await renderExport(
-      { intakes, symptoms: [buildSymptom()] },
+      { intakes, symptoms: [buildSymptom({ at: now })] },
       { url: '/history' },
     );
     await pressButton(/^Filter by medicine/);
@@ -257,7 +250,7 @@ describe('a long download', () => {
 
   it('shares nothing and says why when the connection is lost', async () => {
     const { services, resumeDownload, sharedItems } = await startPausedExport();
-    await goOffline(services);
+    await setOnline(services, false);
     await resumeDownload();
 
     expect(await screen.findByText(/no file was made/)).toBeOnTheScreen();

@@ -1,13 +1,14 @@
 import { DAY_MS, expandPlans } from '@dosewave/domain';
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
+  buildCustomDrug,
   buildIntake,
   buildOccurrenceIntake,
   buildPlan,
-  USER_ID,
+  buildSymptom,
 } from '../../../../test/factories/records.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import {
@@ -17,17 +18,12 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 import * as drugColorIndexes from '../../../styles/drugColorIndexes.js';
 
 // The clock reads 1 February 2027, 12:00 in Paris.
 const intake = buildIntake({ at: getParisAt('02-01 08:00') });
-const symptom = {
-  id: `${USER_ID}_symptom`,
-  userId: USER_ID,
-  term: 'Nausea',
-  at: getParisAt('02-01 09:00'),
-  updatedAt: 0,
-};
+const symptom = buildSymptom({ at: getParisAt('02-01 09:00') });
 
 const OLD_AT = Date.parse('2026-03-10T23:00:00+01:00');
 const oldIntake = buildIntake({ at: OLD_AT, doseMg: 600 });
@@ -36,8 +32,6 @@ async function renderHistory(records, options) {
   const { services } = await renderPatientApp({ url: '/history', records, ...options });
   return services;
 }
-
-const setOnline = (services, isOnline) => act(async () => services.network.setOnline(isOnline));
 
 const getRowTitles = () =>
   screen.queryAllByText(/^(Drug \w [\d,]+ mg|Nausea)$/).map((title) => title.props.children);
@@ -124,8 +118,7 @@ describe('the list', () => {
   });
 
   it('assigns no colours again when it opens for a patient with a custom drug', async () => {
-    const customDrug = { id: `${USER_ID}_custom`, userId: USER_ID, name: 'Tea', form: 'other' };
-    await renderHistory({ intakes: [intake], customDrugs: [customDrug] }, { url: '/home' });
+    await renderHistory({ intakes: [intake], customDrugs: [buildCustomDrug()] }, { url: '/home' });
     const assignColorIndexes = jest.spyOn(drugColorIndexes, 'assignColorIndexes');
 
     await pressButton('History');
@@ -257,8 +250,9 @@ describe('the editor', () => {
   it.each([
     ['cached', intake],
     ['paged', oldIntake],
-  ])('undoes the deletion of a %s dose', async (_name, { id, doseMg, ...fields }) => {
-    const { server } = await renderHistory({ intakes: [{ id, doseMg, ...fields }] });
+  ])('undoes the deletion of a %s dose', async (_name, deletedIntake) => {
+    const { id, doseMg } = deletedIntake;
+    const { server } = await renderHistory({ intakes: [deletedIntake] });
     await pressButton(/Drug A/);
     await pressButton('Delete this dose');
     expect(getRowTitles()).toEqual([]);

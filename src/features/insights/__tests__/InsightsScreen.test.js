@@ -1,7 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
-import { buildIntake, buildPlan, USER_ID } from '../../../../test/factories/records.js';
+import {
+  buildCustomDrug,
+  buildIntake,
+  buildPlan,
+  USER_ID,
+} from '../../../../test/factories/records.js';
 import { buildPlanIntakes, DRUG_D } from '../../../../test/factories/simulation.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
@@ -60,7 +65,7 @@ it('shows as-needed use for a patient with no plan and no profile', async () => 
 });
 
 it.each(['=1+1', '<b>x</b>'])('shows a custom drug named %s as typed', async (name) => {
-  const drug = { id: `${USER_ID}_custom`, userId: USER_ID, name, form: 'tablet' };
+  const drug = buildCustomDrug({ name });
   const intakes = [
     buildIntake({ drugId: drug.id, doseMg: null, unitCount: 1, at: getParisAt('01-30 10:00') }),
   ];

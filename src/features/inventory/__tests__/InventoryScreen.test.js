@@ -7,6 +7,7 @@ import { buildIntake, buildInventory, buildPlan } from '../../../../test/factori
 import { createTestServices } from '../../../../test/support/createTestServices.js';
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
 import { enterText, pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 import { startClient, waitForState } from '../../../../test/support/testClient.js';
 
 // The 08:00 half tablet is due, and the 10 tablets counted today run out on 11 February.
@@ -148,7 +149,7 @@ describe('a count that is older than the cache', () => {
     await renderApp({ services, url: '/inventory' });
     expect(await screen.findByText('Count not available')).toBeOnTheScreen();
 
-    await act(async () => services.network.setOnline(true));
+    await setOnline(services, true);
     expect(await screen.findByText('7 tablets left')).toBeOnTheScreen();
   });
 });

@@ -1,5 +1,5 @@
 import { DAY_MS, HOUR_MS } from '@dosewave/domain';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import {
   buildImportedCombination,
@@ -10,6 +10,7 @@ import { buildUser } from '../../../../test/factories/records.js';
 import { createTestServices, DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
 import { pressButton } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 const [SOURCE] = buildFixtureSnapshot().sources;
 const FAILED = { status: 'failed', failure: { reason: 'unavailable', httpStatus: 503 } };
@@ -70,9 +71,9 @@ describe('the last run', () => {
   });
 
   it('replaces the start button with a notice when offline', async () => {
-    const { network } = await renderCatalog({ runs: [buildRun()] });
+    const services = await renderCatalog({ runs: [buildRun()] });
 
-    await act(async () => network.setOnline(false));
+    await setOnline(services, false);
 
     expect(screen.getByText(/this may be out of date/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Start import' })).toBeNull();

@@ -11,6 +11,7 @@ import {
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderHcpApp } from '../../../../test/support/renderHcpApp.js';
 import { pressButton, pressTab } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 const URL = `/hcp/mirror?patientId=${USER_ID}`;
 const OVERDOSE = buildIntake({ at: DEFAULT_NOW, doseMg: 1600 });
@@ -128,7 +129,7 @@ it("writes nothing to the professional's storage", async () => {
 it('says that it is not live while the professional is offline', async () => {
   const { services } = await renderMirror();
 
-  await act(async () => services.network.setOnline(false));
+  await setOnline(services, false);
 
   expect(screen.getByText(/Offline, not live/)).toBeOnTheScreen();
 });

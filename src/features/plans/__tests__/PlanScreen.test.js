@@ -1,6 +1,6 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
-import { buildPlan } from '../../../../test/factories/records.js';
+import { buildAsNeededPlan, buildPlan } from '../../../../test/factories/records.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import {
   enterText,
@@ -8,6 +8,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 // The app's clock is at 12:00 on Monday 1 February 2027.
 const NEW_PLAN_URL = '/plan?drugId=drug-a-400mg-tablet';
@@ -163,13 +164,8 @@ describe('validation', () => {
   });
 
   it('refuses a 51st plan', async () => {
-    const fields = {
-      drugId: 'drug-d-400mg-tablet',
-      recurrence: { type: 'asNeeded' },
-      timesOfDay: [],
-    };
     const plans = Array.from({ length: 50 }, (_, index) =>
-      buildPlan({ ...fields, id: `patient1_${index}` }),
+      buildAsNeededPlan({ drugId: 'drug-d-400mg-tablet', id: `patient1_${index}` }),
     );
     await renderScreen(NEW_PLAN_URL, { plans });
     await pressButton('Review plan');
@@ -257,13 +253,13 @@ describe('after a change of time zone', () => {
 
   it('keeps an allergy that another phone added while this one was offline', async () => {
     const { services } = await renderScreen('/home', options);
-    const { network, server } = services;
-    await act(async () => network.setOnline(false));
+    const { server } = services;
+    await setOnline(services, false);
     const [profile] = server.listDocuments('profiles');
     server.writeDocuments('profiles', [{ ...profile, allergyIds: ['drug-b'] }]);
     await pressButton('Choose which time to follow');
     await pressButton('Move to New York time');
-    await act(async () => network.setOnline(true));
+    await setOnline(services, true);
     expect(server.listDocuments('profiles')).toMatchObject([
       { allergyIds: ['drug-b'], timeZone: 'America/New_York' },
     ]);

@@ -1,4 +1,4 @@
-import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
@@ -6,13 +6,13 @@ import { buildIntake, buildPlan, buildUser, USER_ID } from '../../../../test/fac
 import { TEST_PASSWORD } from '../../../../test/support/fakes/fakeServer.js';
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
 import { enterText, pressButton, selectOption } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 async function renderSettings(options) {
   const { services } = await renderPatientApp({ url: '/settings', ...options });
   return services;
 }
 
-const setOnline = (services, isOnline) => act(async () => services.network.setOnline(isOnline));
 const setSwitch = (label, value) =>
   fireEventAsync(screen.getByLabelText(label), 'valueChange', value);
 

@@ -1,8 +1,9 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildCareLink, buildInvite } from '../../../../test/factories/care.js';
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { enterText, pressButton } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 async function renderSharing(careLinks = []) {
   const { services } = await renderPatientApp({ url: '/sharing', records: { careLinks } });
@@ -71,7 +72,7 @@ it('marks an invitation expired at its expiry time', async () => {
 it('says that revoking needs a connection', async () => {
   const { services } = await renderSharing([buildCareLink()]);
   await pressButton(/Professional A. Active/);
-  await act(async () => services.network.setOnline(false));
+  await setOnline(services, false);
 
   await pressButton('Revoke access');
 

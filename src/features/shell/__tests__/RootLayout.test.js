@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildFixtureSnapshot, buildModel } from '../../../../test/factories/catalog.js';
 import { createTestServices } from '../../../../test/support/createTestServices.js';
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 import { redirectSystemPath } from '../redirectSystemPath.js';
 
 const SIMULATE_URL = '/simulate?drugId=drug-a-400mg-tablet';
@@ -26,7 +27,7 @@ it('finishes the first download when the connection returns', async () => {
   services.network.setOnline(false);
   await renderApp({ services });
   await screen.findByText('You are offline');
-  await act(async () => services.network.setOnline(true));
+  await setOnline(services, true);
 
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
 });

@@ -4,6 +4,7 @@ import { buildIntake, buildPlan, buildProfile } from '../../../../test/factories
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { enterText, pickDrug, pressButton } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 function renderSimulation({ drugId = 'drug-a-400mg-tablet', ...records } = {}) {
   return renderPatientApp({ url: `/simulate?drugId=${drugId}`, records });
@@ -79,7 +80,7 @@ describe('result', () => {
 describe('with a dose that another phone recorded while this one was offline', () => {
   async function renderOffline() {
     const { services } = await renderSimulation();
-    await act(async () => services.network.setOnline(false));
+    await setOnline(services, false);
     const intake = buildIntake({ doseMg: 1000, at: DEFAULT_NOW - 4 * HOUR_MS });
     services.server.writeDocuments('intakes', [intake]);
     return services;
@@ -96,7 +97,7 @@ describe('with a dose that another phone recorded while this one was offline', (
     const services = await renderOffline();
     jest.spyOn(services.database, 'watchQuery').mockReturnValue(() => {});
 
-    await act(async () => services.network.setOnline(true));
+    await setOnline(services, true);
 
     expect(screen.getByText('Not synced yet')).toBeOnTheScreen();
   });
@@ -104,7 +105,7 @@ describe('with a dose that another phone recorded while this one was offline', (
   it('updates the verdict on reconnection', async () => {
     const services = await renderOffline();
 
-    await act(async () => services.network.setOnline(true));
+    await setOnline(services, true);
 
     expect(screen.getByText(/^Danger/)).toBeOnTheScreen();
     expect(screen.queryByText(/may miss doses/)).toBeNull();
