@@ -72,7 +72,9 @@ describe('cipher', () => {
   it('rejects a ciphertext made with another key', async () => {
     const ciphertext = await cipher.encrypt(plaintext, await cipher.generateKey());
 
-    await expect(cipher.decrypt(ciphertext, await cipher.generateKey())).rejects.toBeDefined();
+    await expect(cipher.decrypt(ciphertext, await cipher.generateKey())).rejects.toMatchObject({
+      name: 'OperationError',
+    });
   });
 });
 

@@ -133,7 +133,7 @@ describe('Take all', () => {
 });
 
 describe('a dose far from its planned time', () => {
-  it('is taken without a question 2 h early', async () => {
+  it('is taken without a confirmation 2 h early', async () => {
     const { getIntakes } = await renderAt('06:00');
     await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
     expect(getIntakes()).toHaveLength(1);
@@ -158,6 +158,7 @@ describe('a dose far from its planned time', () => {
     const plans = [buildPlan({ startDate, timesOfDay: ['08:00', '13:00'] })];
     await renderAt('13:00', { plans });
     await pressButton(ROW_NAME);
+    expect(screen.getByRole('button', { name: 'I took it at 08:00' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Take now' })).toBeNull();
   });
 
@@ -196,11 +197,12 @@ describe('a recorded danger verdict', () => {
   });
 
   it('is not repeated for a standing interaction between two plans', async () => {
-    const { services } = await renderAt('08:00', { plans: [planA, planB] });
+    const { services, getIntakes } = await renderAt('08:00', { plans: [planA, planB] });
     await pressButton('Take all at 08:00');
     await pressButton('I have read this');
     await resumeAppAt(services, getParisAt('02-02 08:00'));
     await pressButton('Take all at 08:00');
+    expect(getIntakes()).toHaveLength(4);
     expect(screen.queryByText('This dose could be harmful')).toBeNull();
   });
 });

@@ -227,6 +227,7 @@ describe('the account data', () => {
     const pushTokens = [{ id: `${USER_ID}_phone`, userId: USER_ID, token: 'secret-token' }];
     const { content } = await shareFile(await renderExport({ pushTokens }), 'JSON');
 
+    expect(content).toContain(pushTokens[0].id);
     expect(content).not.toContain('secret-token');
   });
 });

@@ -47,7 +47,7 @@ describe('a new plan', () => {
     expect(getPlans()[0].recurrence).toEqual(recurrence);
   });
 
-  it('is a one-off when it comes from a dose simulated for later', async () => {
+  it('is a single dose when it comes from a dose simulated for later', async () => {
     const { getPlans } = await renderScreen(
       `${NEW_PLAN_URL}&at=${Date.parse('2027-02-01T22:00+01:00')}`,
     );
@@ -82,7 +82,7 @@ describe('a new plan', () => {
     expect(screen.getByText(/earlier times have passed/)).toBeOnTheScreen();
   });
 
-  it('stores since when the medicine has been taken', async () => {
+  it('stores takenSinceDate for a drug that is already taken', async () => {
     const { getPlans } = await renderScreen(NEW_PLAN_URL);
     await toggleCheckbox('I am already taking it');
     await pickDateTime('Taking it since', '2026-06-01');
@@ -98,7 +98,7 @@ describe('a new plan', () => {
 
   it('previews the time in the effective range', async () => {
     await renderScreen(NEW_PLAN_URL);
-    // One dose is effective from 11.5 to 464.9 min: 31% of a day, or 32% with the previous day's rest.
+    // One dose is effective from 11.5 to 464.9 min: 31% of a day, or 32% with the previous dose.
     expect(screen.getByText(/^In the effective range 3[12]% of the time$/)).toBeOnTheScreen();
   });
 
@@ -111,7 +111,7 @@ describe('a new plan', () => {
     expect(getPlans()).toHaveLength(1);
   });
 
-  it('can be for a medicine that the catalog lacks', async () => {
+  it('can be for a custom drug', async () => {
     const { services, getPlans } = await renderScreen('/plan');
     await pressButton(/Choose a medicine/);
     await enterText('Search by name or brand', 'Herbal mix');
@@ -124,7 +124,7 @@ describe('a new plan', () => {
 });
 
 describe('validation', () => {
-  it('asks for a medicine', async () => {
+  it('requires a drug', async () => {
     await renderScreen('/plan');
     await pressButton('Review plan');
     expect(screen.getByText('Choose a medicine.')).toBeOnTheScreen();
@@ -148,7 +148,7 @@ describe('validation', () => {
     expect(screen.getByText('Choose at least one day.')).toBeOnTheScreen();
   });
 
-  it('refuses a one-off dose at a time that has passed', async () => {
+  it('refuses a single dose at a time that has passed', async () => {
     await renderScreen(NEW_PLAN_URL);
     await selectOption('Once');
     await pressButton('Review plan');

@@ -47,7 +47,7 @@ it("needs an explicit confirmation for a drug that is dangerous with the patient
   ]);
 });
 
-it("does not store the chosen medicine on the professional's phone", async () => {
+it("does not store the selected drug on the professional's phone", async () => {
   const { services } = await openPlans([]);
   const storedValues = new Map(services.storage.values);
 

@@ -75,7 +75,7 @@ it('stores a dismissal', async () => {
 });
 
 it.each(['Undo', 'Restore 1 dismissed'])(
-  'brings a dismissed one back with "%s"',
+  'restores a dismissed recommendation with "%s"',
   async (buttonName) => {
     await renderRecommendations();
     await pressButton(`Dismiss: ${SPACING_TEXT}`);

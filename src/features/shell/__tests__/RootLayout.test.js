@@ -48,6 +48,7 @@ it('shows an error and no verdict when a simulation fails', async () => {
   await renderPatientApp({ url: SIMULATE_URL, snapshot });
 
   expect(await screen.findByText(/treat it as not checked/)).toBeOnTheScreen();
+  expect(screen.queryByText('No problem found')).toBeNull();
   consoleError.mockRestore();
 });
 

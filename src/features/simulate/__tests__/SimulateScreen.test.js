@@ -11,7 +11,7 @@ function renderSimulation({ drugId = 'drug-a-400mg-tablet', ...records } = {}) {
 }
 
 describe('dose entry', () => {
-  it('simulates one tablet of the medicine that was picked', async () => {
+  it('simulates one tablet of the selected drug', async () => {
     await renderPatientApp({ url: '/simulate' });
     await pressButton('Choose a medicine');
     await pickDrug('Drug A');
@@ -33,7 +33,7 @@ describe('dose entry', () => {
     expect(screen.queryByText('No problem found')).toBeNull();
   });
 
-  it('resets the amount when the medicine changes', async () => {
+  it('resets the amount when the drug changes', async () => {
     await renderSimulation();
     await enterText('Dose', '800');
     await pressButton('Change medicine');

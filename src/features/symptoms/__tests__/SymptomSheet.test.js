@@ -34,14 +34,14 @@ it('finds a listed term whatever its case and spacing', async () => {
   expect(screen.getAllByRole('button', { name: /rash/i })).toHaveLength(1);
 });
 
-it('logs an unlisted symptom in the user’s own words', async () => {
+it('logs a custom term', async () => {
   const { server } = await openSheet();
   await enterText('Search symptoms', ' cold  feet');
   await pressButton('Log “cold feet”');
   expect(server.listDocuments('symptoms')).toMatchObject([{ term: 'Cold feet' }]);
 });
 
-it('urges medical help for chest pain, although no active drug lists it', async () => {
+it('shows the urgent advice for chest pain, although no active drug lists it', async () => {
   await openSheet();
   await enterText('Search symptoms', 'chest pain');
   await pressButton('Log “chest pain”');
