@@ -52,7 +52,9 @@ it('check 2: shows the onset, peak and end that the formula gives', async () => 
 it('check 3: gives danger for 400 mg after 1,000 mg, with a daily maximum of 1,200 mg', async () => {
   const account = await createPatientWithIntakes([{ doseMg: 1000, at: Date.now() - 3 * HOUR_MS }]);
   await renderEmulatorApp({ account });
-  await simulateOneTablet('Drug A');
+  await pressTab('Simulate');
+  await screen.findByText('Your medicines');
+  await pressButton(/^Drug A$/);
 
   expect(await screen.findByText('Danger: Over the daily limit')).toBeOnTheScreen();
   expect(screen.getByText('1,400 mg')).toBeOnTheScreen();
