@@ -22,10 +22,14 @@ const nodeProject = {
   },
 };
 
-function createPhoneProject({ platform, displayName, testMatch }) {
+/** Component and acceptance tests share a project, so that they share its Babel cache. */
+function createPhoneProject(platform) {
   return {
-    displayName,
-    testMatch,
+    displayName: platform,
+    testMatch: [
+      `<rootDir>/src/@(${PHONE_TEST_DIRECTORIES})/**/*.test.js`,
+      '<rootDir>/test/acceptance/*.test.js',
+    ],
     preset: `jest-expo/${platform}`,
     resolver: '<rootDir>/test/support/resolver.cjs',
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPhone.js'],
@@ -36,7 +40,9 @@ function createPhoneProject({ platform, displayName, testMatch }) {
 }
 
 export default {
-  testTimeout: 60_000,
+  maxWorkers: '100%',
+  // With an empty cache, the first screen test also compiles the app.
+  testTimeout: 180_000,
   // Closing Firestore's WebChannel leaves a 45 s timer that cannot be cancelled.
   forceExit: true,
   projects: [
@@ -52,17 +58,7 @@ export default {
       ],
     },
     { ...nodeProject, displayName: 'server', testMatch: ['<rootDir>/**/*.emulator.test.js'] },
-    ...['ios', 'android'].flatMap((platform) => [
-      createPhoneProject({
-        platform,
-        displayName: platform,
-        testMatch: [`<rootDir>/src/@(${PHONE_TEST_DIRECTORIES})/**/*.test.js`],
-      }),
-      createPhoneProject({
-        platform,
-        displayName: `acceptance-${platform}`,
-        testMatch: ['<rootDir>/test/acceptance/**/*.test.js'],
-      }),
-    ]),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

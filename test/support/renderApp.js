@@ -14,6 +14,8 @@ const dateTimePicker = {
 
 /** Renders the real routes at `url`. Returns Testing Library's queries, and `services`. */
 export async function renderApp({ services, url = '/' }) {
+  // Real timers and listeners update the app outside act(); tests wait for what they expect.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   const queries = render(
     <App
       services={{ dateTimePicker, ...services }}
