@@ -3,14 +3,12 @@ import { showToast } from '../../utils/toast.js';
 export async function signUp({ auth }, credentials) {
   await auth.signUp(credentials);
   // The account exists and the form has closed, so a failure is reported outside it.
-  await auth
-    .sendVerificationEmail()
-    .catch(() =>
-      showToast({
-        tone: 'caution',
-        message: 'The confirmation email was not sent. Tap Send again.',
-      }),
-    );
+  await auth.sendVerificationEmail().catch(() =>
+    showToast({
+      tone: 'caution',
+      message: 'The confirmation email was not sent. Tap Send again.',
+    }),
+  );
 }
 
 /** Completing a link needs the same address, which must not travel in the link. */
