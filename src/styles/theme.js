@@ -1,3 +1,9 @@
+/** Text follows the phone's text size up to this multiple. */
+export const MAX_FONT_SCALE = 2;
+
+/** Headers do not scroll, so they grow less and leave room for the content. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 const metrics = {
   spacing: { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 },
   radius: { field: 12, button: 14, card: 20, sheet: 24, pill: 999 },
@@ -36,6 +42,7 @@ export const lightTheme = {
     outlineStrong: '#C3C9D2',
     text: '#1A1A1A',
     textMuted: '#5B6472',
+    neutralSurface: '#E7E9ED',
     caution: '#92400E',
     cautionSurface: '#FEF3C7',
     cautionFill: '#F59E0B',
@@ -43,7 +50,7 @@ export const lightTheme = {
     dangerSurface: '#FEE2E2',
     info: '#1D4ED8',
     infoSurface: '#DBEAFE',
-    scrim: '#11182766',
+    scrim: '#11182780',
     shadow: '#1118270F',
   },
   // Earlier colours differ most in hue and lightness, and are assigned first.
@@ -68,6 +75,7 @@ export const darkTheme = {
     outlineStrong: '#566173',
     text: '#F9FAFB',
     textMuted: '#B4BCC8',
+    neutralSurface: '#2F3A4A',
     caution: '#FBBF24',
     cautionSurface: '#3B2F12',
     cautionFill: '#D97706',
@@ -86,7 +94,7 @@ export const darkTheme = {
 
 const TONE_TOKENS = {
   brand: { foreground: 'onBrandSurface', background: 'brandSurface' },
-  neutral: { foreground: 'textMuted', background: 'canvas' },
+  neutral: { foreground: 'textMuted', background: 'neutralSurface' },
   info: { foreground: 'info', background: 'infoSurface' },
   caution: { foreground: 'caution', background: 'cautionSurface' },
   danger: { foreground: 'danger', background: 'dangerSurface' },

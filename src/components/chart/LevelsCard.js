@@ -54,8 +54,7 @@ function LegendRow({ curve, sentence, isSelected, onPress }) {
       leading={<View style={[styles.dot, { backgroundColor: color }]} />}
       title={curve.name}
       subtitle={sentence}
-      trailing={<Icon name={isSelected ? 'chevron-up' : 'chevron-down'} size={18} />}
-      hasChevron={false}
+      indicator={<Icon name={isSelected ? 'chevron-up' : 'chevron-down'} size={18} />}
       aria-expanded={isSelected}
       onPress={onPress}
     >

@@ -4,6 +4,7 @@ import { sliceSamples } from './chartLayout.js';
 /**
  * Returns the SVG paths of a curve: `taken` up to its first planned dose, `planned` from there,
  * `whole`, the `area` under it, and `baseline` without the simulated dose. An absent part is null.
+ * A curve with `isForecast` is planned throughout.
  */
 export function getCurvePaths(curve, { getX, getY, startAt, endAt }) {
   const getSampleX = (sample) => getX(sample.at);
@@ -13,7 +14,7 @@ export function getCurvePaths(curve, { getX, getY, startAt, endAt }) {
 
   const samples = sliceSamples(curve.samples, startAt, endAt);
   const plannedAt = curve.doses.find((dose) => dose.status === 'planned')?.at ?? Infinity;
-  const takenSamples = samples.filter((sample) => sample.at <= plannedAt);
+  const takenSamples = curve.isForecast ? [] : samples.filter((sample) => sample.at <= plannedAt);
   const hasPlannedPart = takenSamples.length < samples.length;
 
   return {

@@ -1,7 +1,8 @@
 import { formatAmount, parseDecimal } from '@dosewave/domain';
-import { TextInput, View } from 'react-native';
+import { TextInput, useWindowDimensions, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
+import { MAX_FONT_SCALE } from '../../styles/theme.js';
 import { playSelectionHaptic } from '../../utils/haptics.js';
 import { Field, Icon, IconButton, Row, Text, Touchable } from '../ui/index.js';
 import { createStyles } from './DoseField.style.js';
@@ -15,6 +16,9 @@ import {
 } from './doseInput.js';
 
 const MAX_TEXT_LENGTH = 10;
+
+/** The width that the stepper needs at the default text size. */
+const STEPPER_WIDTH = 190;
 
 /** Returns 'Hydrocodone 5 mg + Acetaminophen 325 mg' for a combination, otherwise null. */
 function formatIngredientAmounts({ catalog, drug, input }) {
@@ -44,6 +48,7 @@ export function DoseField({
 }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   const catalog = useCatalog();
   const dose = { drug, input: value };
   const unitCount = parseDecimal(value.text).value;
@@ -59,7 +64,13 @@ export function DoseField({
   return (
     <Field label={isLabelHidden ? null : label} error={error}>
       <Row gap="sm" isWrapping>
-        <View style={[styles.stepper, error && styles.invalidStepper]}>
+        <View
+          style={[
+            styles.stepper,
+            { flexBasis: STEPPER_WIDTH * fontScale },
+            error && styles.invalidStepper,
+          ]}
+        >
           <IconButton
             variant="plain"
             color="brand"
@@ -74,6 +85,7 @@ export function DoseField({
             enterKeyHint="done"
             selectTextOnFocus
             maxLength={MAX_TEXT_LENGTH}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             cursorColor={colors.brand}
             keyboardAppearance={isDark ? 'dark' : 'light'}
             style={styles.input}

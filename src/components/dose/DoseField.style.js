@@ -1,4 +1,4 @@
-import { PixelRatio, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { createFieldStyles } from '../ui/Field.js';
 
 export function createStyles(theme) {
@@ -8,7 +8,6 @@ export function createStyles(theme) {
       ...fieldStyles.frame,
       flexGrow: 3,
       flexShrink: 1,
-      flexBasis: 190 * PixelRatio.getFontScale(),
     },
     invalidStepper: fieldStyles.invalidFrame,
     input: {

@@ -56,7 +56,7 @@ function Tab({ options: { title, icon, tabBarBadge }, isSelected, onPress }) {
     >
       <View style={[styles.tabContent, isSelected && styles.selectedTabContent]}>
         <View style={styles.icon}>
-          <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} />
+          <Icon name={isSelected ? icon : `${icon}-outline`} size={24} color={color} isFixedSize />
           <CountBadge count={tabBarBadge} />
         </View>
         <Text

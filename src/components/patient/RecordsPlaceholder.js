@@ -1,9 +1,9 @@
 import { useClient } from '../../contexts/ClientContext.js';
 import { useSession } from '../../hooks/useSession.js';
-import { ErrorState, Skeleton, SkeletonList } from '../ui/index.js';
+import { ErrorState, SkeletonChart, SkeletonList } from '../ui/index.js';
 
 /** Stands in for a screen's content until the patient's records have been downloaded once. */
-export function RecordsPlaceholder() {
+export function RecordsPlaceholder({ hasChart }) {
   const client = useClient();
   const isOnline = useSession((session) => session.isOnline);
   if (!isOnline) {
@@ -17,8 +17,8 @@ export function RecordsPlaceholder() {
   }
   return (
     <>
-      <Skeleton height={220} />
-      <SkeletonList label="Loading the records" />
+      {hasChart && <SkeletonChart />}
+      <SkeletonList label="Loading the records" rowCount={hasChart ? 3 : 5} />
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { getToneColors } from '../../styles/theme.js';
 import { Text } from './Text.js';
 
@@ -11,9 +12,12 @@ function getInitials(name) {
     .toUpperCase();
 }
 
-/** A person's initials in a circle. It is decorative: screen readers get the name beside it. */
+/** A person's initials in a circle. It is decorative, so screen readers and large text skip it. */
 export function Avatar({ name, tone = 'brand' }) {
   const { foreground, background } = getToneColors(useTheme(), tone);
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
+
   return (
     <View aria-hidden style={[styles.circle, { backgroundColor: background }]}>
       <Text variant="label" color={foreground} allowFontScaling={false} style={styles.initials}>

@@ -49,6 +49,7 @@ const createStyles = ({ spacing, radius, touchTarget }) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: spacing.xs,
+      paddingVertical: spacing.sm,
       marginBottom: -spacing.sm,
     },
   });

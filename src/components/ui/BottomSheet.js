@@ -1,8 +1,8 @@
-import { BlurView } from 'expo-blur';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { IconButton } from './IconButton.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { Column, Row } from './Layout.js';
@@ -11,7 +11,7 @@ import { Text } from './Text.js';
 
 /**
  * A modal sheet whose content scrolls. With `isFullHeight` the content is a list that scrolls
- * itself.
+ * itself. With large text `footer` scrolls too, since it would otherwise hide the content.
  *
  * iOS drops a modal that opens beside another, and freezes when one closes together with a modal
  * inside it. So render a second sheet inside the first and close it first, or set `isIndependent`.
@@ -29,11 +29,11 @@ export function BottomSheet({
 }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
+  const isFooterInline = useIsLargeText() && !isFullHeight;
   if (!isVisible) return null;
 
   return (
     <SheetWindow title={title} isIndependent={isIndependent} onClose={onClose}>
-      <BlurView intensity={8} tint="dark" style={StyleSheet.absoluteFill} />
       <Pressable
         testID="sheet-scrim"
         accessible={false}
@@ -62,9 +62,10 @@ export function BottomSheet({
               contentContainerStyle={styles.content}
             >
               {children}
+              {isFooterInline && footer}
             </ScrollView>
           )}
-          {footer && <Column style={styles.footer}>{footer}</Column>}
+          {footer && !isFooterInline && <Column style={styles.footer}>{footer}</Column>}
         </Animated.View>
       </KeyboardSafeView>
     </SheetWindow>

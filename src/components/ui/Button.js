@@ -1,6 +1,7 @@
 import { Children } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { Icon } from './Icon.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -26,6 +27,7 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const color = colors[LABEL_COLORS[variant]];
   return (
     <Touchable
@@ -36,7 +38,7 @@ export function Button({
       {...touchableProps}
     >
       {isLoading && <ActivityIndicator color={color} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} color={color} />}
+      {icon && !isLoading && !isLargeText && <Icon name={icon} color={color} />}
       <Text variant="label" color={color} align="center" style={styles.label}>
         {label}
       </Text>

@@ -1,8 +1,9 @@
 import { BottomSheet } from './BottomSheet.js';
 import { Button } from './Button.js';
+import { FieldError } from './Field.js';
 import { Text } from './Text.js';
 
-/** Asks one question. `children` appear between `message` and the buttons. */
+/** Asks one question. `children` follow `message`, and `error` appears beside the buttons. */
 export function ConfirmSheet({
   title,
   message,
@@ -11,12 +12,14 @@ export function ConfirmSheet({
   isVisible,
   isDestructive,
   isLoading,
+  error,
   onConfirm,
   onCancel,
   children,
 }) {
   const buttons = (
     <>
+      <FieldError message={error} />
       <Button
         label={confirmLabel}
         variant={isDestructive ? 'danger' : 'primary'}

@@ -11,7 +11,7 @@ export function DetailList({ details }) {
           {index > 0 && <Divider />}
           <Row accessible gap="xs" justify="space-between" isWrapping>
             <Text color="textMuted">{label}</Text>
-            <Text variant="label" selectable>
+            <Text variant="label" selectable style={{ maxWidth: '100%' }}>
               {value}
             </Text>
           </Row>

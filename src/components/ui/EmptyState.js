@@ -32,10 +32,10 @@ export function EmptyState({ icon, color = 'brand', title, message, action }) {
           <Circle cx={14} cy={94} r={6} fill={stroke} />
         </Svg>
         <View style={styles.iconFrame}>
-          <Icon name={icon} size={26} color={color} />
+          <Icon name={icon} size={26} color={color} isFixedSize />
         </View>
       </View>
-      <Column gap="xs" align="center" style={styles.text}>
+      <Column gap="xs" style={styles.text}>
         <Text variant="heading" role="heading" align="center">
           {title}
         </Text>
@@ -80,6 +80,6 @@ const createStyles = ({ colors, spacing }) =>
       backgroundColor: colors.surface,
       boxShadow: `0 4px 10px ${colors.shadow}`,
     },
-    text: { maxWidth: 320 },
+    text: { width: '100%', maxWidth: 320 },
     button: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
   });

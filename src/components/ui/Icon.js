@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { applyOpacity, resolveColor } from '../../styles/theme.js';
 
 export const TONE_ICONS = {
@@ -11,15 +12,29 @@ export const TONE_ICONS = {
   danger: 'alert-circle',
 };
 
-/** A decorative icon: screen readers get the text beside it. */
-export function Icon({ name, size = 20, color = 'textMuted' }) {
+const MAX_ICON_SCALE = 1.5;
+
+/** A decorative icon that grows with the text beside it, unless `isFixedSize`. */
+export function Icon({ name, size = 20, color = 'textMuted', isFixedSize }) {
   const theme = useTheme();
-  return <Ionicons name={name} size={size} color={resolveColor(theme, color)} aria-hidden />;
+  return (
+    <Ionicons
+      name={name}
+      size={size}
+      color={resolveColor(theme, color)}
+      allowFontScaling={!isFixedSize}
+      maxFontSizeMultiplier={MAX_ICON_SCALE}
+      aria-hidden
+    />
+  );
 }
 
-/** An icon on a rounded square tinted with its colour. */
+/** An icon on a rounded square tinted with its colour. Large text needs its width, and hides it. */
 export function IconTile({ name, color = 'brand', size = 40 }) {
   const theme = useTheme();
+  const isLargeText = useIsLargeText();
+  if (isLargeText) return null;
+
   const tileStyle = {
     width: size,
     height: size,
@@ -30,7 +45,7 @@ export function IconTile({ name, color = 'brand', size = 40 }) {
   };
   return (
     <View style={tileStyle}>
-      <Icon name={name} size={size / 2} color={color} />
+      <Icon name={name} size={size / 2} color={color} isFixedSize />
     </View>
   );
 }

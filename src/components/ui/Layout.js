@@ -1,5 +1,7 @@
+import { Children } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 
 /** `gap` is a spacing token or 'none'. `isFlexible` fills the free space of the parent. */
 export function Column({ gap = 'md', align, isFlexible, style, ...viewProps }) {
@@ -19,6 +21,20 @@ export function Row({ align = 'center', justify, isWrapping, style, ...columnPro
     justifyContent: justify,
   };
   return <Column align={align} style={[rowStyle, style]} {...columnProps} />;
+}
+
+/** A Row that gives each child a line of its own when the text is large. */
+export function AdaptiveRow({ style, children, ...rowProps }) {
+  const isLargeText = useIsLargeText();
+  return isLargeText ? (
+    <Column gap="sm" style={style}>
+      {Children.map(children, (child) => child && <Row>{child}</Row>)}
+    </Column>
+  ) : (
+    <Row style={style} {...rowProps}>
+      {children}
+    </Row>
+  );
 }
 
 export function Divider({ style }) {

@@ -1,12 +1,14 @@
 import { StyleSheet, Switch, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { Icon, IconTile } from './Icon.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /**
  * A row of a ListGroup or GroupedList. `leading` replaces the icon tile. `trailing` moves under
- * the text when the line is too narrow. `action` is a control, kept outside the row's own target.
+ * the text when the line is too narrow, while `indicator` (a chevron by default) stays at the end.
+ * `action` is a control, kept outside the row's own target.
  */
 export function ListRow({
   icon,
@@ -18,18 +20,19 @@ export function ListRow({
   trailing,
   action,
   onPress,
-  hasChevron = Boolean(onPress) && !action,
+  indicator = onPress && !action && <Icon name="chevron-forward" size={18} />,
   children,
   ...touchableProps
 }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   const Container = onPress ? Touchable : View;
   return (
     <View style={styles.row}>
       <Container style={styles.target} onPress={onPress} {...touchableProps}>
         {icon ? <IconTile name={icon} color={iconColor} /> : leading}
         <View style={styles.content}>
-          <View style={styles.text}>
+          <View style={[styles.text, isLargeText && styles.fullWidthText]}>
             <Text variant="label" color={titleColor}>
               {title}
             </Text>
@@ -38,7 +41,7 @@ export function ListRow({
           </View>
           {trailing}
         </View>
-        {hasChevron && <Icon name="chevron-forward" size={18} />}
+        {indicator}
       </Container>
       {action}
     </View>
@@ -85,4 +88,5 @@ const createStyles = ({ spacing }) =>
       rowGap: spacing.xs,
     },
     text: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+    fullWidthText: { flexBasis: '100%' },
   });

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { useGoBack } from '../../hooks/useGoBack.js';
+import { MAX_HEADER_FONT_SCALE } from '../../styles/theme.js';
 import { IconButton } from './IconButton.js';
 import { Row } from './Layout.js';
 import { Text } from './Text.js';
@@ -13,7 +14,11 @@ export function ScreenHeader({ title, overline, actions, hasBackButton }) {
     <Row style={styles.header}>
       {hasBackButton && <IconButton icon="chevron-back" label="Back" onPress={goBack} />}
       <View style={styles.text}>
-        {Boolean(overline) && <Text variant="caption">{overline}</Text>}
+        {Boolean(overline) && (
+          <Text variant="caption" numberOfLines={2} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+            {overline}
+          </Text>
+        )}
         <Text
           variant="title"
           role="heading"
@@ -30,7 +35,7 @@ export function ScreenHeader({ title, overline, actions, hasBackButton }) {
 
 const createStyles = ({ spacing }) =>
   StyleSheet.create({
-    header: { minHeight: 76, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+    header: { minHeight: 68, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
     text: { flex: 1 },
     nestedTitle: { fontSize: 24, lineHeight: 30 },
   });

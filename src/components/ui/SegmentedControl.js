@@ -1,11 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
 /** One choice among two to four short `options`, which are `[{ value, label }]`. */
 export function SegmentedControl({ label, options, value, onChange }) {
   const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -16,7 +18,11 @@ export function SegmentedControl({ label, options, value, onChange }) {
             role="radio"
             aria-checked={isSelected}
             hitSlop={3}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
+            style={[
+              styles.segment,
+              isLargeText && styles.narrowSegment,
+              isSelected && styles.selectedSegment,
+            ]}
             onPress={() => onChange(option.value)}
           >
             <Text color={isSelected ? 'brand' : 'text'} align="center" style={styles.label}>
@@ -45,6 +51,7 @@ const createStyles = ({ colors, spacing, radius }) =>
       paddingHorizontal: spacing.md,
       borderRadius: radius.button - 3,
     },
+    narrowSegment: { paddingHorizontal: spacing.xs },
     selectedSegment: { backgroundColor: colors.surface },
     label: { fontSize: 14, fontWeight: '600' },
   });

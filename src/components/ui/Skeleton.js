@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext.js';
+import { Card } from './Card.js';
 import { Column, Row } from './Layout.js';
 import { ListGroup } from './ListGroup.js';
 
@@ -7,6 +8,16 @@ import { ListGroup } from './ListGroup.js';
 export function Skeleton({ width = '100%', height }) {
   const styles = useStyles(createStyles);
   return <View style={[styles.block, { width, height }]} />;
+}
+
+/** The loading state of a card with a chart. */
+export function SkeletonChart() {
+  return (
+    <Card>
+      <Skeleton width="40%" height={18} />
+      <Skeleton height={170} />
+    </Card>
+  );
 }
 
 /** The loading state of a list. `label` tells screen readers what is loading. */

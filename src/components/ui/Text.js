@@ -1,17 +1,25 @@
+import { Children } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
-import { resolveColor } from '../../styles/theme.js';
+import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, resolveColor } from '../../styles/theme.js';
 
 const MUTED_VARIANTS = ['caption', 'overline'];
+const SPACE_BEFORE_UNIT =
+  /(\d) (?=(?:mg|mcg|ng|mL|kg|lb|cm|ft|in|h|hours?|min|AM|PM|tablets?|capsules?)\b)/g;
+
+/** Joins a number and its unit with a no-break space, so that "500 mg" never wraps. */
+function keepUnitsAttached(children) {
+  if (typeof children === 'string') return children.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
+  return Array.isArray(children) ? Children.map(children, keepUnitsAttached) : children;
+}
 
 /** `variant` is a key of the theme's typography; `color` is a token name or a colour value. */
-export function Text({ variant = 'body', color, align, isBold, style, ...textProps }) {
+export function Text({ variant = 'body', color, align, isBold, style, children, ...textProps }) {
   const theme = useTheme();
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'textMuted' : 'text';
   return (
     <NativeText
-      // A 28 pt title is already large; at 200% one word would be wider than the screen.
-      maxFontSizeMultiplier={variant === 'title' ? 1.4 : 2}
+      maxFontSizeMultiplier={variant === 'title' ? MAX_HEADER_FONT_SCALE : MAX_FONT_SCALE}
       style={[
         theme.typography[variant],
         {
@@ -24,6 +32,8 @@ export function Text({ variant = 'body', color, align, isBold, style, ...textPro
         style,
       ]}
       {...textProps}
-    />
+    >
+      {keepUnitsAttached(children)}
+    </NativeText>
   );
 }

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
+import { MAX_FONT_SCALE } from '../../styles/theme.js';
 import { createFieldStyles, Field } from './Field.js';
 import { Icon } from './Icon.js';
 import { IconButton } from './IconButton.js';
@@ -43,6 +44,7 @@ export function TextField({
         <TextInput
           aria-label={label}
           placeholderTextColor={colors.textMuted}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           cursorColor={colors.brand}
           keyboardAppearance={isDark ? 'dark' : 'light'}
           secureTextEntry={isPassword && !isRevealed}

@@ -5,7 +5,7 @@ import Toast from 'react-native-toast-message';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { Button } from './Button.js';
 import { Icon, TONE_ICONS } from './Icon.js';
-import { Row } from './Layout.js';
+import { AdaptiveRow, Row } from './Layout.js';
 import { Text } from './Text.js';
 
 /** Clears the tab bar and a screen's footer. */
@@ -38,8 +38,12 @@ function ToastMessage({ message, tone, action, onHide }) {
   return (
     <Row style={styles.toast}>
       <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <Text style={styles.message}>{message}</Text>
-      {action && <Button variant="text" label={action.label} onPress={runAction} />}
+      <AdaptiveRow style={styles.content}>
+        <Text style={styles.message}>{message}</Text>
+        {action && (
+          <Button variant="text" label={action.label} style={styles.action} onPress={runAction} />
+        )}
+      </AdaptiveRow>
     </Row>
   );
 }
@@ -58,5 +62,7 @@ const createStyles = ({ colors, spacing, radius }) =>
       backgroundColor: colors.surface,
       boxShadow: `0 6px 20px -6px ${colors.scrim}`,
     },
-    message: { flex: 1, paddingVertical: spacing.md },
+    content: { flex: 1, paddingVertical: spacing.xs },
+    message: { flex: 1, paddingVertical: spacing.sm },
+    action: { paddingLeft: 0, paddingVertical: 0 },
   });

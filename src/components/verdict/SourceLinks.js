@@ -1,4 +1,5 @@
 import { formatDate } from '@dosewave/domain';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { openLink } from '../../utils/openLink.js';
 import { Icon, Text, Touchable } from '../ui/index.js';
@@ -36,7 +37,27 @@ export function SourceLinks({ sources }) {
   );
 }
 
+/** Shows one source as it is, and several behind a line that expands. */
+export function CollapsibleSourceLinks({ sources }) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  if (sources.length <= 1) return <SourceLinks sources={sources} />;
+  return (
+    <View>
+      <Touchable
+        aria-expanded={isExpanded}
+        hitSlop={8}
+        style={styles.source}
+        onPress={() => setIsExpanded(!isExpanded)}
+      >
+        <Text variant="caption">{sources.length} sources</Text>
+        <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={14} />
+      </Touchable>
+      {isExpanded && <SourceLinks sources={sources} />}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  source: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 4 },
+  source: { minHeight: 28, flexDirection: 'row', alignItems: 'center', gap: 4, paddingVertical: 5 },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -1,4 +1,3 @@
-import { describeFinding } from '@dosewave/domain';
 import { Fragment, useState } from 'react';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
@@ -14,7 +13,9 @@ import {
   TONE_ICONS,
   Touchable,
 } from '../ui/index.js';
-import { SourceLinks } from './SourceLinks.js';
+import { describeFindings } from './describeFindings.js';
+import { PatientWordingNote } from './PatientWordingNote.js';
+import { CollapsibleSourceLinks } from './SourceLinks.js';
 
 const AMOUNT_PATTERN = /(\d[\d,./]* (?:mg|mcg)(?:\/L|\/kg)?)/;
 
@@ -24,6 +25,7 @@ const AMOUNT_PATTERN = /(\d[\d,./]* (?:mg|mcg)(?:\/L|\/kg)?)/;
  */
 export function VerdictCard({ verdict, findings, isTaken, children }) {
   const theme = useTheme();
+  const catalog = useCatalog();
   if (verdict === null) return null;
   const tone = verdict === 'ok' ? 'brand' : verdict;
   const dividerColor = applyOpacity(getToneColors(theme, tone).foreground, 0.2);
@@ -31,12 +33,12 @@ export function VerdictCard({ verdict, findings, isTaken, children }) {
   return (
     <Card tone={tone} aria-live="polite">
       {verdict === 'ok' && <Headline tone="brand" text="No problem found" isPrimary />}
-      {findings.map((finding, index) => {
+      {describeFindings({ catalog, findings, isTaken }).map((description, index) => {
         const isPrimary = index === 0 && verdict !== 'ok';
         return (
           <Fragment key={index}>
             {!isPrimary && <Divider style={{ backgroundColor: dividerColor }} />}
-            <FindingDetail finding={finding} isTaken={isTaken} isPrimary={isPrimary} />
+            <FindingDetail description={description} isPrimary={isPrimary} />
           </Fragment>
         );
       })}
@@ -46,12 +48,11 @@ export function VerdictCard({ verdict, findings, isTaken, children }) {
 }
 
 /** One finding: severity, numbers, advice and sources. Only a note starts collapsed. */
-function FindingDetail({ finding, isTaken, isPrimary }) {
-  const catalog = useCatalog();
+function FindingDetail({ description, isPrimary }) {
   const [isNoteExpanded, setIsNoteExpanded] = useState(false);
-  const { title, message, advice, sources } = describeFinding({ catalog, finding, isTaken });
-  const headline = `${SEVERITY_LABELS[finding.severity]}: ${title}`;
-  const isNote = finding.severity === 'info';
+  const { severity, title, message, advice, sources } = description;
+  const headline = `${SEVERITY_LABELS[severity]}: ${title}`;
+  const isNote = severity === 'info';
 
   return (
     <Column gap="sm">
@@ -62,19 +63,20 @@ function FindingDetail({ finding, isTaken, isPrimary }) {
           onPress={() => setIsNoteExpanded(!isNoteExpanded)}
         >
           <Row gap="sm">
-            <Icon name={TONE_ICONS.info} size={22} color="info" />
-            <Text style={{ flex: 1 }}>{headline}</Text>
+            <Icon name={TONE_ICONS.info} color="info" />
+            <Text style={{ flex: 1, fontSize: 14 }}>{headline}</Text>
             <Icon name={isNoteExpanded ? 'chevron-up' : 'chevron-down'} size={18} />
           </Row>
         </Touchable>
       ) : (
-        <Headline tone={finding.severity} text={headline} isPrimary={isPrimary} />
+        <Headline tone={severity} text={headline} isPrimary={isPrimary} />
       )}
       {(!isNote || isNoteExpanded) && (
         <>
+          <PatientWordingNote />
           <Text>{emphasizeAmounts(message)}</Text>
           {Boolean(advice) && <Text variant="label">{advice}</Text>}
-          <SourceLinks sources={sources} />
+          <CollapsibleSourceLinks sources={sources} />
         </>
       )}
     </Column>

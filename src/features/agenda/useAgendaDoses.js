@@ -2,7 +2,6 @@ import { formatDrugDose, getAgendaDoses } from '@dosewave/domain';
 import { useMemo } from 'react';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
-import { keepUnitsAttached } from '../../utils/keepUnitsAttached.js';
 
 /** Returns the doses of `getAgendaDoses`, each with its `plan`, its `drug` and a display `name`. */
 export function useAgendaDoses({ startAt, endAt, now }) {
@@ -22,7 +21,7 @@ export function useAgendaDoses({ startAt, endAt, now }) {
           ...dose,
           drug,
           plan: plansById.get(dose.planId),
-          name: keepUnitsAttached(formatDrugDose({ ...record, drug })),
+          name: formatDrugDose({ ...record, drug }),
         };
       },
     );

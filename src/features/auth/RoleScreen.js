@@ -18,6 +18,7 @@ import { chooseRole } from './auth.api.js';
 import { getAuthErrorMessage } from './authErrors.js';
 import { roleFormSchema } from './authSchemas.js';
 import { CredentialsFields } from './components/CredentialsFields.js';
+import { SwitchAccountButton } from './components/SwitchAccountButton.js';
 import { VerifyEmailCard } from './components/VerifyEmailCard.js';
 
 const ROLES = [
@@ -76,7 +77,7 @@ export function RoleScreen() {
         )}
       </Card>
       <VerifyEmailCard />
-      <Button variant="text" label="Use another account" onPress={client.signOut} />
+      <SwitchAccountButton />
     </Screen>
   );
 }
@@ -93,14 +94,13 @@ function RoleOptions({ value, onChange }) {
             role="radio"
             aria-label={rowProps.title}
             aria-checked={isSelected}
-            trailing={
+            indicator={
               <Icon
                 name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
                 size={24}
                 color={isSelected ? 'brand' : 'textMuted'}
               />
             }
-            hasChevron={false}
             onPress={() => onChange(role)}
           />
         );

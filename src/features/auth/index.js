@@ -6,4 +6,5 @@ export {
   passwordSchema,
 } from './authSchemas.js';
 export { CredentialsFields } from './components/CredentialsFields.js';
+export { showSignOutError, SwitchAccountButton } from './components/SwitchAccountButton.js';
 export { VerifyEmailCard } from './components/VerifyEmailCard.js';

@@ -17,14 +17,17 @@ export function HomeView() {
 /** Takes `alerts` from its parent, so that the header's bell shares one derivation with it. */
 export function HomeContent({ alerts }) {
   const { isReadOnly } = usePatientSource();
+  const dangerAlerts = alerts.filter(({ severity }) => severity === 'danger');
+  const otherAlerts = alerts.filter(({ severity }) => severity !== 'danger');
   return (
     <ScrollContent>
       <ExpiryBanner />
       <TimeZonePrompt />
       <DueDoses />
+      <OpenAlerts title="Needs attention" alerts={dangerAlerts} />
       <PendingProposals />
       <TodayLevels />
-      <OpenAlerts alerts={alerts} />
+      <OpenAlerts title="Open alerts" alerts={otherAlerts} />
       <NextDoses />
       <TopRecommendation />
       {!isReadOnly && <Shortcuts />}

@@ -105,7 +105,7 @@ function SupplyLists({ supplies, onSelect }) {
       {!isOnline && supplies.some(({ outlook }) => outlook === 'unknown') && (
         <Banner
           tone="caution"
-          message="A count is older than the doses on this phone, so it gives no refill reminder. Go online, or count it again."
+          message="This phone cannot work out what is left of a medicine, so it gives no refill reminder. Go online, or count it again."
         />
       )}
       <ReminderWarning />

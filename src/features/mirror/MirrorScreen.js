@@ -5,6 +5,7 @@ import { useStyles } from '../../contexts/ThemeContext.js';
 import { useNow } from '../../hooks/useNow.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useUnitSystem } from '../../hooks/useUnitSystem.js';
+import { MAX_HEADER_FONT_SCALE } from '../../styles/theme.js';
 import { formatProfileLine } from '../../utils/describeProfile.js';
 import { AlertsView } from '../alerts/index.js';
 import { HistoryView } from '../history/index.js';
@@ -64,7 +65,7 @@ function Mirror({ link, alertId }) {
     >
       <Column gap="xs" style={styles.toolbar}>
         <MirrorStatus lastSyncedAt={lastSyncedAt} now={now} />
-        <ProfileFlags numberOfLines={2} />
+        <ProfileFlags numberOfLines={3} maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE} />
         <UnviewedAlertBar alerts={alerts} />
       </Column>
       <SectionTabs

@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import {
+  AdaptiveRow,
   EmptyState,
   GroupedList,
-  Row,
   Screen,
   SearchField,
   StatTile,
@@ -56,7 +56,7 @@ function PatientCounts({ links }) {
   const attentionCount = links.filter(needsAttention).length;
   const proposalCount = links.reduce((count, { summary }) => count + summary.proposalCount, 0);
   return (
-    <Row align="stretch">
+    <AdaptiveRow align="stretch">
       <StatTile
         icon={attentionCount > 0 ? 'alert-circle' : 'checkmark-circle'}
         color={attentionCount > 0 ? 'danger' : 'brand'}
@@ -70,7 +70,7 @@ function PatientCounts({ links }) {
         value={proposalCount}
         valueVariant="title"
       />
-    </Row>
+    </AdaptiveRow>
   );
 }
 

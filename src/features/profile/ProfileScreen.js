@@ -54,8 +54,7 @@ function ProfileForm({ profile }) {
   return (
     <Screen title="Your profile" footer={footer}>
       <Text color="textMuted">
-        Curves and dose checks are worked out for this body. Enter the details of the person who
-        takes the medicines.
+        Enter the details of the person who takes the medicines. Curves and dose checks use them.
       </Text>
       <BodyFields
         control={form.control}

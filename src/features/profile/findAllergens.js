@@ -6,7 +6,10 @@ export function findAllergens({ catalog, query }) {
   const ingredientIds = searchDrugs({ catalog, query })
     .flatMap((drug) => drug.ingredients)
     .map(({ ingredientId }) => ingredientId);
-  const ingredients = [...new Set(ingredientIds)].map(catalog.getIngredient).filter(Boolean);
+  const candidates = [...new Set(ingredientIds)].map(catalog.getIngredient).filter(Boolean);
+  // A brand needs all of its ingredients; an ingredient's name does not need those combined with it.
+  const nameMatches = candidates.filter(({ name }) => name.toLowerCase().startsWith(text));
+  const ingredients = nameMatches.length > 0 ? nameMatches : candidates;
   const classes = catalog.classes.filter(
     ({ id, name, isAllergyGroup }) =>
       isAllergyGroup &&

@@ -30,7 +30,7 @@ export function useProfileForm(profile) {
     setUnconfirmedFields(null);
     const unitSystem = form.getValues('unitSystem');
     await saveProfile({ client, clock }, { fields, unitSystem, previousProfile: profile });
-    showToast({ message: 'Profile saved.' });
+    showToast({ message: 'Profile saved' });
     setIsSaved(true);
   });
 

@@ -7,7 +7,7 @@ export function getSyncSummary({ failedWrites, pendingWriteCount, isOnline }) {
       icon: 'alert-circle',
       color: 'danger',
       title: `${formatCount(failedWrites.length, 'change')} not saved`,
-      message: 'Your other phones and your professionals do not see a change that is not saved.',
+      message: 'Until a change is saved, your professionals and your other phones cannot see it.',
     };
   }
   if (pendingWriteCount > 0) {

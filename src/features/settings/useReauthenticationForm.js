@@ -57,7 +57,7 @@ export function useReauthenticationForm({ textSchemas = {}, onConfirmed }) {
     await auth.sendSignInLink(email);
     setValue('url', '');
     changeMethod(true);
-    showToast({ message: 'Email sent.' });
+    showToast({ message: 'Email sent' });
   }
 
   async function submitValues(values) {

@@ -1,7 +1,14 @@
-import { Button, ErrorState, Screen, Skeleton, SkeletonList } from '../../components/ui/index.js';
+import {
+  ErrorState,
+  Screen,
+  SkeletonChart,
+  SkeletonList,
+  Text,
+} from '../../components/ui/index.js';
 import { useClient } from '../../contexts/ClientContext.js';
 import { useCatalogState } from '../../hooks/useCatalogState.js';
 import { useSession } from '../../hooks/useSession.js';
+import { SwitchAccountButton } from '../auth/index.js';
 
 /** Shown after the first sign-in on a phone, until the account and the catalog are cached. */
 export function DownloadScreen() {
@@ -13,7 +20,10 @@ export function DownloadScreen() {
     <Screen overline="Dosewave" title="Getting ready" hasBackButton={false}>
       {isOnline && !hasFailed ? (
         <>
-          <Skeleton height={220} />
+          <Text color="textMuted">
+            Downloading the medicine information. This happens only once.
+          </Text>
+          <SkeletonChart />
           <SkeletonList label="Downloading your account and the medicine information" />
         </>
       ) : (
@@ -23,7 +33,7 @@ export function DownloadScreen() {
           onRetry={client.synchronize}
         />
       )}
-      <Button variant="text" label="Use another account" onPress={client.signOut} />
+      <SwitchAccountButton />
     </Screen>
   );
 }

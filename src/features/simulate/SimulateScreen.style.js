@@ -1,8 +1,9 @@
 import { StyleSheet } from 'react-native';
 
-export const createStyles = ({ colors, spacing, radius, controlHeight }) =>
+export const createStyles = ({ colors, spacing, radius, controlHeight, touchTarget }) =>
   StyleSheet.create({
-    verdictAction: {
+    doseCard: { paddingVertical: spacing.md },
+    earliestTime: {
       minHeight: controlHeight,
       flexDirection: 'row',
       alignItems: 'center',
@@ -12,8 +13,15 @@ export const createStyles = ({ colors, spacing, radius, controlHeight }) =>
       borderRadius: radius.field,
       backgroundColor: colors.surface,
     },
-    verdictActionText: { flex: 1 },
-    chartCaption: { marginVertical: -10, marginRight: -10 },
+    earliestTimeText: { flex: 1 },
+    checksLink: {
+      minHeight: touchTarget,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: spacing.xs,
+      marginVertical: -spacing.md,
+    },
+    checksLinkText: { fontSize: 14 },
     effectTime: { flexGrow: 1, alignItems: 'center' },
     effectTimeValue: { fontSize: 20, lineHeight: 26 },
   });

@@ -29,6 +29,16 @@ it('dashes a curve from its first planned dose', () => {
   });
 });
 
+it('dashes the whole of a forecast', () => {
+  const curve = buildCurve({ isForecast: true, doses: [{ at: HOUR_MS, status: 'planned' }] });
+  const scales = { getX: (at) => at / HOUR_MS, getY: (ratio) => ratio };
+
+  expect(getCurvePaths(curve, { ...RANGE, ...scales })).toMatchObject({
+    taken: null,
+    planned: 'M0,0L1,4L2,2',
+  });
+});
+
 it.each([
   [20, 10],
   [21, null],

@@ -6,7 +6,6 @@ import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
-import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 import { AsNeededSheet } from './AsNeededSheet.js';
 
 function AsNeededRow({ plan, now }) {
@@ -15,7 +14,7 @@ function AsNeededRow({ plan, now }) {
   const drug = useCatalog().getDrug(plan.drugId);
   const intakes = usePatient((patient) => patient.intakes);
   const [isOpen, setIsOpen] = useState(false);
-  const name = keepUnitsAttached(formatDrugDose({ ...plan, drug }));
+  const name = formatDrugDose({ ...plan, drug });
   const lastIntake = intakes.findLast(
     ({ drugId, status }) => drugId === plan.drugId && status === 'taken',
   );

@@ -36,7 +36,7 @@ export function DoseRow({ dose, timeText, controls }) {
   const { label, icon, tone } = DOSE_STATUSES[dose.status];
   const subtitle = [timeText, ...getDetails(dose, timeFormat)].filter(Boolean).join(' · ');
 
-  const menuIcon = !isReadOnly && <Icon name="ellipsis-horizontal" />;
+  const isPlanned = dose.status === 'planned';
   const controlProps = !isReadOnly && {
     'aria-label': [dose.name, subtitle, label, isPending && 'Pending'].filter(Boolean).join(', '),
     accessibilityActions: isAnswered(dose) ? [] : ACCESSIBILITY_ACTIONS,
@@ -48,10 +48,8 @@ export function DoseRow({ dose, timeText, controls }) {
     <ListRow
       leading={<DrugTile drug={dose.drug} />}
       title={dose.name}
-      trailing={
-        dose.status === 'planned' ? menuIcon : <Badge label={label} icon={icon} tone={tone} />
-      }
-      hasChevron={false}
+      trailing={!isPlanned && <Badge label={label} icon={icon} tone={tone} />}
+      indicator={isPlanned && !isReadOnly && <Icon name="ellipsis-horizontal" />}
       {...controlProps}
     >
       <Text variant="caption" numberOfLines={3}>

@@ -1,6 +1,6 @@
 import { DAY_MS } from '@dosewave/domain';
 import { StyleSheet } from 'react-native';
-import { Badge, Button, Card, Column, Row, Text } from '../../../components/ui/index.js';
+import { AdaptiveRow, Badge, Button, Card, Column, Text } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
@@ -43,7 +43,7 @@ function DueSlot({ doses, now }) {
     <Card tone="brand" gap="sm">
       {!isSingleDose && heading}
       {doses.map((dose) => (
-        <Row key={dose.id} style={styles.row}>
+        <AdaptiveRow key={dose.id} style={styles.row}>
           <Column gap="none" isFlexible>
             {isSingleDose && heading}
             <Text variant={isSingleDose ? 'heading' : 'label'} color="onBrandSurface" isBold>
@@ -56,7 +56,7 @@ function DueSlot({ doses, now }) {
             )}
           </Column>
           {renderControl(dose)}
-        </Row>
+        </AdaptiveRow>
       ))}
       {dueDoses.length > 1 && !isReadOnly && (
         <Button

@@ -42,7 +42,12 @@ function Day({ date, doses, isToday, isSelected, onPress }) {
       </Text>
       <View style={styles.dayMarker}>
         {status && (
-          <Icon name={status.icon} size={13} color={isSelected ? 'onBrand' : status.color} />
+          <Icon
+            name={status.icon}
+            size={13}
+            color={isSelected ? 'onBrand' : status.color}
+            isFixedSize
+          />
         )}
       </View>
     </Touchable>

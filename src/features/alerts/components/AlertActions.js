@@ -1,6 +1,5 @@
 import { getLocalDate, isAlertOpen } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
 import { Banner, Button, ButtonRow } from '../../../components/ui/index.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
@@ -8,10 +7,9 @@ import { useAcknowledge } from '../useAcknowledge.js';
 import { ShareActions } from './ShareActions.js';
 
 /** The patient's buttons under an alert's detail. */
-export function AlertActions({ alert, summary, summaryRef, onClose }) {
+export function AlertActions({ alert, summary, summaryRef, isSharing, onChangeSharing, onClose }) {
   const router = useRouter();
   const { timeZone } = useTimeFormat();
-  const [isSharing, setIsSharing] = useState(false);
   const acknowledgement = useAcknowledge({ alerts: [alert], onDone: onClose });
   const needsMark = alert.kind === 'missed' && !alert.resolvedAt;
 
@@ -27,7 +25,7 @@ export function AlertActions({ alert, summary, summaryRef, onClose }) {
         summary={summary}
         summaryRef={summaryRef}
         onInvite={() => openScreen('/sharing')}
-        onDone={() => setIsSharing(false)}
+        onDone={() => onChangeSharing(false)}
       />
     );
   }
@@ -45,7 +43,7 @@ export function AlertActions({ alert, summary, summaryRef, onClose }) {
           variant="secondary"
           icon="share-outline"
           label="Share"
-          onPress={() => setIsSharing(true)}
+          onPress={() => onChangeSharing(true)}
         />
         {isAlertOpen(alert) && (
           <Button

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { BottomSheet } from '../../../components/ui/index.js';
 import { ExpiryBanner } from '../../../components/verdict/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
@@ -19,8 +19,16 @@ export function AlertSheet({ alert, onClose }) {
   const { isReadOnly } = usePatientSource();
   const summary = useAlertSummary(alert);
   const summaryRef = useRef(null);
+  const [isSharing, setIsSharing] = useState(false);
   const actions = !isReadOnly && (
-    <AlertActions alert={alert} summary={summary} summaryRef={summaryRef} onClose={onClose} />
+    <AlertActions
+      alert={alert}
+      summary={summary}
+      summaryRef={summaryRef}
+      isSharing={isSharing}
+      onChangeSharing={setIsSharing}
+      onClose={onClose}
+    />
   );
   return (
     <BottomSheet title={TITLES_BY_KIND[alert.kind]} footer={actions} onClose={onClose}>

@@ -8,7 +8,7 @@ import {
   Text,
   TONE_ICONS,
 } from '../../../components/ui/index.js';
-import { SourceLinks } from '../../../components/verdict/index.js';
+import { PatientWordingNote, SourceLinks } from '../../../components/verdict/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 
 /** An alert's summary and sources. `ref` gives the view that is shared as an image. */
@@ -24,6 +24,7 @@ export function AlertSummary({ summary, ref }) {
             {headline}
           </Text>
         </Row>
+        <PatientWordingNote />
         {messages.map((message) => (
           <Text key={message}>{message}</Text>
         ))}
@@ -53,7 +54,7 @@ const createStyles = ({ colors, spacing }) =>
     // The frame takes over the sheet's margins, so that the shared image has them too.
     frame: {
       marginHorizontal: -spacing.lg,
-      marginBottom: -spacing.lg,
+      marginBottom: -spacing.sm,
       paddingHorizontal: spacing.lg,
       paddingVertical: spacing.sm,
       backgroundColor: colors.surface,

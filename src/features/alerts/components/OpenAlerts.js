@@ -9,7 +9,7 @@ import { AlertSheet } from './AlertSheet.js';
 const MAX_ROW_COUNT = 3;
 
 /** Home's card with the most severe open alerts. */
-export function OpenAlerts({ alerts }) {
+export function OpenAlerts({ title, alerts }) {
   const router = useRouter();
   const { isReadOnly } = usePatientSource();
   const [selectedId, setSelectedId] = useState(null);
@@ -20,7 +20,7 @@ export function OpenAlerts({ alerts }) {
   return (
     <>
       {openAlerts.length > 0 && (
-        <ListGroup title="Open alerts">
+        <ListGroup title={title}>
           {openAlerts.slice(0, MAX_ROW_COUNT).map((alert) => (
             <AlertRow key={alert.id} alert={alert} onPress={() => setSelectedId(alert.id)} />
           ))}

@@ -23,7 +23,7 @@ export function VerifyEmailCard() {
 
   const resendRequest = useAsyncAction(async () => {
     await auth.sendVerificationEmail();
-    showToast({ message: 'Email sent.' });
+    showToast({ message: 'Email sent' });
   });
 
   const checkRequest = useAsyncAction(async () => {

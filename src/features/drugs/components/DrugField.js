@@ -1,6 +1,13 @@
 import { useState } from 'react';
 import { DrugTile } from '../../../components/dose/index.js';
-import { Button, Column, Field, FieldButton, Row, Text } from '../../../components/ui/index.js';
+import {
+  AdaptiveRow,
+  Button,
+  Column,
+  Field,
+  FieldButton,
+  Text,
+} from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../DrugSearchScreen.style.js';
 import { formatProduct } from '../drugText.js';
@@ -15,14 +22,20 @@ export function DrugField({ drug, error, onChange }) {
   return (
     <Field error={error}>
       {drug ? (
-        <Row isWrapping style={styles.chosenDrug}>
+        <AdaptiveRow>
           <DrugTile drug={drug} />
-          <Column gap="none" style={styles.chosenDrugText}>
+          <Column gap="none" isFlexible>
             <Text variant="label">{drug.name}</Text>
             <Text variant="caption">{formatProduct(drug)}</Text>
           </Column>
-          <Button variant="text" label="Change" aria-label="Change medicine" onPress={openPicker} />
-        </Row>
+          <Button
+            variant="text"
+            label="Change"
+            aria-label="Change medicine"
+            style={styles.changeButton}
+            onPress={openPicker}
+          />
+        </AdaptiveRow>
       ) : (
         <FieldButton
           label="Medicine"

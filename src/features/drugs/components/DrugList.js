@@ -77,11 +77,11 @@ function DrugRow({ drugs, onPress }) {
       title={drug.name}
       subtitle={formatGroupSummary(drugs)}
       trailing={<CoverageBadge drug={drug} />}
-      hasChevron={false}
+      indicator={null}
       onPress={onPress}
     >
       {drug.brandNames.length > 0 && (
-        <Text variant="caption" numberOfLines={1}>
+        <Text variant="caption" numberOfLines={2}>
           {drug.brandNames.slice(0, MAX_LISTED_BRANDS).join(', ')}
         </Text>
       )}

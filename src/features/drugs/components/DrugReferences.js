@@ -59,8 +59,7 @@ export function DrugReferences({ drug, ingredients }) {
             subtitle={
               label.version === 0 ? 'DailyMed' : `DailyMed · revised ${formatLongDate(label.date)}`
             }
-            trailing={<Icon name="open-outline" />}
-            hasChevron={false}
+            indicator={<Icon name="open-outline" />}
             onPress={() => openLink(label.url)}
           />
         )}

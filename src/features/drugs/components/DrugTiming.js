@@ -1,6 +1,6 @@
 import { formatDuration, HOUR_MS, MINUTE_MS, simulateDose } from '@dosewave/domain';
 import { useMemo } from 'react';
-import { Row, StatTile } from '../../../components/ui/index.js';
+import { AdaptiveRow, StatTile } from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
@@ -49,10 +49,10 @@ export function DrugTiming({ drug }) {
 
   if (!tiles) return null;
   return (
-    <Row align="stretch">
+    <AdaptiveRow align="stretch">
       {tiles.map((tile) => (
         <StatTile key={tile.label} {...tile} />
       ))}
-    </Row>
+    </AdaptiveRow>
   );
 }

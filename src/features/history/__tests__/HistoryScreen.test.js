@@ -1,5 +1,5 @@
 import { DAY_MS, expandPlans } from '@dosewave/domain';
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { fireEventAsync, getDefaultNormalizer, screen } from '@testing-library/react-native';
 
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
@@ -34,7 +34,9 @@ async function renderHistory(records, options) {
 }
 
 const getRowTitles = () =>
-  screen.queryAllByText(/^(Drug \w [\d,]+ mg|Nausea)$/).map((title) => title.props.children);
+  screen
+    .queryAllByText(/^(Drug \w [\d,]+ mg|Nausea)$/)
+    .map((title) => getDefaultNormalizer()(title.props.children));
 
 async function filterByDates(startDate, endDate) {
   await pressButton(/^Filter by date/);

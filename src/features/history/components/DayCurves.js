@@ -6,7 +6,7 @@ import {
   Banner,
   EmptyState,
   ErrorState,
-  Skeleton,
+  SkeletonChart,
   SkeletonList,
   Text,
 } from '../../../components/ui/index.js';
@@ -59,7 +59,7 @@ export function DayCurves({ date, profile }) {
         <EmptyState
           icon="pulse"
           title="No curve for this day"
-          message="No recorded dose of a modelled medicine was active."
+          message="Your records have no dose that Dosewave can draw on this day."
         />
       )}
       {unmodelledNames.length > 0 && (
@@ -82,7 +82,7 @@ function DayPlaceholder({ hasFailed, onRetry }) {
   }
   return (
     <>
-      <Skeleton height={200} />
+      <SkeletonChart />
       <SkeletonList label="Loading this day" rowCount={2} />
     </>
   );

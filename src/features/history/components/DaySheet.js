@@ -56,7 +56,7 @@ export function DaySheet({ date, onChangeDate, onClose }) {
 function DayContent({ date }) {
   const profile = usePatient((patient) => patient.profile);
   const isHistoryComplete = usePatient((patient) => patient.isHistoryComplete);
-  if (!isHistoryComplete) return <RecordsPlaceholder />;
+  if (!isHistoryComplete) return <RecordsPlaceholder hasChart />;
   if (!profile) {
     return (
       <EmptyState

@@ -66,7 +66,7 @@ function EmptyHistory({ isFiltered, onClearFilter }) {
       <EmptyState
         icon="funnel"
         title="Nothing matches"
-        message="No entry was recorded for this selection."
+        message="Try another medicine or other dates."
         action={{ label: 'Clear filters', onPress: onClearFilter }}
       />
     );

@@ -48,6 +48,14 @@ it('shows the thresholds of a selected drug', async () => {
   expect(screen.getByText('Effective from 2 mg/L · too high above 30 mg/L')).toBeOnTheScreen();
 });
 
+it('shows an open danger alert before the chart', async () => {
+  const intakes = [buildIntake({ doseMg: 2000, at: DEFAULT_NOW - HOUR_MS })];
+  await renderPatientApp({ records: { intakes } });
+
+  const [firstHeading] = await screen.findAllByText(/^(Needs attention|In your body)$/);
+  expect(firstHeading).toHaveTextContent('Needs attention');
+});
+
 it('shows the time and level under a drag', async () => {
   await renderHomeAfterDose();
   dragToChartStart();

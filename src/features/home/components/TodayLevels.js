@@ -13,7 +13,7 @@ import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 /** Today's chart, or the reason why there is none. */
 export function TodayLevels() {
   const records = usePatientRecords();
-  if (!records.isHistoryComplete) return <RecordsPlaceholder />;
+  if (!records.isHistoryComplete) return <RecordsPlaceholder hasChart />;
   return records.profile ? <DayChart records={records} /> : <ProfilePrompt />;
 }
 

@@ -1,5 +1,5 @@
 import { describeAdherence, describeOmissions, formatPercent } from '@dosewave/domain';
-import { Card, Column, Row, Text } from '../../../components/ui/index.js';
+import { AdaptiveRow, Card, Column, Row, Text } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { createStyles } from '../InsightsScreen.style.js';
 import { describeBuckets, OUTCOMES } from '../insightsText.js';
@@ -13,13 +13,13 @@ export function AdherenceCard({ adherence: { counts, bucketCounts }, period }) {
   const omissions = describeOmissions(counts);
   return (
     <Card title="Doses taken">
-      <Row gap="lg">
+      <AdaptiveRow gap="lg">
         <PercentRing fraction={counts.taken / counts.planned} />
         <Column gap="xs" isFlexible accessible>
           <Text>{describeAdherence(counts)}</Text>
           {omissions && <Text variant="caption">{omissions}</Text>}
         </Column>
-      </Row>
+      </AdaptiveRow>
       <Column gap="xs" accessible role="img" aria-label={describeBuckets(bucketCounts, period)}>
         <Text variant="overline">By {period.bucketUnit}</Text>
         <OutcomeChart bucketCounts={bucketCounts} />

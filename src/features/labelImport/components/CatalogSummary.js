@@ -1,5 +1,5 @@
 import { formatDate, formatNumber } from '@dosewave/domain';
-import { Banner, Row, StatTile } from '../../../components/ui/index.js';
+import { AdaptiveRow, Banner, StatTile } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useExpiryStatus } from '../../../hooks/useExpiryStatus.js';
 import { formatShortDate } from '../../../utils/dateFormats.js';
@@ -27,7 +27,7 @@ export function CatalogSummary() {
   return (
     <>
       {banner && <Banner {...banner} />}
-      <Row align="stretch">
+      <AdaptiveRow align="stretch">
         <StatTile
           icon="medical"
           label="Products"
@@ -41,7 +41,7 @@ export function CatalogSummary() {
           value={formatShortDate(deviceInfo.lastContentUpdate)}
           caption={`${status === 'expired' ? 'Expired' : 'Expires'} ${formatDate(expiryDate, 'MMM YYYY')}`}
         />
-      </Row>
+      </AdaptiveRow>
     </>
   );
 }

@@ -12,8 +12,7 @@ export function LabelRow({ source }) {
       role="link"
       title={getLabelName(source)}
       subtitle={`${versionText} · ${formatShortDate(date)}`}
-      trailing={<Icon name="open-outline" />}
-      hasChevron={false}
+      indicator={<Icon name="open-outline" />}
       onPress={() => openLink(url)}
     />
   );

@@ -3,6 +3,7 @@ import { Icon, Row, Text } from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { MAX_HEADER_FONT_SCALE } from '../../../styles/theme.js';
 import { formatLastSync } from '../../patients/index.js';
 
 /** Says how current the records are, and names the patient's time zone if it is not the phone's. */
@@ -19,7 +20,11 @@ export function MirrorStatus({ lastSyncedAt, now }) {
         size={16}
         color={isOnline ? 'brand' : 'caution'}
       />
-      <Text variant="caption" color={isOnline ? 'textMuted' : 'caution'}>
+      <Text
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        variant="caption"
+        color={isOnline ? 'textMuted' : 'caution'}
+      >
         {isOnline ? formatLastSync(lastSyncedAt, now) : 'Offline, not live'}
         {isOtherZone && ` · ${formatTimeZone(timeZone)} time`}
       </Text>

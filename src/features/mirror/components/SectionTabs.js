@@ -1,6 +1,7 @@
 import { ScrollView } from 'react-native';
 import { Text, Touchable } from '../../../components/ui/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
+import { MAX_HEADER_FONT_SCALE } from '../../../styles/theme.js';
 import { createStyles } from '../MirrorScreen.style.js';
 
 /** One line of tabs, which scrolls when large text makes it wider than the screen. */
@@ -24,7 +25,11 @@ export function SectionTabs({ names, selectedName, onSelect }) {
             style={[styles.tab, isSelected && styles.selectedTab]}
             onPress={() => onSelect(name)}
           >
-            <Text color={isSelected ? 'brand' : 'textMuted'} style={styles.tabLabel}>
+            <Text
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              color={isSelected ? 'brand' : 'textMuted'}
+              style={styles.tabLabel}
+            >
               {name}
             </Text>
           </Touchable>

@@ -7,7 +7,7 @@ import {
   Touchable,
 } from '../../../components/ui/index.js';
 import { useStyles, useTheme } from '../../../contexts/ThemeContext.js';
-import { getToneColors } from '../../../styles/theme.js';
+import { getToneColors, MAX_HEADER_FONT_SCALE } from '../../../styles/theme.js';
 import { createStyles } from '../MirrorScreen.style.js';
 
 /** Opens the worst alert that is new for the professional, which the patient may have acknowledged. */
@@ -27,7 +27,13 @@ export function UnviewedAlertBar({ alerts }) {
       onPress={() => navigation.setParams({ alertId: alert.id })}
     >
       <Icon name={TONE_ICONS[alert.severity]} color={foreground} />
-      <Text color={foreground} numberOfLines={2} isBold style={styles.alertBarText}>
+      <Text
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+        color={foreground}
+        numberOfLines={2}
+        isBold
+        style={styles.alertBarText}
+      >
         {text}
       </Text>
       <Icon name="chevron-forward" size={16} color={foreground} />

@@ -2,10 +2,9 @@ import { Icon, Row, Text, TONE_ICONS } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { getProfileFlags } from '../../../utils/describeProfile.js';
-import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 
 /** The mirrored patient's allergies and conditions that restrict what can be prescribed. */
-export function ProfileFlags({ numberOfLines }) {
+export function ProfileFlags(textProps) {
   const catalog = useCatalog();
   const profile = usePatient((patient) => patient.profile);
   const flags = profile ? getProfileFlags(profile, catalog) : [];
@@ -13,8 +12,8 @@ export function ProfileFlags({ numberOfLines }) {
   return (
     <Row gap="xs" align="flex-start">
       <Icon name={TONE_ICONS.caution} size={16} color="caution" />
-      <Text variant="caption" color="caution" numberOfLines={numberOfLines} isBold>
-        {keepUnitsAttached(flags.join(' · '))}
+      <Text variant="caption" color="caution" isBold {...textProps}>
+        {flags.join(' · ')}
       </Text>
     </Row>
   );

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet, FieldError } from '../../../components/ui/index.js';
+import { Button, ConfirmSheet } from '../../../components/ui/index.js';
 import { useClient, useServices } from '../../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
@@ -29,11 +29,10 @@ export function EndPlanButton({ editedPlans, onEnd }) {
         cancelLabel="Keep the plan"
         isDestructive
         isLoading={request.isRunning}
+        error={request.error && STORAGE_ERROR_MESSAGE}
         onConfirm={request.run}
         onCancel={() => setIsConfirming(false)}
-      >
-        <FieldError message={request.error && STORAGE_ERROR_MESSAGE} />
-      </ConfirmSheet>
+      />
     </>
   );
 }

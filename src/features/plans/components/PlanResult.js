@@ -1,10 +1,11 @@
+import { formatPercent } from '@dosewave/domain';
 import { LevelsCard } from '../../../components/chart/index.js';
 import { MedicalNotice, SectionTitle, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 
 function describeTimeInBand({ timeInBandRatio, effectType }) {
   const rangeName = effectType === 'cumulative' ? 'usual' : 'effective';
-  return `In the ${rangeName} range ${Math.round(timeInBandRatio * 100)}% of the time`;
+  return `In the ${rangeName} range ${formatPercent(timeInBandRatio)} of the time`;
 }
 
 /** The verdict and the curves of `simulation`, the result of `simulatePlan` for `plan`. */
@@ -21,7 +22,7 @@ export function PlanResult({ plan, simulation }) {
       {curves.length > 0 && (
         <LevelsCard
           title={isSteadyState ? 'Once levels are steady' : unsteadyTitle}
-          curves={curves}
+          curves={curves.map((curve) => ({ ...curve, isForecast: true }))}
           startAt={startAt}
           endAt={endAt}
           describeLevel={describeTimeInBand}

@@ -7,12 +7,11 @@ import {
 } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { DrugTile } from '../../../components/dose/index.js';
-import { IconButton, ListRow, PendingMark, Text } from '../../../components/ui/index.js';
+import { Button, ListRow, PendingMark, Text } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { capitalize } from '../../../utils/capitalize.js';
-import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
 import { formatPlanDates, getLastDate } from '../planDates.js';
 
 function describeCurrentPlan([plan, ...laterSteps], { timeZone, todayDate }) {
@@ -36,15 +35,14 @@ export function PlanRow({ steps, isPast, todayDate }) {
   const drug = useCatalog().getDrug(drugId);
   const { timeZone, uses24HourClock } = useTimeFormat();
   const isPending = usePatient((patient) => patient.pendingIds.has(plan.id));
-  const title = keepUnitsAttached(formatDrugDose({ ...plan, drug }));
+  const title = formatDrugDose({ ...plan, drug });
   const openEditor = (params) => router.push({ pathname: '/plan', params });
 
   const restartButton = (
-    <IconButton
-      variant="plain"
-      color="brand"
-      icon="refresh"
-      label={`Plan ${title} again`}
+    <Button
+      variant="text"
+      label="Plan again"
+      aria-label={`Plan ${title} again`}
       onPress={() => openEditor(doseMg === null ? { drugId, unitCount } : { drugId, doseMg })}
     />
   );
@@ -54,7 +52,7 @@ export function PlanRow({ steps, isPast, todayDate }) {
       leading={<DrugTile drug={drug} />}
       title={title}
       subtitle={formatSchedule(plan, { uses24HourClock })}
-      action={isPast ? restartButton : null}
+      trailing={isPast && restartButton}
       onPress={isPast ? undefined : () => openEditor({ seriesId })}
     >
       <Text variant="caption">

@@ -1,7 +1,15 @@
 import { WEEKDAY_NAMES } from '@dosewave/domain';
 import { useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { Banner, Chip, ChipGroup, Field, FormField, Row } from '../../../components/ui/index.js';
+import {
+  AdaptiveRow,
+  Banner,
+  Chip,
+  ChipGroup,
+  Field,
+  FormField,
+  Row,
+} from '../../../components/ui/index.js';
 import { DayCountField } from './DayCountField.js';
 
 const SCHEDULE_OPTIONS = [
@@ -80,10 +88,10 @@ export function RecurrenceFields({ form, drug }) {
         />
       )}
       {scheduleType === 'cycle' && (
-        <Row gap="sm" align="flex-start">
+        <AdaptiveRow gap="sm" align="flex-start">
           <DayCountField control={control} name="activeDays" label="Take for" isFlexible />
           <DayCountField control={control} name="inactiveDays" label="Then pause for" isFlexible />
-        </Row>
+        </AdaptiveRow>
       )}
     </>
   );

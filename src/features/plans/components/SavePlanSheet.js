@@ -1,5 +1,5 @@
 import { formatDose, formatDrugDose, formatSchedule } from '@dosewave/domain';
-import { Banner, Column, ConfirmSheet, FieldError, Text } from '../../../components/ui/index.js';
+import { Banner, Column, ConfirmSheet, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
@@ -20,10 +20,10 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
       cancelLabel="Change it"
       isDestructive={isDanger}
       isLoading={save.isRunning}
+      error={save.error && STORAGE_ERROR_MESSAGE}
       onConfirm={() => save.run(steps)}
       onCancel={onCancel}
     >
-      <FieldError message={save.error && STORAGE_ERROR_MESSAGE} />
       {isDanger && <VerdictCard verdict={verdict} findings={findings} />}
       {steps.map((step) => (
         <Column key={step.startDate} gap="none">

@@ -1,4 +1,4 @@
-import { ConfirmSheet, FieldError, MedicalNotice } from '../../../components/ui/index.js';
+import { ConfirmSheet, MedicalNotice } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { PlanDetails } from './PlanDetails.js';
 import { UncheckedProposalsBanner } from './UncheckedProposalsBanner.js';
@@ -20,9 +20,9 @@ export function ReviewSheet({
       cancelLabel="Change it"
       isDestructive={isDanger}
       isLoading={request.isRunning}
+      error={request.errorMessage}
       {...sheetProps}
     >
-      <FieldError message={request.errorMessage} />
       {isDanger && verdictCard}
       <PlanDetails plan={plan} />
       <ExpiryBanner />

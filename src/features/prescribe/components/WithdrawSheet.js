@@ -1,4 +1,4 @@
-import { ConfirmSheet, FieldError } from '../../../components/ui/index.js';
+import { ConfirmSheet } from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useServerAction } from '../../../hooks/useServerAction.js';
 import { showToast } from '../../../utils/toast.js';
@@ -22,10 +22,10 @@ export function WithdrawSheet({ proposal, onClose }) {
       cancelLabel="Keep waiting"
       isDestructive
       isLoading={withdrawal.isRunning}
+      error={withdrawal.errorMessage}
       onConfirm={withdrawal.run}
       onCancel={onClose}
     >
-      <FieldError message={withdrawal.errorMessage} />
       <PlanDetails plan={proposal} />
     </ConfirmSheet>
   );

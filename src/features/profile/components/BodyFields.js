@@ -1,11 +1,11 @@
 import { MIN_BIRTH_DATE } from '@dosewave/domain';
 import { useWatch } from 'react-hook-form';
 import {
+  AdaptiveRow,
   Card,
   DateField,
   FormField,
   FormTextField,
-  Row,
   SegmentedControl,
   SelectField,
 } from '../../../components/ui/index.js';
@@ -45,14 +45,14 @@ export function BodyFields({ control, todayDate, onChangeUnitSystem }) {
         onChange={onChangeUnitSystem}
       />
       {unitSystem === 'metric' ? (
-        <Row align="flex-start">
+        <AdaptiveRow align="flex-start">
           <FormTextField {...numberProps} name="weight" label="Weight" unit="kg" isFlexible />
           <FormTextField {...numberProps} name="heightCm" label="Height" unit="cm" isFlexible />
-        </Row>
+        </AdaptiveRow>
       ) : (
         <>
           <FormTextField {...numberProps} name="weight" label="Weight" unit="lb" />
-          <Row align="flex-start">
+          <AdaptiveRow align="flex-start">
             <FormTextField
               {...numberProps}
               name="heightFeet"
@@ -67,7 +67,7 @@ export function BodyFields({ control, todayDate, onChangeUnitSystem }) {
               unit="in"
               isFlexible
             />
-          </Row>
+          </AdaptiveRow>
         </>
       )}
     </Card>

@@ -1,6 +1,6 @@
 import { Fragment } from 'react';
-import { Card, Column, Divider, Row, Text } from '../../../components/ui/index.js';
-import { keepUnitsAttached } from '../../../utils/keepUnitsAttached.js';
+import { AdaptiveRow, Card, Column, Divider, Row, Text } from '../../../components/ui/index.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useDescribePlan } from '../useDescribePlan.js';
 
 const PLAN_ROW_LABELS = { dose: 'Dose', schedule: 'When', dates: 'Dates' };
@@ -8,6 +8,7 @@ const PLAN_ROW_LABELS = { dose: 'Dose', schedule: 'When', dates: 'Dates' };
 /** Two plans side by side. `extraRows` adds `{ label, current, proposed }` rows of text. */
 export function PlanComparison({ currentPlan, proposedPlan, extraRows = [] }) {
   const [currentText, proposedText] = [currentPlan, proposedPlan].map(useDescribePlan());
+  const isLargeText = useIsLargeText();
   const planRows = Object.entries(PLAN_ROW_LABELS).map(([key, label]) => ({
     label,
     current: currentText[key],
@@ -16,12 +17,14 @@ export function PlanComparison({ currentPlan, proposedPlan, extraRows = [] }) {
 
   return (
     <Card title="What changes" gap="sm">
-      <Row aria-hidden>
-        <Cell variant="overline">Now</Cell>
-        <Cell variant="overline" color="brand">
-          Proposed
-        </Cell>
-      </Row>
+      {!isLargeText && (
+        <Row aria-hidden>
+          <Cell variant="overline">Now</Cell>
+          <Cell variant="overline" color="brand">
+            Proposed
+          </Cell>
+        </Row>
+      )}
       {[...planRows, ...extraRows].map((row) => (
         <Fragment key={row.label}>
           <Divider />
@@ -34,6 +37,8 @@ export function PlanComparison({ currentPlan, proposedPlan, extraRows = [] }) {
 
 function ComparisonRow({ label, current, proposed }) {
   const isChanged = current !== proposed;
+  // Stacked values have no column heading.
+  const proposedText = useIsLargeText() ? `Proposed: ${proposed}` : proposed;
   return (
     <Column
       gap="none"
@@ -44,12 +49,12 @@ function ComparisonRow({ label, current, proposed }) {
       }
     >
       <Text variant="caption">{label}</Text>
-      <Row align="flex-start">
+      <AdaptiveRow align="flex-start">
         <Cell>{current}</Cell>
         <Cell color={isChanged ? 'brand' : 'textMuted'} isBold={isChanged}>
-          {isChanged ? proposed : 'No change'}
+          {isChanged ? proposedText : 'No change'}
         </Cell>
-      </Row>
+      </AdaptiveRow>
     </Column>
   );
 }
@@ -57,7 +62,7 @@ function ComparisonRow({ label, current, proposed }) {
 function Cell({ children, ...textProps }) {
   return (
     <Column isFlexible>
-      <Text {...textProps}>{keepUnitsAttached(children)}</Text>
+      <Text {...textProps}>{children}</Text>
     </Column>
   );
 }

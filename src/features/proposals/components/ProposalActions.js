@@ -46,11 +46,10 @@ export function ProposalActions({ proposal, preview, canAccept }) {
         confirmLabel="Decline it"
         cancelLabel="Go back"
         isLoading={refusal.isRunning}
+        error={refusal.errorMessage}
         onConfirm={refusal.run}
         onCancel={closeSheet}
-      >
-        <FieldError message={refusal.errorMessage} />
-      </ConfirmSheet>
+      />
       {isDanger && (
         <ConfirmSheet
           isVisible={sheetName === 'danger'}
@@ -60,10 +59,10 @@ export function ProposalActions({ proposal, preview, canAccept }) {
           cancelLabel="Not now"
           isDestructive
           isLoading={acceptance.isRunning}
+          error={acceptance.errorMessage}
           onConfirm={acceptance.run}
           onCancel={closeSheet}
         >
-          <FieldError message={acceptance.errorMessage} />
           <VerdictCard verdict={preview.verdict} findings={preview.findings} />
         </ConfirmSheet>
       )}

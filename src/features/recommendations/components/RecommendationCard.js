@@ -9,7 +9,7 @@ import {
   Row,
   Text,
 } from '../../../components/ui/index.js';
-import { SourceLinks } from '../../../components/verdict/index.js';
+import { CollapsibleSourceLinks } from '../../../components/verdict/index.js';
 import { ICONS_BY_RULE } from '../ruleIcons.js';
 import { useDismissal } from '../useDismissal.js';
 import { ScheduleChangeSheet } from './ScheduleChangeSheet.js';
@@ -47,7 +47,7 @@ export function RecommendationCard({ recommendation }) {
       </Row>
       <Column gap="xs">
         <Text>{reason}</Text>
-        <SourceLinks sources={sources} />
+        <CollapsibleSourceLinks sources={sources} />
         {sources.length === 0 && <Text variant="caption">Source: your own records</Text>}
       </Column>
       <ButtonRow>

@@ -4,7 +4,7 @@ import { Button, ConfirmSheet } from '../../../components/ui/index.js';
 import { useClient, useServices } from '../../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useSession } from '../../../hooks/useSession.js';
-import { showToast } from '../../../utils/toast.js';
+import { showSignOutError } from '../../auth/index.js';
 import { signOut } from '../settings.api.js';
 
 /** Signs out at once, or asks first while writes are pending. */
@@ -16,9 +16,7 @@ export function SignOutButton({ variant = 'secondary' }) {
 
   const request = useAsyncAction(() => {
     setIsConfirming(false);
-    return signOut({ client, database }).catch(() =>
-      showToast({ tone: 'danger', message: 'Signing out did not finish. Try again.' }),
-    );
+    return signOut({ client, database }).catch(showSignOutError);
   });
   const hasPendingWrites = pendingWriteCount > 0;
   return (

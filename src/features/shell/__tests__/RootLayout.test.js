@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { buildFixtureSnapshot, buildModel } from '../../../../test/factories/catalog.js';
 import { createTestServices } from '../../../../test/support/createTestServices.js';
 import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
+import { pressButton } from '../../../../test/support/screenActions.js';
 import { setOnline } from '../../../../test/support/setOnline.js';
 import { redirectSystemPath } from '../redirectSystemPath.js';
 
@@ -30,6 +31,16 @@ it('finishes the first download when the connection returns', async () => {
   await setOnline(services, true);
 
   expect(await screen.findByRole('heading', { name: 'Today' })).toBeOnTheScreen();
+});
+
+it('reports a failure to switch accounts during the first download', async () => {
+  const services = createTestServices();
+  services.network.setOnline(false);
+  jest.spyOn(services.auth, 'signOut').mockRejectedValue(new Error('Keychain is locked'));
+  await renderApp({ services });
+  await pressButton('Use another account');
+
+  expect(await screen.findByText('Signing out did not finish. Try again.')).toBeOnTheScreen();
 });
 
 it('simulates after a cold start with no network', async () => {

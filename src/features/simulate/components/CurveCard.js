@@ -1,14 +1,8 @@
 import { HOUR_MS } from '@dosewave/domain';
 import { useState } from 'react';
-import {
-  ChartHelpButton,
-  ConcentrationChart,
-  LevelThresholds,
-} from '../../../components/chart/index.js';
-import { Banner, Card, ChipGroup, Divider, Row } from '../../../components/ui/index.js';
-import { useStyles } from '../../../contexts/ThemeContext.js';
+import { ConcentrationChart, LevelThresholds } from '../../../components/chart/index.js';
+import { Banner, Card, ChipGroup, Divider } from '../../../components/ui/index.js';
 import { useNow } from '../../../hooks/useNow.js';
-import { createStyles } from '../SimulateScreen.style.js';
 import { EffectTimes } from './EffectTimes.js';
 
 const CHART_DURATIONS_MS = [12, 24, 48].map((hours) => hours * HOUR_MS);
@@ -24,7 +18,6 @@ function getChartEndAt(doseAt, { onsetAt, peakAt, endAt }) {
 
 /** The simulated dose's curve over the other active drugs, with its effect times. */
 export function CurveCard({ dose, result: { curves, effects } }) {
-  const styles = useStyles(createStyles);
   const now = useNow();
   const [selectedId, setSelectedId] = useState(null);
 
@@ -46,7 +39,7 @@ export function CurveCard({ dose, result: { curves, effects } }) {
   }));
 
   return (
-    <Card>
+    <Card gap="sm">
       {effects.length > 1 && (
         <ChipGroup
           label="Ingredient"
@@ -63,10 +56,7 @@ export function CurveCard({ dose, result: { curves, effects } }) {
         now={now}
         label={`Chart of the estimated level of ${curve.name}, with and without this dose`}
       />
-      <Row gap="xs" justify="space-between" style={styles.chartCaption}>
-        <LevelThresholds curve={curve} />
-        <ChartHelpButton />
-      </Row>
+      <LevelThresholds curve={curve} />
       <Divider />
       <EffectTimes effect={effect} effectType={curve.effectType} doseAt={dose.at} />
     </Card>

@@ -1,5 +1,6 @@
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
+import { ChartHelpButton } from '../../../components/chart/index.js';
 import { createDoseInput, DoseField } from '../../../components/dose/index.js';
 import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
 import {
@@ -12,17 +13,20 @@ import {
   Text,
 } from '../../../components/ui/index.js';
 import { ExpiryBanner } from '../../../components/verdict/index.js';
+import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useRecordIntake } from '../../../hooks/useRecordIntake.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { capitalize } from '../../../utils/capitalize.js';
 import { DrugField } from '../../drugs/index.js';
+import { createStyles } from '../SimulateScreen.style.js';
 import { useSimulation } from '../useSimulation.js';
 import { CurveCard } from './CurveCard.js';
 import { DoseTimeSheet } from './DoseTimeSheet.js';
 import { SimulationVerdict } from './SimulationVerdict.js';
 
 export function DoseSimulator({ drug, onChangeDrug }) {
+  const styles = useStyles(createStyles);
   const { formatDayTime } = useTimeFormat();
   const [doseInput, setDoseInput] = useState(() => createDoseInput({ drug }));
   const [selectedAt, setSelectedAt] = useState(null);
@@ -43,9 +47,9 @@ export function DoseSimulator({ drug, onChangeDrug }) {
   );
 
   return (
-    <Screen title="Simulate">
+    <Screen title="Simulate" actions={drug.covered && <ChartHelpButton />}>
       <ExpiryBanner />
-      <Card>
+      <Card gap="sm" style={styles.doseCard}>
         <DrugField drug={drug} onChange={onChangeDrug} />
         <DoseField
           drug={drug}
@@ -59,7 +63,7 @@ export function DoseSimulator({ drug, onChangeDrug }) {
       {result && (
         <>
           <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={setSelectedAt} />
-          <UnsyncedDosesNotice />
+          {result.verdict !== null && <UnsyncedDosesNotice />}
           <CurveCard dose={dose} result={result} />
           <DoseActions dose={dose} timeError={timeError} onRecorded={() => onChangeDrug(null)} />
         </>

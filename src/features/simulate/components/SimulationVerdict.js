@@ -11,33 +11,30 @@ export function SimulationVerdict({
   earliestAt,
   onApplyTime,
 }) {
+  const styles = useStyles(createStyles);
   const { formatDayTime } = useTimeFormat();
   const [isChecksSheetOpen, setIsChecksSheetOpen] = useState(false);
 
   return (
     <VerdictCard verdict={verdict} findings={findings}>
       {earliestAt !== null && (
-        <VerdictAction icon="time-outline" onPress={() => onApplyTime(earliestAt)}>
-          Within the limits from <Text isBold>{formatDayTime(earliestAt)}</Text>
-        </VerdictAction>
+        <Touchable style={styles.earliestTime} onPress={() => onApplyTime(earliestAt)}>
+          <Icon name="time-outline" color="brand" />
+          <Text style={styles.earliestTimeText}>
+            Within the limits from <Text isBold>{formatDayTime(earliestAt)}</Text>
+          </Text>
+          <Icon name="chevron-forward" size={18} />
+        </Touchable>
       )}
-      <VerdictAction icon="list" onPress={() => setIsChecksSheetOpen(true)}>
-        What was checked
-      </VerdictAction>
+      <Touchable style={styles.checksLink} onPress={() => setIsChecksSheetOpen(true)}>
+        <Text variant="label" style={styles.checksLinkText}>
+          What was checked
+        </Text>
+        <Icon name="chevron-forward" size={14} color="text" />
+      </Touchable>
       {isChecksSheetOpen && (
         <ChecksSheet checks={checks} onClose={() => setIsChecksSheetOpen(false)} />
       )}
     </VerdictCard>
-  );
-}
-
-function VerdictAction({ icon, onPress, children }) {
-  const styles = useStyles(createStyles);
-  return (
-    <Touchable style={styles.verdictAction} onPress={onPress}>
-      <Icon name={icon} color="brand" />
-      <Text style={styles.verdictActionText}>{children}</Text>
-      <Icon name="chevron-forward" size={18} />
-    </Touchable>
   );
 }
