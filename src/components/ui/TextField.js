@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
+import { useIsLargeText } from '../../hooks/useIsLargeText.js';
 import { MAX_FONT_SCALE } from '../../styles/theme.js';
 import { createFieldStyles, Field } from './Field.js';
 import { Icon } from './Icon.js';
@@ -91,6 +92,7 @@ export function FormTextField({ control, name, ...fieldProps }) {
 }
 
 export function SearchField({ label, value, onChangeText, ...inputProps }) {
+  const isLargeText = useIsLargeText();
   const clearButton = (
     <IconButton
       variant="plain"
@@ -103,7 +105,7 @@ export function SearchField({ label, value, onChangeText, ...inputProps }) {
     <TextField
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder={isLargeText ? 'Search' : label}
       icon="search"
       action={value !== '' && clearButton}
       autoCapitalize="none"

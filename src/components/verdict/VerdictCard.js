@@ -59,10 +59,10 @@ function FindingDetail({ description, isPrimary }) {
       {isNote ? (
         <Touchable
           aria-expanded={isNoteExpanded}
-          hitSlop={12}
+          hitSlop={8}
           onPress={() => setIsNoteExpanded(!isNoteExpanded)}
         >
-          <Row gap="sm">
+          <Row gap="sm" style={{ minHeight: 28 }}>
             <Icon name={TONE_ICONS.info} color="info" />
             <Text style={{ flex: 1, fontSize: 14 }}>{headline}</Text>
             <Icon name={isNoteExpanded ? 'chevron-up' : 'chevron-down'} size={18} />

@@ -1,4 +1,3 @@
 export { ExpiryBanner } from './ExpiryBanner.js';
-export { PatientWordingNote } from './PatientWordingNote.js';
 export { CollapsibleSourceLinks, formatSource, SourceLinks } from './SourceLinks.js';
 export { VerdictCard } from './VerdictCard.js';

@@ -11,6 +11,7 @@ import {
 } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
+import { useExpiryStatus } from '../../hooks/useExpiryStatus.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { AcknowledgeAllButton } from './components/AcknowledgeAllButton.js';
@@ -56,11 +57,14 @@ export function AlertsView() {
   const { alertId } = useLocalSearchParams();
   const { isReadOnly } = usePatientSource();
   const isHistoryComplete = usePatient((patient) => patient.isHistoryComplete);
+  const isExpired = useExpiryStatus()?.status === 'expired';
   const timeFormat = useTimeFormat();
   const alerts = useAlerts();
   const [filter, setFilter] = useState('open');
   const selectedAlert = alerts.find(({ id }) => id === alertId);
   const selectAlert = (id) => navigation.setParams({ alertId: id });
+  // With dose checks off, "No alerts" would be a false reassurance.
+  const hasEmptyState = isHistoryComplete && !(isExpired && filter === 'open');
 
   const header = (
     <>
@@ -94,7 +98,7 @@ export function AlertsView() {
         renderRow={(alert) => <AlertRow alert={alert} onPress={() => selectAlert(alert.id)} />}
         header={header}
         footer={footer}
-        empty={isHistoryComplete ? <EmptyState {...EMPTY_STATES[filter]} /> : null}
+        empty={hasEmptyState ? <EmptyState {...EMPTY_STATES[filter]} /> : null}
       />
       {selectedAlert && (
         <AlertSheet key={alertId} alert={selectedAlert} onClose={() => selectAlert(undefined)} />

@@ -5,8 +5,8 @@ import { ThemeProvider } from '../../contexts/ThemeContext.js';
 export function CrashScreen({ retry }) {
   return (
     <ThemeProvider>
-      <Screen isScrollable={false}>
-        <Column isFlexible style={{ justifyContent: 'center' }}>
+      <Screen>
+        <Column style={{ flexGrow: 1, justifyContent: 'center' }}>
           <EmptyState
             icon="alert-circle"
             color="danger"

@@ -4,6 +4,7 @@ import { AdaptiveRow, Badge, Button, Card, Column, Text } from '../../../compone
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { DOSE_STATUSES, groupBySlot, isAwaitingAnswer } from '../doseStatus.js';
@@ -15,6 +16,7 @@ function DueSlot({ doses, now }) {
   const { isReadOnly } = usePatientSource();
   const { takeDoses } = useDoseActions();
   const { formatTime } = useTimeFormat();
+  const isLargeText = useIsLargeText();
   const dueDoses = doses.filter((dose) => isAwaitingAnswer(dose, now));
   const isSingleDose = doses.length === 1;
   const timeText = formatTime(doses[0].at);
@@ -40,7 +42,7 @@ function DueSlot({ doses, now }) {
   }
 
   return (
-    <Card tone="brand" gap="sm">
+    <Card tone="brand" gap={isLargeText ? 'xl' : 'sm'}>
       {!isSingleDose && heading}
       {doses.map((dose) => (
         <AdaptiveRow key={dose.id} style={styles.row}>

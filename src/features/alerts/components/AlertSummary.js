@@ -8,13 +8,15 @@ import {
   Text,
   TONE_ICONS,
 } from '../../../components/ui/index.js';
-import { PatientWordingNote, SourceLinks } from '../../../components/verdict/index.js';
+import { SourceLinks } from '../../../components/verdict/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 
 /** An alert's summary and sources. `ref` gives the view that is shared as an image. */
 export function AlertSummary({ summary, ref }) {
   const styles = useStyles(createStyles);
   const { severity, headline, messages, advice, facts, sources } = summary;
+  // In danger, what to do comes before the explanation, which can fill a small screen.
+  const adviceText = advice && <Text isBold>{advice}</Text>;
   return (
     <Column ref={ref} collapsable={false} style={styles.frame}>
       <Card tone={severity} gap="sm">
@@ -24,11 +26,11 @@ export function AlertSummary({ summary, ref }) {
             {headline}
           </Text>
         </Row>
-        <PatientWordingNote />
+        {severity === 'danger' && adviceText}
         {messages.map((message) => (
           <Text key={message}>{message}</Text>
         ))}
-        {advice && <Text isBold>{advice}</Text>}
+        {severity !== 'danger' && adviceText}
       </Card>
       <Column style={styles.facts}>
         {facts.map(({ label, value }) => (
