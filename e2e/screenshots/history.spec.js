@@ -4,7 +4,7 @@ import { expect, test } from '@playwright/test';
 import { buildIntake, buildOccurrenceIntake } from '../../test/factories/records.js';
 import { writeDocuments } from '../../test/support/emulatorDocuments.js';
 import { enterText, getButton, pickDateTime, pressButton, signIn } from '../support/appActions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { createPlannedPatient, getTestAt, TEST_DATE } from '../support/plannedPatient.js';
 
 const startDate = addDays(TEST_DATE, -2);
@@ -111,4 +111,17 @@ test('empty history', async ({ page }) => {
 
   await pressButton(page, 'Record a dose');
   await captureScreen(page, 'intake-add');
+});
+
+test('history after the expiry date', async ({ page }) => {
+  const { account } = await createPlannedPatient([]);
+  const at = getTestAt('14:20') + 800 * DAY_MS;
+  await writeDocuments('intakes', [
+    buildIntake({ userId: account.uid, drugId: 'ibuprofen-200mg-tablet', at }),
+  ]);
+  await page.clock.setSystemTime(at + DAY_MS);
+  await signIn(page, account);
+  await page.goto('/history');
+  await pressButton(page, 'See curve, Yesterday');
+  await captureWhenVisible(page, 'Dosewave has expired', 'history-expired');
 });

@@ -49,7 +49,7 @@ test('Insights in the Mirror view', async ({ page }) => {
 
 test('Supply', async ({ page, context }) => {
   await signInWithPatterns(page);
-  await openScreen(page, '/inventory', /^2\d tablets left/);
+  await openScreen(page, '/inventory', /^2\d\stablets left/);
   await captureScreen(page, 'supply', { height: 1000 });
 
   await pressButton(page, /^Metformin/);

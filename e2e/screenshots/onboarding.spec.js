@@ -51,6 +51,9 @@ test('Role choice, Profile and the first Home', async ({ page }) => {
   await pressButton(page, 'Back');
   await expect(getButton(page, 'Complete profile')).toBeVisible();
   await captureScreen(page, 'home-no-profile');
+  await openTab(page, 'Simulate');
+  await captureScreen(page, 'simulate-no-profile');
+  await openTab(page, 'Home');
 
   await pressButton(page, 'Complete profile');
   await page.getByLabel('Sex').selectOption('female');

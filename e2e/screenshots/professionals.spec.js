@@ -5,17 +5,12 @@ import { createHcp } from '../../test/support/emulatorAccounts.js';
 import { createLinkedAccounts } from '../../test/support/emulatorCareLinks.js';
 import { updateDocument, writeDocuments } from '../../test/support/emulatorDocuments.js';
 import { enterText, getButton, openTab, pressButton, signIn } from '../support/appActions.js';
-import { captureScreen } from '../support/captureScreen.js';
+import { captureScreen, captureWhenVisible } from '../support/captureScreen.js';
 import { chooseMedicine } from '../support/chooseMedicine.js';
 
 const LONG_NAME = 'Patient With An Unusually Long Double-Barrelled Family Name';
 
 const selectOption = (page, name) => page.getByRole('radio', { name, exact: true }).click();
-
-async function captureWhenVisible(page, text, name, options) {
-  await expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
-  await captureScreen(page, name, options);
-}
 
 test('patient list and Mirror view', async ({ page }) => {
   await signIn(page, DEMO_ACCOUNTS.hcp);
@@ -35,6 +30,11 @@ test('patient list and Mirror view', async ({ page }) => {
   }
   await pressButton(page, 'Patient profile');
   await captureScreen(page, 'mirror-profile');
+  await pressButton(page, 'Close');
+  await getButton(page, /^Caution: Ibuprofen with sertraline/)
+    .first()
+    .click();
+  await captureScreen(page, 'mirror-alert');
 });
 
 test('prescribing', async ({ page }) => {

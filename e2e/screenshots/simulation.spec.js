@@ -25,13 +25,13 @@ async function signInAfterIbuprofen(page) {
 async function openSimulation(page, drugId) {
   await page.goto(`/simulate?drugId=${drugId}`);
   await expect(getButton(page, 'Record as taken')).toBeVisible();
+  await expect(page.getByText('Not synced yet')).toBeHidden();
 }
 
 test('Home', async ({ page, context }) => {
   await signIn(page, DEMO_ACCOUNTS.patientA);
   await expect(page.getByText('In your body')).toBeVisible();
-  await captureScreen(page, 'home');
-  await captureScreen(page, 'home-full', { height: 1900 });
+  await captureScreen(page, 'home', { height: 1900 });
 
   await page
     .getByRole('button', { expanded: false })
@@ -83,6 +83,13 @@ test('Simulate', async ({ page }) => {
   await pressButton(page, /^200 mg tablet/);
   await pressButton(page, 'More');
   await captureScreen(page, 'simulate-ok');
+
+  await pressButton(page, 'About this estimate');
+  await captureScreen(page, 'chart-help');
+  await pressButton(page, 'Close');
+  await pressButton(page, 'When, Now');
+  await captureScreen(page, 'simulate-time');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'What was checked');
   await captureScreen(page, 'simulate-checks');

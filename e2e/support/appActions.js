@@ -29,12 +29,16 @@ export async function acceptNotice(page) {
   await pressButton(page, 'I understand and accept');
 }
 
-/** Signs in through Welcome and waits for the account's first screen. */
-export async function signIn(page, { email, password }) {
+export async function submitSignIn(page, { email, password }) {
   await acceptNotice(page);
   await page.getByRole('radio', { name: 'Sign in' }).click();
   await enterText(page, 'Email', email);
   await enterText(page, 'Password', password);
   await pressButton(page, 'Sign in');
+}
+
+/** Signs in through Welcome and waits for the account's first screen. */
+export async function signIn(page, account) {
+  await submitSignIn(page, account);
   await expect(page).not.toHaveURL(/\/(welcome)?$/);
 }
