@@ -2,7 +2,6 @@ import isEqual from 'fast-deep-equal';
 
 import { createTaskQueue } from '../utils/createTaskQueue.js';
 import { getShardName, invalidateCache, readCache, writeCache } from './cacheStorage.js';
-import { getPath } from './versions.js';
 
 /**
  * Opens the phone's copy of the server's state: the latest known version of each document.
@@ -12,22 +11,26 @@ import { getPath } from './versions.js';
  */
 export async function openCache({ userStorage, onChange }) {
   const stored = await readCache(userStorage);
-  const versionsByPath = new Map();
+  // Keyed by collection, then id, because a path would be one more string for every record.
+  const collections = {};
   const changedShardNames = new Set();
   const runTask = createTaskQueue();
   let { checkpoint } = stored;
   let savedCheckpoint = checkpoint;
   let hasSaveFailed = false;
 
-  const getVersion = (key) => versionsByPath.get(getPath(key));
-  const getVersions = () => [...versionsByPath.values()];
+  const getCollection = (name) => (collections[name] ??= new Map());
+  const getVersion = ({ collection, id }) => getCollection(collection).get(id);
+  const setVersion = (version) => getCollection(version.collection).set(version.id, version);
+  const getVersions = () =>
+    Object.values(collections).flatMap((versions) => [...versions.values()]);
   const isOutdated = (version) => version.syncedAt < getVersion(version)?.syncedAt;
 
   for (const version of stored.versions) {
     // An interrupted save can leave a record in two shards, if an edit moved it to another month.
     const duplicate = getVersion(version);
     if (duplicate) changedShardNames.add(getShardName(duplicate)).add(getShardName(version));
-    if (!isOutdated(version)) versionsByPath.set(getPath(version), version);
+    if (!isOutdated(version)) setVersion(version);
   }
 
   async function saveChanges() {
@@ -59,7 +62,7 @@ export async function openCache({ userStorage, onChange }) {
   function removeVersion(key) {
     const cachedVersion = getVersion(key);
     if (cachedVersion) changedShardNames.add(getShardName(cachedVersion));
-    versionsByPath.delete(getPath(key));
+    getCollection(key.collection).delete(key.id);
   }
 
   return {
@@ -77,7 +80,7 @@ export async function openCache({ userStorage, onChange }) {
       for (const version of versions) {
         if (isOutdated(version) || isEqual(version, getVersion(version))) continue;
         removeVersion(version);
-        versionsByPath.set(getPath(version), version);
+        setVersion(version);
         changedShardNames.add(getShardName(version));
         hasChanged = true;
       }
