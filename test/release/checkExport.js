@@ -2,6 +2,7 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, readFileSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { parseEnv } from 'node:util';
 
 const PLATFORMS = ['ios', 'android'];
@@ -13,7 +14,9 @@ function exportBundles() {
   // Hermes ships no compiler for Linux on Arm.
   const bytecodeArguments =
     process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
-  execFileSync('expo', ['export', '--source-maps', ...platformArguments, ...bytecodeArguments], {
+  // By default, Metro uses one worker on two cores.
+  const options = ['--source-maps', `--max-workers=${availableParallelism()}`];
+  execFileSync('expo', ['export', ...options, ...platformArguments, ...bytecodeArguments], {
     stdio: ['ignore', 'ignore', 'inherit'],
     env: {
       ...process.env,
