@@ -1,4 +1,5 @@
 import { formatPercent } from '@dosewave/domain';
+import { useMemo } from 'react';
 import { LevelsCard } from '../../../components/chart/index.js';
 import { MedicalNotice, SectionTitle, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
@@ -14,6 +15,12 @@ export function PlanResult({ plan, simulation }) {
   const unsteadyTitle =
     plan.timesOfDay.length === 0 ? 'After one dose' : 'On the last simulated day';
 
+  // The chart redraws whenever its curves change identity.
+  const forecastCurves = useMemo(
+    () => curves.map((curve) => ({ ...curve, isForecast: true })),
+    [curves],
+  );
+
   return (
     <>
       <SectionTitle>If taken as planned</SectionTitle>
@@ -22,7 +29,7 @@ export function PlanResult({ plan, simulation }) {
       {curves.length > 0 && (
         <LevelsCard
           title={isSteadyState ? 'Once levels are steady' : unsteadyTitle}
-          curves={curves.map((curve) => ({ ...curve, isForecast: true }))}
+          curves={forecastCurves}
           startAt={startAt}
           endAt={endAt}
           describeLevel={describeTimeInBand}
