@@ -1,7 +1,7 @@
 import { memo, useId } from 'react';
 import { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 import { useTheme } from '../../contexts/ThemeContext.js';
-import { getCurvePaths } from './curvePaths.js';
+import { getAreaPath, getCurvePaths, getWholePath } from './curvePaths.js';
 
 /** One curve. `emphasis` is 'selected', 'faded' or 'normal'. */
 export const CurveLine = memo(function CurveLine({ curve, layout, color, emphasis }) {
@@ -18,13 +18,15 @@ export const CurveLine = memo(function CurveLine({ curve, layout, color, emphasi
       strokeLinejoin="round"
       opacity={isFaded ? 0.4 : 1}
     >
-      {emphasis === 'selected' && <Path d={paths.area} fill={color} stroke="none" opacity={0.12} />}
+      {emphasis === 'selected' && (
+        <Path d={getAreaPath(curve, layout)} fill={color} stroke="none" opacity={0.12} />
+      )}
       {paths.baseline && <Path d={paths.baseline} strokeWidth={1.25} opacity={0.6} />}
       {paths.taken && <Path d={paths.taken} />}
       {paths.planned && <Path d={paths.planned} strokeDasharray="3 6" />}
       {isToxic && (
         <ToxicSegment
-          path={paths.whole}
+          path={getWholePath(curve, layout)}
           width={layout.plot.right}
           toxicY={layout.getY(curve.mtcMgL / curve.mecMgL)}
         />
