@@ -1,4 +1,5 @@
 import { DAY_MS, getCurrentPlans } from '@dosewave/domain';
+import isEqual from 'fast-deep-equal';
 import { memoizeOne } from 'memoize-one';
 import { useMemo } from 'react';
 import { useServices } from '../contexts/ClientContext.js';
@@ -15,6 +16,9 @@ function getColorIds(drug) {
   return ingredientIds.length > 0 ? ingredientIds : [drug.id];
 }
 
+// The result keeps its identity while the active ids do, so a new intake re-renders no colour.
+const getColorIndexes = memoizeOne(assignColorIndexes, isEqual);
+
 // Every row of a list asks for colours, so the scan of the history is shared.
 const getActiveColorIndexes = memoizeOne((catalog, plans, intakes, clock) => {
   const now = clock.getNow();
@@ -23,7 +27,7 @@ const getActiveColorIndexes = memoizeOne((catalog, plans, intakes, clock) => {
     ...intakes.filter((intake) => intake.at >= now - ACTIVE_PERIOD_MS),
   ];
   const drugIds = new Set(activeRecords.map((record) => record.drugId));
-  return assignColorIndexes([...drugIds].map(catalog.getDrug).filter(Boolean).flatMap(getColorIds));
+  return getColorIndexes([...drugIds].map(catalog.getDrug).filter(Boolean).flatMap(getColorIds));
 });
 
 /** Returns the colour of each ingredient and drug. A patient's active ones never share one. */

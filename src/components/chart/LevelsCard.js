@@ -1,5 +1,5 @@
 import { describeCurve } from '@dosewave/domain';
-import { Fragment, useState } from 'react';
+import { Fragment, memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { useDrugColors } from '../../hooks/useDrugColors.js';
@@ -12,6 +12,7 @@ import { formatConcentration } from './concentrationUnit.js';
 export function LevelsCard({ title, action, curves, now, describeLevel, ...chartProps }) {
   const styles = useStyles(createStyles);
   const { formatTime } = useTimeFormat();
+  const { getIngredientColor } = useDrugColors();
   const [selectedId, setSelectedId] = useState(null);
   const getSentence = describeLevel ?? ((curve) => describeCurve({ curve, now, formatTime }));
   const sentences = curves.map(getSentence);
@@ -33,11 +34,16 @@ export function LevelsCard({ title, action, curves, now, describeLevel, ...chart
             <Fragment key={curve.ingredientId}>
               {index > 0 && <Divider style={styles.divider} />}
               <LegendRow
-                curve={curve}
+                ingredientId={curve.ingredientId}
+                name={curve.name}
+                color={getIngredientColor(curve.ingredientId)}
                 sentence={sentences[index]}
+                hasAssumedDoses={curve.doses.some((dose) => dose.status === 'assumed')}
                 isSelected={isSelected}
-                onPress={() => setSelectedId(isSelected ? null : curve.ingredientId)}
-              />
+                onSelect={setSelectedId}
+              >
+                {isSelected && <LevelThresholds curve={curve} />}
+              </LegendRow>
             </Fragment>
           );
         })}
@@ -46,25 +52,32 @@ export function LevelsCard({ title, action, curves, now, describeLevel, ...chart
   );
 }
 
-function LegendRow({ curve, sentence, isSelected, onPress }) {
+/** It takes no curve, because each minute and each intake replaces every curve object. */
+const LegendRow = memo(function LegendRow({
+  ingredientId,
+  name,
+  color,
+  sentence,
+  hasAssumedDoses,
+  isSelected,
+  onSelect,
+  children,
+}) {
   const styles = useStyles(createStyles);
-  const color = useDrugColors().getIngredientColor(curve.ingredientId);
   return (
     <ListRow
       leading={<View style={[styles.dot, { backgroundColor: color }]} />}
-      title={curve.name}
+      title={name}
       subtitle={sentence}
       indicator={<Icon name={isSelected ? 'chevron-up' : 'chevron-down'} size={18} />}
       aria-expanded={isSelected}
-      onPress={onPress}
+      onPress={() => onSelect(isSelected ? null : ingredientId)}
     >
-      {curve.doses.some((dose) => dose.status === 'assumed') && (
-        <Text variant="caption">Earlier doses are assumed taken</Text>
-      )}
-      {isSelected && <LevelThresholds curve={curve} />}
+      {hasAssumedDoses && <Text variant="caption">Earlier doses are assumed taken</Text>}
+      {children}
     </ListRow>
   );
-}
+});
 
 /** Names the levels at which a curve's band starts and ends. */
 export function LevelThresholds({ curve: { effectType, mecMgL, mtcMgL } }) {

@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useIsLargeText } from '../../hooks/useIsLargeText.js';
@@ -15,7 +16,7 @@ export const TONE_ICONS = {
 const MAX_ICON_SCALE = 1.5;
 
 /** A decorative icon that grows with the text beside it, unless `isFixedSize`. */
-export function Icon({ name, size = 20, color = 'textMuted', isFixedSize }) {
+export const Icon = memo(function Icon({ name, size = 20, color = 'textMuted', isFixedSize }) {
   const theme = useTheme();
   return (
     <Ionicons
@@ -27,7 +28,7 @@ export function Icon({ name, size = 20, color = 'textMuted', isFixedSize }) {
       aria-hidden
     />
   );
-}
+});
 
 /** An icon on a rounded square tinted with its colour. Large text needs its width, and hides it. */
 export function IconTile({ name, color = 'brand', size = 40 }) {

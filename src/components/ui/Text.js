@@ -1,4 +1,4 @@
-import { Children } from 'react';
+import { Children, memo } from 'react';
 import { Text as NativeText } from 'react-native';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, resolveColor } from '../../styles/theme.js';
@@ -14,7 +14,15 @@ function keepUnitsAttached(children) {
 }
 
 /** `variant` is a key of the theme's typography; `color` is a token name or a colour value. */
-export function Text({ variant = 'body', color, align, isBold, style, children, ...textProps }) {
+export const Text = memo(function Text({
+  variant = 'body',
+  color,
+  align,
+  isBold,
+  style,
+  children,
+  ...textProps
+}) {
   const theme = useTheme();
   const defaultColor = MUTED_VARIANTS.includes(variant) ? 'textMuted' : 'text';
   return (
@@ -36,4 +44,4 @@ export function Text({ variant = 'body', color, align, isBold, style, children, 
       {keepUnitsAttached(children)}
     </NativeText>
   );
-}
+});

@@ -1,9 +1,9 @@
 import { useRouter } from 'expo-router';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { ListGroup, ListRow } from '../../../components/ui/index.js';
 import { SymptomSheet } from '../../symptoms/index.js';
 
-export function Shortcuts() {
+export const Shortcuts = memo(function Shortcuts() {
   const router = useRouter();
   const [isLoggingSymptom, setIsLoggingSymptom] = useState(false);
   return (
@@ -20,4 +20,4 @@ export function Shortcuts() {
       {isLoggingSymptom && <SymptomSheet onClose={() => setIsLoggingSymptom(false)} />}
     </>
   );
-}
+});
