@@ -5,6 +5,7 @@ import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { enterText, pickDrug, pressButton } from '../../../../test/support/screenActions.js';
 import { setOnline } from '../../../../test/support/setOnline.js';
+import * as drugText from '../../drugs/drugText.js';
 
 function renderSimulation({ drugId = 'drug-a-400mg-tablet', ...records } = {}) {
   return renderPatientApp({ url: `/simulate?drugId=${drugId}`, records });
@@ -31,6 +32,16 @@ describe('dose entry', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(message);
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue(text);
     expect(screen.queryByText('No problem found')).toBeNull();
+  });
+
+  it('does not re-render the drug field when the dose changes', async () => {
+    const formatProduct = jest.spyOn(drugText, 'formatProduct');
+    await renderSimulation();
+    expect(formatProduct).toHaveBeenCalled();
+
+    formatProduct.mockClear();
+    await enterText('Dose', '800');
+    expect(formatProduct).not.toHaveBeenCalled();
   });
 
   it('resets the amount when the drug changes', async () => {

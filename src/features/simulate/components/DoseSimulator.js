@@ -26,6 +26,21 @@ import { DoseTimeSheet } from './DoseTimeSheet.js';
 import { SimulationVerdict } from './SimulationVerdict.js';
 
 export function DoseSimulator({ drug, onChangeDrug }) {
+  return (
+    <Screen title="Simulate" actions={drug.covered && <ChartHelpButton />}>
+      <ExpiryBanner />
+      <DoseSimulation
+        drug={drug}
+        drugField={<DrugField drug={drug} onChange={onChangeDrug} />}
+        onRecorded={() => onChangeDrug(null)}
+      />
+      <MedicalNotice />
+    </Screen>
+  );
+}
+
+/** Holds the dose, so that a change of it re-renders neither the screen's frame nor `drugField`. */
+function DoseSimulation({ drug, drugField, onRecorded }) {
   const styles = useStyles(createStyles);
   const { formatDayTime } = useTimeFormat();
   const [doseInput, setDoseInput] = useState(() => createDoseInput({ drug }));
@@ -47,10 +62,9 @@ export function DoseSimulator({ drug, onChangeDrug }) {
   );
 
   return (
-    <Screen title="Simulate" actions={drug.covered && <ChartHelpButton />}>
-      <ExpiryBanner />
+    <>
       <Card gap="sm" style={styles.doseCard}>
-        <DrugField drug={drug} onChange={onChangeDrug} />
+        {drugField}
         <DoseField
           drug={drug}
           value={doseInput}
@@ -65,10 +79,9 @@ export function DoseSimulator({ drug, onChangeDrug }) {
           <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={setSelectedAt} />
           {result.verdict !== null && <UnsyncedDosesNotice />}
           <CurveCard dose={dose} result={result} />
-          <DoseActions dose={dose} timeError={timeError} onRecorded={() => onChangeDrug(null)} />
+          <DoseActions dose={dose} timeError={timeError} onRecorded={onRecorded} />
         </>
       )}
-      <MedicalNotice />
       {isTimeSheetOpen && (
         <DoseTimeSheet
           selectedAt={selectedAt}
@@ -76,7 +89,7 @@ export function DoseSimulator({ drug, onChangeDrug }) {
           onClose={() => setIsTimeSheetOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
 
