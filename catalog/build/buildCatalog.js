@@ -1,9 +1,10 @@
-import { buildLabelSource, groupBy } from '@dosewave/domain';
+import { groupBy } from '@dosewave/domain';
 import { buildDrugs } from './buildDrugs.js';
 import { buildIngredient, buildSideEffects } from './buildIngredient.js';
 import { buildInteractions } from './buildInteractions.js';
 import { buildModels } from './buildModels.js';
 import { findReferenceErrors } from './findReferenceErrors.js';
+import { buildSource, getLabelId } from './labels.js';
 import { listContentFiles, readCatalogFiles } from './readCatalogFiles.js';
 
 function buildIngredientRecords(file) {
@@ -34,9 +35,7 @@ function buildRecords(file, files) {
 function buildSources(files) {
   const labels = listContentFiles(files).flatMap((file) => Object.values(file.labels));
   return [
-    ...[...groupBy(labels, ({ setId }) => setId).values()].map(([label]) =>
-      buildLabelSource(label),
-    ),
+    ...[...groupBy(labels, getLabelId).values()].map(([label]) => buildSource(label)),
     ...files.publications.map((publication) => ({ ...publication, kind: 'publication' })),
   ];
 }

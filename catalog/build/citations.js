@@ -1,10 +1,15 @@
-/** Splits a citation into the label's set id or the table's id, and the section or row. */
+import { getLabelId } from './labels.js';
+
+/** Splits a citation into the id of its label or table, and the section or row. */
 export function parseCitation(citation, labels) {
   const [key, ...locationParts] = citation.split('#');
-  return { sourceId: labels[key]?.setId ?? key, location: locationParts.join('#') };
+  return {
+    sourceId: labels[key] ? getLabelId(labels[key]) : key,
+    location: locationParts.join('#'),
+  };
 }
 
-/** Replaces a citation's file-local label key with the label's set id. */
+/** Replaces a citation's file-local label key with the label's id. */
 export function getSourceRef(citation, labels) {
   const { sourceId, location } = parseCitation(citation, labels);
   return `${sourceId}#${location}`;

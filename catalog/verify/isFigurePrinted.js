@@ -4,7 +4,7 @@ const NUMBER_WORDS =
   );
 
 const MICROGRAM = 'mcg|[uμ] ?g|micrograms?';
-const HOUR = 'hours?|hrs?|h';
+const HOUR = 'hours?|hrs?|h|時間|小時|godz[a-zę]*';
 const MILLILITRE = 'ml|milliliters?';
 const LITRE = 'l|liters?|litres?';
 
@@ -55,7 +55,8 @@ function normalizeText(text) {
     .toLowerCase()
     .replace(/\s+/g, ' ')
     .replace(/once (?:a|per) /g, '1 ')
-    .replace(/(\d),(\d{3})(?!\d)/g, '$1$2')
+    .replace(/(?<![\d,])([1-9]\d{0,2}),(\d{3})(?!\d)/g, '$1$2')
+    .replace(/(?<![\d,.])(\d+),(\d+)(?![\d,.]\d)/g, '$1.$2')
     .replace(new RegExp(`\\b(${NUMBER_WORDS.join('|')})\\b`, 'g'), (word) =>
       String(NUMBER_WORDS.indexOf(word)),
     );

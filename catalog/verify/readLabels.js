@@ -67,7 +67,7 @@ function readSplLabel(filePath) {
     text: getXmlText(section),
   });
   return {
-    setId: nodes.find((node) => node.setId)?.[':@'].root,
+    id: nodes.find((node) => node.setId)?.[':@'].root,
     readSections: () => nodes.filter((node) => node.section).map(readSection),
   };
 }
@@ -78,7 +78,7 @@ function readOpenFdaLabel(record) {
     text: field.endsWith('_table') ? getXmlText(xmlParser.parse(parts.join(''))) : parts.join(' '),
   });
   const fields = Object.entries(record).filter(([, value]) => Array.isArray(value));
-  return { setId: record.set_id, readSections: () => fields.map(readSection) };
+  return { id: record.set_id, readSections: () => fields.map(readSection) };
 }
 
 /** A Markdown label is a directory with `label.json` and one `{LOINC code}-{title}.md` a section. */
@@ -87,10 +87,19 @@ function readMarkdownLabel(manifest, directory) {
     name: SECTION_NAMES[fileName.slice(0, 7)],
     text: readFileSync(path.join(directory, fileName), 'utf8'),
   });
-  return { setId: manifest.setid, readSections: () => readdirSync(directory).map(readSection) };
+  return { id: manifest.setid, readSections: () => readdirSync(directory).map(readSection) };
+}
+
+/** Another regulator's label is a `{label id}.txt` file with its pharmacokinetics section. */
+function readForeignLabel(filePath) {
+  return {
+    id: path.basename(filePath, '.txt'),
+    readSections: () => [{ name: 'pharmacokinetics', text: readFileSync(filePath, 'utf8') }],
+  };
 }
 
 function readLabel(filePath) {
+  if (filePath.endsWith('.txt')) return readForeignLabel(filePath);
   if (filePath.endsWith('.xml')) return readSplLabel(filePath);
   const record = JSON.parse(readFileSync(filePath, 'utf8'));
   return record.setid
@@ -98,20 +107,20 @@ function readLabel(filePath) {
     : readOpenFdaLabel(record);
 }
 
-/** Returns a Map from each of `setIds` found under `directories` to its `[{ name, text }]`. */
-export function readLabels(directories, setIds) {
+/** Returns a Map from each of `labelIds` found under `directories` to its `[{ name, text }]`. */
+export function readLabels(directories, labelIds) {
   const filePaths = directories.flatMap((directory) =>
     readdirSync(directory, { recursive: true })
-      .filter((relativePath) => /\.(json|xml)$/.test(relativePath))
+      .filter((relativePath) => /\.(json|xml|txt)$/.test(relativePath))
       .map((relativePath) => path.join(directory, relativePath)),
   );
-  const sectionsBySetId = new Map();
+  const sectionsById = new Map();
   for (const filePath of filePaths) {
     const label = readLabel(filePath);
-    const setId = label.setId?.toLowerCase();
-    if (setIds.has(setId) && !sectionsBySetId.has(setId)) {
-      sectionsBySetId.set(setId, label.readSections());
+    const labelId = label.id?.toLowerCase();
+    if (labelIds.has(labelId) && !sectionsById.has(labelId)) {
+      sectionsById.set(labelId, label.readSections());
     }
   }
-  return sectionsBySetId;
+  return sectionsById;
 }

@@ -17,14 +17,23 @@ const sentenceSchema = z.string().min(10).max(320);
 const releaseSchema = z.enum(['immediate', 'delayed', 'extended']);
 const effectTypeSchema = z.enum(['immediate', 'cumulative']);
 
-/**
- * The labels that a file cites, by a local key. `main` is the one that Drug detail links to.
- * `version` is 0 for a copy that records none; `date` is then the date of that copy.
- */
-const labelsSchema = z.record(
-  z.string(),
-  z.strictObject({ setId: z.guid(), title: z.string(), version: z.int(), date: z.iso.date() }),
-);
+/** `version` is 0 for a copy that records none; `date` is then the date of that copy. */
+const fdaLabelSchema = z.strictObject({
+  setId: z.guid(),
+  title: z.string(),
+  version: z.int(),
+  date: z.iso.date(),
+});
+
+/** Another regulator's label, cited for kinetics only. `documentId` is that regulator's own. */
+const foreignLabelSchema = z.strictObject({
+  country: z.string().regex(/^[A-Z]{2}$/),
+  documentId: z.string().regex(/^[\w-]+$/),
+  title: z.string(),
+});
+
+/** The labels that a file cites, by a local key. `main` is the one that Drug detail links to. */
+const labelsSchema = z.record(z.string(), z.union([fdaLabelSchema, foreignLabelSchema]));
 
 /** Applies from `min…` (inclusive) to `below…` (exclusive). */
 const paediatricLimitSchema = z.strictObject({
@@ -78,6 +87,8 @@ const studySchema = z.strictObject({
   doseMg: positiveNumber,
   intervalH: positiveNumber.optional(),
   weightKg: positiveNumber.optional(),
+  // The subjects are Japanese, Chinese or Korean. Their labels seldom print a body weight.
+  isEastAsian: z.literal(true).optional(),
   peak: concentrationSchema.optional(),
   // The area under the curve: to infinity for one dose, over one interval at steady state.
   exposure: exposureSchema.optional(),
