@@ -35,7 +35,9 @@ function describeCurrentEffect({ takenWindows, doses }, now, formatEstimate) {
   }
   if (doses.length === 0) return 'Leaving the body';
   const isOnlyPlanned = doses.every(({ status }) => status === 'planned');
-  return isOnlyPlanned ? 'Planned, not taken yet' : 'Does not reach the effective level';
+  return isOnlyPlanned
+    ? 'Planned, not taken yet'
+    : 'Does not reach the effective level. That is no reason to take more';
 }
 
 /**

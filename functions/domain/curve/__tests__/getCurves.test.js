@@ -96,7 +96,7 @@ describe('describeCurve', () => {
     [0, 400, 'Starts working at about 12:10'],
     [2, 400, 'Working until about 17:45'],
     [10, 400, 'Wore off at about 09:45'],
-    [2, 100, 'Does not reach the effective level'],
+    [2, 100, 'Does not reach the effective level. That is no reason to take more'],
     [2, 2400, 'Above the level that can cause harm'],
     [24, 400, 'Leaving the body'],
   ])('describes %s h after %s mg as "%s"', (elapsedH, doseMg, expectedText) => {
