@@ -35,6 +35,31 @@ describe('rate constants', () => {
 
     expect(ka < ke).toBe(isSlower);
   });
+
+  it.each([
+    ['immediate', false],
+    ['cumulative', true],
+  ])(
+    'with an extended release’s own half-life and %s effect, ka < ke is %s',
+    (effectType, isSlower) => {
+      const release = 'extended';
+      const models = [
+        buildModelEntry({
+          release,
+          halfLife: buildFigure(4, 'h'),
+          timeToPeak: buildFigure(8, 'h'),
+        }),
+      ];
+
+      const { ka, ke } = deriveModel({
+        effectType,
+        kinetics: { models },
+        regimens: [buildRegimen({ release })],
+      });
+
+      expect(ka < ke).toBe(isSlower);
+    },
+  );
 });
 
 describe('volume', () => {

@@ -11,14 +11,23 @@ const MIN_RATE_RATIO = 1.05;
 const PEAK_VOLUME_FACTORS = { exposure: 0.72, stated: 0.83 };
 
 /**
- * Only an extended release may absorb more slowly than it is eliminated. For any other, a peak
- * later than 1/ke is due to a lag, which the model cannot express: its curve peaks early.
+ * With `ka < ke`, absorption sets the final decline. An immediate effect ends with that decline,
+ * so it must not be slower than a half-life that the label states for this release.
  */
-function fitRates(file, { release, halfLife = file.halfLife, timeToPeak }) {
+function allowsSlowAbsorption({ effectType }, { release, halfLife }) {
+  return release === 'extended' && !(halfLife && effectType === 'immediate');
+}
+
+/**
+ * Without slow absorption, a peak later than 1/ke is due to a lag or a constant input, which the
+ * model cannot express: its curve peaks early.
+ */
+function fitRates(file, model) {
+  const { release, halfLife = file.halfLife, timeToPeak } = model;
   if (!halfLife) throw new TypeError(`The ${release} model requires halfLife`);
   const ke = Math.LN2 / getDurationH(halfLife, 'centre');
   const ka = solveAbsorptionRate({ ke, timeToPeakH: getDurationH(timeToPeak, 'centre') });
-  return { ke, ka: release === 'extended' ? ka : Math.max(ka, MIN_RATE_RATIO * ke) };
+  return { ke, ka: allowsSlowAbsorption(file, model) ? ka : Math.max(ka, MIN_RATE_RATIO * ke) };
 }
 
 function hasStudy({ volumes }) {
