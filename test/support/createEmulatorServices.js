@@ -9,9 +9,11 @@ import { createFirebaseServices } from '../../src/services/firebase/createFireba
 import { TIME_ZONE } from '../factories/records.js';
 import { createFakePhoneServices } from './createTestServices.js';
 import { routeThroughNetwork } from './fakes/fakeNetwork.js';
+import { fetchWithoutKeepAlive } from './fetchWithoutKeepAlive.js';
 
 // Firestore's WebChannel transport, which phones use, sends transactions with XMLHttpRequest.
 globalThis.XMLHttpRequest = XMLHttpRequest;
+globalThis.fetch = fetchWithoutKeepAlive;
 
 /**
  * Returns the services of one signed-out phone: the real Firebase adapters on the emulators, and
