@@ -3,6 +3,9 @@ import * as Firestore from 'firebase/firestore';
 /** Without this option, the SDK never reports that the server has confirmed an empty result. */
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
 
+const CONFLICT_CODES = ['aborted', 'already-exists', 'failed-precondition'];
+const MAX_TRANSACTION_ATTEMPTS = 5;
+
 function convertSnapshot(snapshot) {
   if (!snapshot.exists()) return null;
   const document = { ...snapshot.data(), id: snapshot.id };
@@ -27,6 +30,21 @@ function watchServerSnapshots(target, convert, { onChange, onError }) {
     },
     error: onError,
   });
+}
+
+/**
+ * Replaces the SDK's own retry, which fails an internal assertion (ID 3c6b) on an `auth/` error
+ * from a token refresh. That transaction never settles, and Firestore is unusable until a restart.
+ */
+async function runWithConflictRetry(firestore, update) {
+  for (let attemptCount = 1; ; attemptCount += 1) {
+    try {
+      return await Firestore.runTransaction(firestore, update, { maxAttempts: 1 });
+    } catch (error) {
+      const isConflict = CONFLICT_CODES.includes(error.code);
+      if (!isConflict || attemptCount === MAX_TRANSACTION_ATTEMPTS) throw error;
+    }
+  }
 }
 
 /**
@@ -68,7 +86,7 @@ export function createDatabaseAdapter(firestore) {
 
     /** Each write sets `syncedAt`. Offline it rejects, unlike `setDoc`, which the SDK buffers. */
     runTransaction: (update) =>
-      Firestore.runTransaction(firestore, (transaction) =>
+      runWithConflictRetry(firestore, (transaction) =>
         update({
           get: (key) => transaction.get(createReference(key)).then(convertSnapshot),
           set: (key, data) => transaction.set(createReference(key), addSyncedAt(data)),
