@@ -35,6 +35,9 @@ describe('isFigurePrinted', () => {
     [3200, 'mg', 'at most 3,200 mg a day'],
     [[4, 6], 'h', 'every four to six hours'],
     [25.6, 'mcg/mL', 'a peak of 25.6 ± 4.1 µg/mL'],
+    [3.45, 'mg/L', 'Cmax wynosi 3,45 mg/l'],
+    [0.125, 'mcg/mL', 'Cmax 0,125 µg/ml'],
+    [6.5, 'h', '半減期は6.5時間であった'],
     [95, 'h*ng/mL', 'AUC (ng•hr/mL) | 80 | 95 |'],
   ])('finds %j %s in "%s"', (amount, unit, text) => {
     expect(isFigurePrinted(buildFigure(amount, unit), text)).toBe(true);
@@ -86,6 +89,16 @@ describe('verifyCitations', () => {
     });
   });
 
+  it('reads another regulator’s label from the text file with its id', () => {
+    writeFiles({ 'pl-rpl-1.txt': 'Okres półtrwania wynosi 2,5 godziny.' });
+    const labels = { pl: { country: 'PL', documentId: 'RPL-1', title: 'Examplin' } };
+    const halfLife = buildFigure(2.5, 'h', { source: 'pl#pharmacokinetics' });
+
+    const result = verifyCitations({ files: [{ labels, halfLife }], directories: [directory] });
+
+    expect(result).toMatchObject({ errors: [], uncheckedCitations: [] });
+  });
+
   it('lists a source that the directory lacks, without an error', () => {
     expect(verifyHalfLife(buildFigure(2, 'h'))).toMatchObject({
       errors: [],
@@ -124,6 +137,20 @@ describe('measurements', () => {
     });
 
     expect(measureAccuracy({ catalog, directories: [directory] }).meanFoldError).toBeCloseTo(2, 2);
+  });
+
+  it('reports how far one observed study is from the others', () => {
+    writeFiles({
+      'observed/observed_concentrations.csv': [
+        'ingredient,study,dose_mg,weight_kg,concentration_mg_l,profile_id',
+        'drug-a,First,400,70,2,1',
+        'drug-a,Second,200,70,3,2',
+      ].join('\n'),
+    });
+
+    const { meanStudyDisagreement } = measureAccuracy({ catalog, directories: [directory] });
+
+    expect(meanStudyDisagreement).toBeCloseTo(3);
   });
 
   it('counts an active critical pair with no rule as missed', () => {

@@ -12,10 +12,9 @@ function listSourceRefs(file, fit) {
   return [...new Set(citations.map(({ citation }) => getSourceRef(citation, file.labels)))];
 }
 
-/** A toxic level is measured after distribution, so the uncorrected volume applies near it. */
 function selectFits(file) {
   const fits = fitCurves(file);
-  return hasNarrowMargin(file, fits) ? fitCurves(file, { exposure: 1, stated: 1 }) : fits;
+  return hasNarrowMargin(file, fits) ? fitCurves(file, { isNearToxicLevel: true }) : fits;
 }
 
 /** Derives one DrugModel for each release in an ingredient file's `kinetics`. */

@@ -1,23 +1,16 @@
 import { getConcentrationMgL, getFraction, getMedian, getVolumeLPerKg } from './figures.js';
-import { getAccumulationFactor, getPeakLevelMg, REFERENCE_WEIGHT_KG } from './oneCompartment.js';
+import { getPeakLevelMg, REFERENCE_WEIGHT_KG } from './oneCompartment.js';
 
-/** From this ratio of steady-state to single-dose level, a drug counts as accumulating. */
-const ACCUMULATION_THRESHOLD = 1.5;
+/** The median ratio of the volume from East Asian subjects to that from others, in labels with both. */
+const EAST_ASIAN_VOLUME_RATIO = 0.93;
+
+function getWeightKg({ weightKg, isEastAsian }) {
+  return weightKg ?? REFERENCE_WEIGHT_KG * (isEastAsian ? EAST_ASIAN_VOLUME_RATIO : 1);
+}
 
 function getMedianVolumeLPerKg(studies, getVolumeL) {
   if (studies.length === 0) return null;
-  return getMedian(
-    studies.map((study) => getVolumeL(study) / (study.weightKg ?? REFERENCE_WEIGHT_KG)),
-  );
-}
-
-/** Steady-state peaks take precedence for a drug that accumulates. */
-function selectPeakStudies(studies, { ke }) {
-  const peakStudies = studies.filter((study) => study.peak);
-  const accumulatedStudies = peakStudies.filter(
-    (study) => getAccumulationFactor(ke, study) >= ACCUMULATION_THRESHOLD,
-  );
-  return accumulatedStudies.length > 0 ? accumulatedStudies : peakStudies;
+  return getMedian(studies.map((study) => getVolumeL(study) / getWeightKg(study)));
 }
 
 export function getBioavailability(kinetics) {
@@ -39,16 +32,21 @@ function getStatedVolumeLPerKg(kinetics) {
 }
 
 /**
- * Estimates the apparent volume (V/F, in L/kg) of one release in three independent ways. An
- * estimate is `null` where the file lacks its figures.
+ * Estimates the apparent volume (V/F, in L/kg) of one release in several ways. An estimate is
+ * `null` where the file lacks its figures.
  */
 export function estimateVolumes({ kinetics, studies = [], rates }) {
   const getMgL = (figure) => getConcentrationMgL(figure, 'centre', kinetics.molecularWeight);
-  return {
-    peak: getMedianVolumeLPerKg(
-      selectPeakStudies(studies, rates),
+  const getPeakVolumeLPerKg = (selectedStudies) =>
+    getMedianVolumeLPerKg(
+      selectedStudies.filter((study) => study.peak),
       (study) => getPeakLevelMg(rates, study) / getMgL(study.peak),
-    ),
+    );
+
+  return {
+    peak: getPeakVolumeLPerKg(studies),
+    singleDosePeak: getPeakVolumeLPerKg(studies.filter((study) => !study.intervalH)),
+    steadyStatePeak: getPeakVolumeLPerKg(studies.filter((study) => study.intervalH)),
     exposure: getMedianVolumeLPerKg(
       studies.filter((study) => study.exposure),
       (study) => study.doseMg / (rates.ke * getMgL(study.exposure)),

@@ -1,5 +1,14 @@
+import { estimateVolumes } from '../build/estimateVolumes.js';
 import { getFoldDifference, getGeometricMean, getMedian } from '../build/figures.js';
 import { fitCurves } from '../build/fitCurves.js';
+
+function summarizeFoldErrors(foldErrors) {
+  return {
+    ingredientCount: foldErrors.length,
+    withinTwofoldCount: foldErrors.filter((foldError) => foldError <= 2).length,
+    meanFoldError: getGeometricMean(foldErrors),
+  };
+}
 
 /**
  * Measures how well the volume `estimateName` ('exposure' or 'stated') predicts printed peaks.
@@ -15,10 +24,31 @@ export function crossValidateVolumes(ingredientFiles, estimateName) {
   const foldErrors = ratios.map((ratio, index) =>
     getFoldDifference(ratio, getMedian(ratios.toSpliced(index, 1))),
   );
-  return {
-    factor: getMedian(ratios),
-    ingredientCount: ratios.length,
-    withinTwofoldCount: foldErrors.filter((foldError) => foldError <= 2).length,
-    meanFoldError: getGeometricMean(foldErrors),
-  };
+  return { factor: getMedian(ratios), ...summarizeFoldErrors(foldErrors) };
+}
+
+/** Returns the fold error of each printed peak of `model`, predicted without its own study. */
+function listHiddenPeakErrors(file, model) {
+  const studies = model.studies?.filter((study) => study.peak) ?? [];
+  if (studies.length < 2) return [];
+  return studies.map((study, index) => {
+    const models = [{ ...model, studies: studies.toSpliced(index, 1) }];
+    const kinetics = { ...file.kinetics, models };
+    const [fit] = fitCurves({ ...file, kinetics });
+    const { peak } = estimateVolumes({ kinetics, studies: [study], rates: fit });
+    return getFoldDifference(peak, fit.apparentVolumeLPerKg);
+  });
+}
+
+/** Measures how well an ingredient's other studies predict each one. Extended releases are excluded. */
+export function crossValidatePeaks(ingredientFiles) {
+  const foldErrors = ingredientFiles
+    .map((file) =>
+      (file.kinetics?.models ?? [])
+        .filter(({ release }) => release !== 'extended')
+        .flatMap((model) => listHiddenPeakErrors(file, model)),
+    )
+    .filter((studyErrors) => studyErrors.length > 0)
+    .map(getGeometricMean);
+  return summarizeFoldErrors(foldErrors);
 }

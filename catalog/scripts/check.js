@@ -1,7 +1,7 @@
 import { createCatalog } from '@dosewave/domain';
 import { buildCatalog } from '../build/buildCatalog.js';
 import { readCatalogFiles } from '../build/readCatalogFiles.js';
-import { crossValidateVolumes } from '../check/crossValidateVolumes.js';
+import { crossValidatePeaks, crossValidateVolumes } from '../check/crossValidateVolumes.js';
 import { findImplausibleWindows, findIneffectiveRegimens } from '../check/curveProperties.js';
 import { findModelWarnings } from '../check/findModelWarnings.js';
 import {
@@ -18,10 +18,9 @@ const PROPERTY_CHECKS = [
   findImplausibleWindows,
 ];
 
-function printCrossValidation(ingredientFiles, estimateName) {
-  const result = crossValidateVolumes(ingredientFiles, estimateName);
+function printCrossValidation(predictor, result) {
   console.log(
-    `Peaks predicted from the ${estimateName} volume: factor ${result.factor.toFixed(2)}, ` +
+    `Peaks predicted from ${predictor}: ` +
       `${result.withinTwofoldCount} of ${result.ingredientCount} within 2-fold, ` +
       `geometric mean fold error ${result.meanFoldError.toFixed(2)}.`,
   );
@@ -43,8 +42,11 @@ const errors = [...buildErrors.filter(isSelected), ...PROPERTY_CHECKS.flatMap(ru
 runCheck(findModelWarnings).forEach((message) => console.log(`warning ${message}`));
 errors.forEach((message) => console.log(`error ${message}`));
 if (ids.length === 0 && buildErrors.length === 0) {
-  printCrossValidation(files.ingredientFiles, 'exposure');
-  printCrossValidation(files.ingredientFiles, 'stated');
+  printCrossValidation('the other studies', crossValidatePeaks(files.ingredientFiles));
+  for (const estimateName of ['exposure', 'stated']) {
+    const result = crossValidateVolumes(files.ingredientFiles, estimateName);
+    printCrossValidation(`the ${estimateName} volume times ${result.factor.toFixed(2)}`, result);
+  }
 }
 console.log(`Checked ${selectedFiles.length} files: ${errors.length} errors.`);
 process.exitCode = errors.length === 0 ? 0 : 1;

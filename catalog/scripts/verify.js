@@ -23,12 +23,13 @@ function printCitations({ checkedCitations, uncheckedCitations }, catalog) {
   console.log(`Checked ${formatCitationCount(checkedCitations)}.`);
 }
 
-function printAccuracy({ comparisons, exclusions, meanFoldError }) {
+function printAccuracy({ comparisons, exclusions, meanFoldError, meanStudyDisagreement }) {
   if (comparisons.length === 0) return;
   const closeCount = comparisons.filter(({ foldError }) => foldError <= 2).length;
   printSection(
     `Modelled over observed peak: ${closeCount} of ${comparisons.length} within 2-fold, ` +
-      `geometric mean fold error ${meanFoldError.toFixed(2)}.`,
+      `geometric mean fold error ${meanFoldError.toFixed(2)}. ` +
+      `One observed study differs from the others by ${meanStudyDisagreement.toFixed(2)}.`,
     [
       ...comparisons.map(({ ingredientId, ratio }) => `${ingredientId} ${ratio.toFixed(2)}`),
       ...exclusions.map((result) => `${result.ingredientId} excluded: ${result.exclusionReason}`),

@@ -21,9 +21,17 @@ function getPeakRatio(model, { doseMg, weightKg, peakMgL }) {
 }
 
 /** Each study counts once, however many arms or individuals it reports. */
-function getMedianPeakRatio(model, profiles) {
+function listStudyRatios(model, profiles) {
   const studies = [...groupBy(profiles, ({ study }) => study).values()];
-  return getMedian(studies.map((arms) => getMedian(arms.map((arm) => getPeakRatio(model, arm)))));
+  return studies.map((arms) => getMedian(arms.map((arm) => getPeakRatio(model, arm))));
+}
+
+/** Returns the mean fold difference between one study and the median of the others, or null. */
+function getStudyDisagreement(ratios) {
+  if (ratios.length < 2) return null;
+  return getGeometricMean(
+    ratios.map((ratio, index) => getFoldDifference(ratio, getMedian(ratios.toSpliced(index, 1)))),
+  );
 }
 
 /** The observed curves are of the parent drug, in a form without extended release. */
@@ -34,8 +42,14 @@ function compareIngredient(catalog, ingredientId, profiles) {
   if (model.analyte !== ingredientId) {
     return { ingredientId, exclusionReason: `the model describes ${model.analyte}` };
   }
-  const ratio = getMedianPeakRatio(model, profiles);
-  return { ingredientId, ratio, foldError: getFoldDifference(ratio, 1) };
+  const studyRatios = listStudyRatios(model, profiles);
+  const ratio = getMedian(studyRatios);
+  return {
+    ingredientId,
+    ratio,
+    foldError: getFoldDifference(ratio, 1),
+    studyDisagreement: getStudyDisagreement(studyRatios),
+  };
 }
 
 /** Compares modelled with observed peaks. `ratio` is modelled over observed. */
@@ -48,5 +62,8 @@ export function measureAccuracy({ catalog, directories }) {
     comparisons,
     exclusions: results.filter((result) => result.exclusionReason),
     meanFoldError: getGeometricMean(comparisons.map(({ foldError }) => foldError)),
+    meanStudyDisagreement: getGeometricMean(
+      comparisons.flatMap(({ studyDisagreement }) => studyDisagreement ?? []),
+    ),
   };
 }
