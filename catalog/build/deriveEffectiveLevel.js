@@ -51,21 +51,19 @@ function clampMec(mecMgL, { minMecMgL, maxMecMgL }) {
 }
 
 /**
- * Starts from the weakest dose's level when its labelled effect ends. Each later step takes
- * precedence, because a labelled dose that seems not to work invites an extra one.
+ * Starts from the weakest dose's level when its labelled effect ends, or its peak in a heavy adult
+ * if that is lower, and then keeps each dose's window plausible. The lowest dose takes precedence,
+ * because a labelled dose that seems not to work invites an extra one.
  */
 function getImmediateMecMgL({ lowestRegimens, usualRegimens }) {
   const lowestLevels = lowestRegimens.map(getSingleDoseLevels);
   const usualLevels = usualRegimens.map(getSingleDoseLevels);
   const allLevels = [...lowestLevels, ...usualLevels];
 
-  const labelledMgL = Math.min(...allLevels.map((levels) => levels.endMgL));
-  const usualDoseMgL = usualLevels.reduce(clampMec, labelledMgL);
   const reachableMgL = Math.min(
-    usualDoseMgL,
-    ...allLevels.map((levels) => levels.heavyAdultPeakMgL),
+    ...allLevels.flatMap((levels) => [levels.endMgL, levels.heavyAdultPeakMgL]),
   );
-  return lowestLevels.reduce(clampMec, reachableMgL);
+  return [...usualLevels, ...lowestLevels].reduce(clampMec, reachableMgL);
 }
 
 function getTroughMgL({ fit, regimen }) {

@@ -5,10 +5,10 @@ import { createReferencePatient, simulateRegimen, START_AT } from './referencePa
 
 const SAMPLES_PER_HOUR = 6;
 
-function listModelledRegimens(catalog, file, kind) {
+function listModelledRegimens(catalog, file, selectedKinds) {
   if (!file.kinetics) return [];
   return listLabelledRegimens(catalog, file)
-    .filter(({ kinds }) => kinds.includes(kind))
+    .filter(({ kinds }) => kinds.some((kind) => selectedKinds.includes(kind)))
     .flatMap(({ description, variants }) => {
       const variant = variants.find(({ drug }) => drug.covered);
       const model = variant && catalog.getModel(file.id, variant.release);
@@ -20,7 +20,7 @@ function listModelledRegimens(catalog, file, kind) {
 export function findIneffectiveRegimens(catalog, file) {
   const patient = createReferencePatient(catalog);
   const reachesBand = ({ ingredientId, windows }) => ingredientId === file.id && windows.length > 0;
-  return listModelledRegimens(catalog, file, 'usual')
+  return listModelledRegimens(catalog, file, ['usual'])
     .filter((regimen) => !simulateRegimen(patient, regimen).curves.some(reachesBand))
     .map(({ description }) => `${description} does not reach the mec`);
 }
@@ -39,10 +39,10 @@ function getWindowH(catalog, { model, amountMg }) {
   );
 }
 
-/** Lists the regimens of `kind` whose single dose has a window not within 2-fold of the label's. */
-export function findImplausibleWindows(catalog, file, kind = 'lowest') {
+/** Lists the lowest and usual regimens whose one dose has a window not within 2-fold of the label's. */
+export function findImplausibleWindows(catalog, file) {
   if (file.effectType !== 'immediate') return [];
-  return listModelledRegimens(catalog, file, kind).flatMap((regimen) => {
+  return listModelledRegimens(catalog, file, ['lowest', 'usual']).flatMap((regimen) => {
     const modelEntry = file.kinetics.models.find(({ release }) => release === regimen.release);
     const { shortestH, longestH } = getEffectDurationsH(regimen, modelEntry);
     const windowH = getWindowH(catalog, regimen);

@@ -1,7 +1,6 @@
 import { getDurationH, getFoldDifference } from '../build/figures.js';
 import { fitCurves } from '../build/fitCurves.js';
 import { getTimeToPeakH } from '../build/oneCompartment.js';
-import { findImplausibleWindows } from './curveProperties.js';
 
 const MAX_FOLD_DIFFERENCE = 2;
 
@@ -29,7 +28,6 @@ export function findModelWarnings(catalog, file) {
         getDurationH(fit.timeToPeak, 'centre'),
       ),
     ]),
-    ...findImplausibleWindows(catalog, file, 'usual'),
     ...(isToxicLevelUnused ? ['toxicLevel is unused, because a labelled regimen exceeds it'] : []),
   ];
 }
