@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext } from 'react';
+import { useContext, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStyles } from '../../contexts/ThemeContext.js';
 import { KeyboardSafeView } from './KeyboardSafeView.js';
 import { ScreenHeader } from './ScreenHeader.js';
+import { ToastClearance } from './ToastClearance.js';
 
 /**
  * The frame of every screen: safe areas, header, keyboard avoidance and a fixed `footer`.
@@ -14,7 +15,9 @@ import { ScreenHeader } from './ScreenHeader.js';
 export function Screen({ isScrollable = true, scrollRef, footer, children, ...headerProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isTab = useContext(BottomTabBarHeightContext) !== undefined;
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isTab = tabBarHeight !== undefined;
+  const bottomInset = isTab ? 0 : insets.bottom;
   const header = headerProps.title && <ScreenHeader hasBackButton={!isTab} {...headerProps} />;
 
   return (
@@ -25,10 +28,29 @@ export function Screen({ isScrollable = true, scrollRef, footer, children, ...he
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-      <View style={[footer && styles.footer, { paddingBottom: isTab ? 0 : insets.bottom }]}>
-        {footer && <View style={styles.footerContent}>{footer}</View>}
-      </View>
+      {isTab && <ToastClearance height={tabBarHeight} />}
+      {footer ? (
+        <Footer bottomInset={bottomInset} tabBarHeight={tabBarHeight}>
+          {footer}
+        </Footer>
+      ) : (
+        <View style={{ height: bottomInset }} />
+      )}
     </KeyboardSafeView>
+  );
+}
+
+function Footer({ bottomInset, tabBarHeight = 0, children }) {
+  const styles = useStyles(createStyles);
+  const [height, setHeight] = useState(0);
+  return (
+    <View
+      style={[styles.footer, { paddingBottom: bottomInset }]}
+      onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
+    >
+      <View style={styles.footerContent}>{children}</View>
+      <ToastClearance height={tabBarHeight + height} />
+    </View>
   );
 }
 

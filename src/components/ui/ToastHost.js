@@ -1,15 +1,16 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { useStyles } from '../../contexts/ThemeContext.js';
+import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
 import { Button } from './Button.js';
 import { Icon, TONE_ICONS } from './Icon.js';
 import { AdaptiveRow, Row } from './Layout.js';
 import { Text } from './Text.js';
+import { useToastOffset } from './ToastClearance.js';
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 84;
+/** A toast can open under the finger, where the second tap of a double tap would undo the first. */
+const ACTION_DELAY_MS = 600;
 
 const TOAST_CONFIG = {
   message: ({ isVisible, props, hide }) => isVisible && <ToastMessage {...props} onHide={hide} />,
@@ -17,18 +18,40 @@ const TOAST_CONFIG = {
 
 /** Renders the messages of `showToast`. */
 export function ToastHost() {
-  const insets = useSafeAreaInsets();
-  return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  // Toast reads its offsets only in show(), so ToastMessage follows the screen with a margin.
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} keyboardOffset={0} />;
 }
 
 function ToastMessage({ message, tone, action, onHide }) {
   const styles = useStyles(createStyles);
+  const { spacing } = useTheme();
+  const insets = useSafeAreaInsets();
+  const marginBottom = Math.max(useToastOffset(), insets.bottom) + spacing.md;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(message);
   }, [message]);
+
+  return (
+    <Row testID="toast" style={[styles.toast, { marginBottom }]}>
+      <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
+      <AdaptiveRow style={styles.content}>
+        <Text style={styles.message}>{message}</Text>
+        {action && <ToastAction action={action} onHide={onHide} />}
+      </AdaptiveRow>
+    </Row>
+  );
+}
+
+function ToastAction({ action, onHide }) {
+  const styles = useStyles(createStyles);
+  const [enabledAction, setEnabledAction] = useState(null);
+  const isEnabled = enabledAction === action;
+
+  useEffect(() => {
+    const timer = setTimeout(() => setEnabledAction(action), ACTION_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [action]);
 
   function runAction() {
     onHide();
@@ -36,15 +59,15 @@ function ToastMessage({ message, tone, action, onHide }) {
   }
 
   return (
-    <Row style={styles.toast}>
-      <Icon name={TONE_ICONS[tone]} size={22} color={tone} />
-      <AdaptiveRow style={styles.content}>
-        <Text style={styles.message}>{message}</Text>
-        {action && (
-          <Button variant="text" label={action.label} style={styles.action} onPress={runAction} />
-        )}
-      </AdaptiveRow>
-    </Row>
+    <View aria-hidden={!isEnabled}>
+      <Button
+        variant="text"
+        label={action.label}
+        isDisabled={!isEnabled}
+        style={styles.action}
+        onPress={runAction}
+      />
+    </View>
   );
 }
 
