@@ -6,8 +6,18 @@ import { Column, Row } from './Layout.js';
 import { Text } from './Text.js';
 import { Touchable } from './Touchable.js';
 
-/** An inline message. `action` is `{ label, onPress }`. A danger banner is announced. */
-export function Banner({ tone = 'info', icon = TONE_ICONS[tone], title, message, action }) {
+/**
+ * An inline message. `action` is `{ label, onPress }`. A danger banner is announced.
+ * `isProminent` sets the message at body size, for a banner that is the main content.
+ */
+export function Banner({
+  tone = 'info',
+  icon = TONE_ICONS[tone],
+  title,
+  message,
+  action,
+  isProminent,
+}) {
   const styles = useStyles(createStyles);
   const { foreground, background } = getToneColors(useTheme(), tone);
   return (
@@ -25,7 +35,7 @@ export function Banner({ tone = 'info', icon = TONE_ICONS[tone], title, message,
               {title}
             </Text>
           )}
-          {message && <Text style={styles.message}>{message}</Text>}
+          {message && <Text style={!isProminent && styles.message}>{message}</Text>}
         </Column>
         {action && (
           <Touchable style={styles.action} onPress={action.onPress}>

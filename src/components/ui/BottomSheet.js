@@ -48,7 +48,7 @@ export function BottomSheet({
           style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: insets.bottom }]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text variant="heading" role="heading">
+            <Text variant="heading" role="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton variant="plain" icon="close" label="Close" onPress={onClose} />
@@ -85,6 +85,7 @@ const createStyles = ({ colors, spacing, radius }) =>
       backgroundColor: colors.surface,
     },
     header: { paddingLeft: spacing.lg, paddingRight: spacing.sm, paddingVertical: spacing.sm },
+    title: { paddingTop: spacing.sm, paddingBottom: spacing.xs },
     content: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg },
     footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
   });

@@ -35,14 +35,17 @@ export function SegmentedControl({ label, options, value, onChange }) {
   );
 }
 
-const createStyles = ({ colors, spacing, radius }) =>
+const createStyles = ({ colors, spacing, radius, isDark }) =>
   StyleSheet.create({
     track: {
       flexDirection: 'row',
       flexWrap: 'wrap',
-      padding: 3,
+      padding: 2,
       borderRadius: radius.button,
-      backgroundColor: colors.outline,
+      // The selected segment is lighter than the track in both themes.
+      borderWidth: 1,
+      borderColor: colors.outline,
+      backgroundColor: isDark ? colors.canvas : colors.outline,
     },
     segment: {
       flexGrow: 1,
@@ -52,6 +55,6 @@ const createStyles = ({ colors, spacing, radius }) =>
       borderRadius: radius.button - 3,
     },
     narrowSegment: { paddingHorizontal: spacing.xs },
-    selectedSegment: { backgroundColor: colors.surface },
+    selectedSegment: { backgroundColor: isDark ? colors.outline : colors.surface },
     label: { fontSize: 14, fontWeight: '600' },
   });

@@ -5,12 +5,22 @@ import { MAX_FONT_SCALE, MAX_HEADER_FONT_SCALE, resolveColor } from '../../style
 
 const MUTED_VARIANTS = ['caption', 'overline'];
 const SPACE_BEFORE_UNIT =
-  /(\d) (?=(?:mg|mcg|ng|mL|kg|lb|cm|ft|in|h|hours?|min|AM|PM|tablets?|capsules?)\b)/g;
+  /(\d) (?=(?:mg|mcg|ng|mL|kg|lb|cm|ft|in|h|hours?|min|AM|PM|tablets?|capsules?|doses?)\b)/g;
+/** A shorter address fits on one line of a card at 200% text. */
+const LONG_EMAIL_ADDRESS = /(?=\S{21})\S+@\S+/g;
 
 /** Joins a number and its unit with a no-break space, so that "500 mg" never wraps. */
-function keepUnitsAttached(children) {
-  if (typeof children === 'string') return children.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
-  return Array.isArray(children) ? Children.map(children, keepUnitsAttached) : children;
+const attachUnits = (text) => text.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
+
+/** Inserts zero-width spaces, so that an address wraps before "@" or "." and not inside a word. */
+function addEmailBreaks(text) {
+  if (!text.includes('@')) return text;
+  return text.replace(LONG_EMAIL_ADDRESS, (address) => address.replace(/[@.](?=\w)/g, '\u200B$&'));
+}
+
+function formatLineBreaks(children) {
+  if (typeof children === 'string') return addEmailBreaks(attachUnits(children));
+  return Array.isArray(children) ? Children.map(children, formatLineBreaks) : children;
 }
 
 /** `variant` is a key of the theme's typography; `color` is a token name or a colour value. */
@@ -41,7 +51,8 @@ export const Text = memo(function Text({
       ]}
       {...textProps}
     >
-      {keepUnitsAttached(children)}
+      {/* Selectable text can be copied, so it gets no invisible characters. */}
+      {textProps.selectable ? children : formatLineBreaks(children)}
     </NativeText>
   );
 });

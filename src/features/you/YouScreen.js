@@ -88,7 +88,7 @@ function formatProfileSummary({ profile, unitSystem, now }) {
   return [
     formatAge(profile.birthDate, now),
     formatWeight(profile.weightKg, unitSystem),
-    formatHeight(profile.heightCm, unitSystem),
+    formatHeight(profile.heightCm, unitSystem).replaceAll(' ', '\u00A0'),
   ].join(' · ');
 }
 

@@ -12,6 +12,18 @@ it('keeps an amount on the same line as its unit', () => {
   ).toBeOnTheScreen();
 });
 
+it('lets a long email address wrap between its parts', () => {
+  render(<Text>Sent to first.last@example.com.</Text>);
+
+  expect(screen.getByText('Sent to first\u200B.last\u200B@example\u200B.com.')).toBeOnTheScreen();
+});
+
+it('leaves a selectable email address unchanged', () => {
+  render(<Text selectable>first.last@example.com</Text>);
+
+  expect(screen.getByText('first.last@example.com')).toBeOnTheScreen();
+});
+
 describe("a sheet's footer", () => {
   function renderScrollingContent(fontScale) {
     jest.spyOn(Dimensions, 'get').mockReturnValue({ width: 390, height: 844, scale: 3, fontScale });
