@@ -1,4 +1,4 @@
-import { formatDrugDose } from '@dosewave/domain';
+import { formatDrugDose, formatTimeZone, getInstant } from '@dosewave/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -12,6 +12,7 @@ import { useWriteIntakes } from '../../hooks/useWriteIntakes.js';
 import { showToast } from '../../utils/toast.js';
 import { deleteRecord } from './history.api.js';
 import { getFormValues, resolveIntake } from './intakeForm.js';
+import { usePlanZoneTime } from './usePlanZoneTime.js';
 
 /** The state and actions of the editor for `intake`, which is null for a new dose. */
 export function useIntakeForm(intake) {
@@ -28,7 +29,11 @@ export function useIntakeForm(intake) {
     defaultValues: getFormValues(getContext()),
     resolver: (values) => resolveIntake(values, getContext()),
   });
-  const [drugId, status] = useWatch({ control, name: ['drugId', 'status'] });
+  const { drugId, status, date, time } = useWatch({ control });
+  const planZoneTime = usePlanZoneTime({
+    planId: intake?.planId,
+    at: getInstant({ date, time, timeZone }),
+  });
   const formatIntake = (record) =>
     formatDrugDose({ ...record, drug: catalog.getDrug(record.drugId) });
 
@@ -48,6 +53,7 @@ export function useIntakeForm(intake) {
     control,
     drug: drugId && catalog.getDrug(drugId),
     status,
+    timeHint: planZoneTime && `${formatTimeZone(timeZone)} time. That is ${planZoneTime}.`,
     errors: formState.errors,
     hasChanges: formState.isDirty,
     isSaved,

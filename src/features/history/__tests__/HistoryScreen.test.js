@@ -180,6 +180,34 @@ describe("a day's curve", () => {
   });
 });
 
+describe('after a change of time zone', () => {
+  const plan = buildPlan({ validFrom: getParisAt('01-01 00:00') });
+  const records = { plans: [plan], intakes: [intake] };
+  const timeZone = 'America/New_York';
+
+  it("lists a dose with its time in the plans' zone too", async () => {
+    await renderHistory(records, { timeZone });
+
+    expect(screen.getByRole('button', { name: /Taken at 02:00/ })).toHaveTextContent(
+      /08:00 Paris time/,
+    );
+  });
+
+  it('converts the time entered in the editor', async () => {
+    await renderHistory(records, { timeZone, url: `/intake?intakeId=${intake.id}` });
+
+    await pickDateTime('Time taken', '03:30');
+
+    expect(screen.getByText('New York time. That is 09:30 Paris time.')).toBeOnTheScreen();
+  });
+
+  it('lists one time where both zones have the same offset', async () => {
+    await renderHistory(records, { timeZone: 'Europe/Berlin' });
+
+    expect(screen.queryByText(/Paris time/)).toBeNull();
+  });
+});
+
 describe('the editor', () => {
   it('adds a backdated dose typed with a decimal comma', async () => {
     const { server } = await renderHistory();

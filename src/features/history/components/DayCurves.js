@@ -59,7 +59,7 @@ export function DayCurves({ date, profile }) {
         <EmptyState
           icon="pulse"
           title="No curve for this day"
-          message="Your records have no dose that Dosewave can draw on this day."
+          message="No dose that Dosewave can draw was recorded."
         />
       )}
       {unmodelledNames.length > 0 && (

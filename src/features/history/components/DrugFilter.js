@@ -1,7 +1,17 @@
 import { formatDrugName, getDrugName } from '@dosewave/domain';
 import { useState } from 'react';
 
-import { BottomSheet, Chip, ChipGroup, Field } from '../../../components/ui/index.js';
+import { DrugTile } from '../../../components/dose/index.js';
+import {
+  BottomSheet,
+  Chip,
+  Column,
+  Field,
+  Icon,
+  IconTile,
+  ListGroup,
+  ListRow,
+} from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { DrugField } from '../../drugs/index.js';
@@ -42,17 +52,29 @@ function DrugOptions({ drugId, onSelect }) {
   const options = [...drugIds]
     .map((id) => catalog.getDrug(id))
     .filter(Boolean)
-    .map((drug) => ({ value: drug.id, label: `${formatDrugName(drug)} ${drug.form}` }))
+    .map((drug) => ({ drug, value: drug.id, label: `${formatDrugName(drug)} ${drug.form}` }))
     .sort((a, b) => a.label.localeCompare(b.label));
 
   return (
     <>
-      <ChipGroup
-        label="Medicine"
-        options={[ALL_DRUGS_OPTION, ...options]}
-        value={drugId}
-        onChange={onSelect}
-      />
+      <Column role="radiogroup" aria-label="Medicine">
+        <ListGroup>
+          {[ALL_DRUGS_OPTION, ...options].map(({ drug, value, label }) => (
+            <ListRow
+              key={value}
+              role="radio"
+              aria-label={label}
+              aria-checked={value === drugId}
+              leading={
+                drug ? <DrugTile drug={drug} size={32} /> : <IconTile name="apps" size={32} />
+              }
+              title={label}
+              indicator={value === drugId && <Icon name="checkmark" color="brand" />}
+              onPress={() => onSelect(value)}
+            />
+          ))}
+        </ListGroup>
+      </Column>
       <Field label="Taken longer ago?">
         <DrugField drug={null} onChange={(drug) => onSelect(drug.id)} />
       </Field>

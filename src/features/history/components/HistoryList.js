@@ -52,7 +52,7 @@ function NextPageStatus({ history: { hasMore, error, loadedStartAt, retry } }) {
     <Banner
       icon="cloud-offline"
       title="Older entries need a connection"
-      message={`Entries from ${date} and earlier could not be loaded.`}
+      message={`Any entries from ${date} and earlier could not be loaded.`}
       action={{ label: 'Try again', onPress: retry }}
     />
   );

@@ -61,7 +61,13 @@ export function IntakeEditor({ intake }) {
       {isTaken && (
         <Card>
           <FormField component={DateField} control={control} name="date" label="Date taken" />
-          <FormField component={TimeField} control={control} name="time" label="Time taken" />
+          <FormField
+            component={TimeField}
+            control={control}
+            name="time"
+            label="Time taken"
+            hint={form.timeHint}
+          />
         </Card>
       )}
       {intake && (

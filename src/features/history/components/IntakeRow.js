@@ -3,11 +3,12 @@ import { useRouter } from 'expo-router';
 import { memo } from 'react';
 
 import { DrugTile } from '../../../components/dose/index.js';
-import { Badge, ListRow, PendingMark } from '../../../components/ui/index.js';
+import { Badge, ListRow, PendingMark, Text } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
+import { usePlanZoneTime } from '../usePlanZoneTime.js';
 
 const NOTABLE_DELAY_MS = 30 * MINUTE_MS;
 
@@ -24,6 +25,7 @@ export const IntakeRow = memo(function IntakeRow({ intake }) {
   const { formatTime } = useTimeFormat();
   const drug = useCatalog().getDrug(intake.drugId);
   const isPending = usePatient((patient) => patient.pendingIds.has(intake.id));
+  const planZoneTime = usePlanZoneTime(intake);
   const openEditor = () => router.push({ pathname: '/intake', params: { intakeId: intake.id } });
 
   return (
@@ -34,6 +36,7 @@ export const IntakeRow = memo(function IntakeRow({ intake }) {
       trailing={intake.status === 'skipped' && <Badge icon="close" label="Skipped" />}
       onPress={isReadOnly ? undefined : openEditor}
     >
+      {planZoneTime && <Text variant="caption">{planZoneTime}</Text>}
       {isPending && <PendingMark />}
     </ListRow>
   );
