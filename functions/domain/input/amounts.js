@@ -48,11 +48,15 @@ export function formatUnitCount({ drug, unitCount }) {
     : `${formatNumber(unitCount, options)} ${getUnitName({ drug, unitCount })}`;
 }
 
-/** Formats the amount of a plan or an intake: '400 mg', or '2 puffs' when `doseMg` is null. */
+/**
+ * Formats the amount of a plan or an intake: '400 mg', '240 mg (7.5 mL)' for a liquid, which is
+ * measured by volume, or '2 puffs' when `doseMg` is null.
+ */
 export function formatDose({ drug, doseMg, unitCount }) {
-  return doseMg === null
-    ? formatUnitCount({ drug, unitCount })
-    : formatAmount(doseMg, drug.displayUnit);
+  if (doseMg === null) return formatUnitCount({ drug, unitCount });
+  const massText = formatAmount(doseMg, drug.displayUnit);
+  if (!drug.unitVolumeMl) return massText;
+  return `${massText} (${formatUnitCount({ drug, unitCount: doseMg / drug.strengthMg })})`;
 }
 
 /**
@@ -62,7 +66,7 @@ export function formatDose({ drug, doseMg, unitCount }) {
 export function formatDrugDose({ drug, doseMg, unitCount }) {
   if (drug === null) return 'Unknown medicine';
   if (doseMg !== null && drug.ingredients.length <= 1) {
-    return formatDrugName({ ...drug, strengthText: formatAmount(doseMg, drug.displayUnit) });
+    return formatDrugName({ ...drug, strengthText: formatDose({ drug, doseMg }) });
   }
   const unitsText = formatUnitCount({ drug, unitCount: unitCount ?? doseMg / drug.strengthMg });
   return `${formatDrugName(drug)}, ${unitsText}`;

@@ -96,6 +96,11 @@ describe('amounts', () => {
     expect(formatDrugDose({ drug, doseMg: 400, unitCount: null })).toBe('Drug A 400 mg');
   });
 
+  it('names a dose of a liquid with its volume', () => {
+    const drug = buildDrug({ form: 'suspension', strengthMg: 160, unitVolumeMl: 5 });
+    expect(formatDrugDose({ drug, doseMg: 240, unitCount: null })).toBe('Drug A 240 mg (7.5 mL)');
+  });
+
   it('names a dose of a combination in units', () => {
     const ingredients = [
       { ingredientId: 'drug-a', amountMg: 5 },
