@@ -1,4 +1,5 @@
-import { Banner, Screen } from '../../components/ui/index.js';
+import { useRouter } from 'expo-router';
+import { Banner, ListGroup, ListRow, Screen } from '../../components/ui/index.js';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useSession } from '../../hooks/useSession.js';
 import { ReauthenticationCard, ReauthenticationFooter } from './components/ReauthenticationCard.js';
@@ -14,6 +15,7 @@ const CONSEQUENCES = {
 };
 
 export function DeleteAccountScreen() {
+  const router = useRouter();
   const client = useClient();
   const { functions } = useServices();
   const role = useSession((session) => session.user?.role);
@@ -28,6 +30,16 @@ export function DeleteAccountScreen() {
     >
       <Banner tone="danger" title="This cannot be undone" message={CONSEQUENCES[role]} />
       <ReauthenticationCard form={form} />
+      {role === 'patient' && (
+        <ListGroup>
+          <ListRow
+            icon="document-text"
+            title="Export your records first"
+            subtitle="Keep a report or a full copy"
+            onPress={() => router.push('/export')}
+          />
+        </ListGroup>
+      )}
     </Screen>
   );
 }

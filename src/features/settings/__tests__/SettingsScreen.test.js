@@ -101,6 +101,15 @@ describe('sign-out', () => {
     expect(server.listDocuments('pushTokens')).toEqual([]);
   });
 
+  it('warns an offline patient that reminders stop', async () => {
+    const services = await renderSettings();
+    await setOnline(services, false);
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/Dose reminders stop. You are offline/)).toBeOnTheScreen();
+  });
+
   it('asks first while a write is pending', async () => {
     const services = await renderSettings();
     await setOnline(services, false);
@@ -191,6 +200,14 @@ describe('account deletion', () => {
     await enterText('Current password', password);
     await pressButton('Delete my account for good');
   }
+
+  it('offers a patient an export first', async () => {
+    await renderDeletion();
+
+    await pressButton(/^Export your records first/);
+
+    expect(screen.getByRole('button', { name: 'Share JSON' })).toBeOnTheScreen();
+  });
 
   it('is refused with a wrong password', async () => {
     const { server } = await renderDeletion();

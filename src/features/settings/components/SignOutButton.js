@@ -7,18 +7,31 @@ import { useSession } from '../../../hooks/useSession.js';
 import { showSignOutError } from '../../auth/index.js';
 import { signOut } from '../settings.api.js';
 
-/** Signs out at once, or asks first while writes are pending. */
+function describeConsequences({ pendingWriteCount, isOnline, isPatient }) {
+  const sentences = [
+    pendingWriteCount > 0
+      ? `This phone has ${formatCount(pendingWriteCount, 'change')} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`
+      : 'Everything has synced.',
+    isPatient && 'Dose reminders stop.',
+    !isOnline && 'You are offline, and need a connection to sign in again.',
+  ];
+  return sentences.filter(Boolean).join(' ');
+}
+
+/** Signs out at once, or asks first while the phone is offline or writes are pending. */
 export function SignOutButton({ variant = 'secondary' }) {
   const client = useClient();
   const { database } = useServices();
   const pendingWriteCount = useSession((session) => session.pendingWriteCount);
+  const isOnline = useSession((session) => session.isOnline);
+  const isPatient = useSession((session) => session.user?.role === 'patient');
   const [isConfirming, setIsConfirming] = useState(false);
 
   const request = useAsyncAction(() => {
     setIsConfirming(false);
     return signOut({ client, database }).catch(showSignOutError);
   });
-  const hasPendingWrites = pendingWriteCount > 0;
+  const needsConfirmation = pendingWriteCount > 0 || !isOnline;
   return (
     <>
       <Button
@@ -26,17 +39,13 @@ export function SignOutButton({ variant = 'secondary' }) {
         icon="log-out-outline"
         label="Sign out"
         isLoading={request.isRunning}
-        onPress={hasPendingWrites ? () => setIsConfirming(true) : request.run}
+        onPress={needsConfirmation ? () => setIsConfirming(true) : request.run}
       />
       <ConfirmSheet
         isVisible={isConfirming}
         title="Sign out now?"
-        message={
-          hasPendingWrites
-            ? `This phone has ${formatCount(pendingWriteCount, 'change')} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`
-            : 'Everything has synced.'
-        }
-        confirmLabel={hasPendingWrites ? 'Sign out anyway' : 'Sign out'}
+        message={describeConsequences({ pendingWriteCount, isOnline, isPatient })}
+        confirmLabel={needsConfirmation ? 'Sign out anyway' : 'Sign out'}
         cancelLabel="Stay signed in"
         onConfirm={request.run}
         onCancel={() => setIsConfirming(false)}
