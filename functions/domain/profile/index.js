@@ -5,6 +5,7 @@ export {
   parseCreatinine,
 } from './clearance.js';
 export { formatAge } from './formatAge.js';
+export { isUnusualWeight } from './isUnusualWeight.js';
 export { parseWeight } from './measurements.js';
 export {
   convertProfileFormUnits,

@@ -1,4 +1,3 @@
-import { formatWeight } from '@dosewave/domain';
 import { useEffect } from 'react';
 import { RecordsPlaceholder } from '../../components/patient/RecordsPlaceholder.js';
 import {
@@ -39,9 +38,8 @@ export function ProfileScreen() {
 }
 
 function ProfileForm({ profile }) {
-  const { form, todayDate, save, isSaved, unconfirmedFields, ...actions } = useProfileForm(profile);
+  const { form, todayDate, save, isSaved, confirmation, ...actions } = useProfileForm(profile);
   const { errors, isDirty } = form.formState;
-  const formatEnteredWeight = (weightKg) => formatWeight(weightKg, form.getValues('unitSystem'));
 
   const footer = (
     <>
@@ -63,13 +61,13 @@ function ProfileForm({ profile }) {
       />
       <HealthFields form={form} />
       <FormField component={AllergyField} control={form.control} name="allergyIds" />
-      {unconfirmedFields && (
+      {confirmation && (
         <ConfirmSheet
           title="Is this weight right?"
-          message={`It changes from ${formatEnteredWeight(profile.weightKg)} to ${formatEnteredWeight(unconfirmedFields.weightKg)}. Every curve and dose check depends on it.`}
+          message={confirmation.message}
           confirmLabel="Yes, save it"
           cancelLabel="Correct it"
-          onConfirm={() => save.run(unconfirmedFields)}
+          onConfirm={() => save.run(confirmation.fields)}
           onCancel={actions.cancelConfirmation}
         />
       )}

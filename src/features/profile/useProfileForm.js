@@ -3,7 +3,6 @@ import {
   createProfileFormSchema,
   createProfileFormValues,
   getLocalDate,
-  isLargeWeightChange,
 } from '@dosewave/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
@@ -12,14 +11,15 @@ import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { useUnitSystem } from '../../hooks/useUnitSystem.js';
 import { showToast } from '../../utils/toast.js';
+import { getWeightWarning } from './getWeightWarning.js';
 import { saveProfile } from './profile.api.js';
 
-/** `unconfirmedFields` holds a submitted profile whose weight change awaits confirmation. */
+/** `confirmation` is `{ fields, message }` while a submitted weight awaits confirmation. */
 export function useProfileForm(profile) {
   const client = useClient();
   const { clock } = useServices();
   const todayDate = getLocalDate(clock.getNow(), clock.getTimeZone());
-  const [unconfirmedFields, setUnconfirmedFields] = useState(null);
+  const [confirmation, setConfirmation] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
   const form = useForm({
     resolver: zodResolver(createProfileFormSchema({ profile, todayDate })),
@@ -27,7 +27,7 @@ export function useProfileForm(profile) {
   });
 
   const save = useAsyncAction(async (fields) => {
-    setUnconfirmedFields(null);
+    setConfirmation(null);
     const unitSystem = form.getValues('unitSystem');
     await saveProfile({ client, clock }, { fields, unitSystem, previousProfile: profile });
     showToast({ message: 'Profile saved' });
@@ -35,9 +35,10 @@ export function useProfileForm(profile) {
   });
 
   const submit = form.handleSubmit(async (fields) => {
-    if (profile && isLargeWeightChange(profile.weightKg, fields.weightKg)) {
-      setUnconfirmedFields(fields);
-    } else await save.run(fields);
+    const unitSystem = form.getValues('unitSystem');
+    const message = getWeightWarning({ profile, fields, unitSystem, now: clock.getNow() });
+    if (message) setConfirmation({ fields, message });
+    else await save.run(fields);
   });
 
   function changeUnitSystem(unitSystem) {
@@ -51,9 +52,9 @@ export function useProfileForm(profile) {
     todayDate,
     save,
     isSaved,
-    unconfirmedFields,
+    confirmation,
     submit,
     changeUnitSystem,
-    cancelConfirmation: () => setUnconfirmedFields(null),
+    cancelConfirmation: () => setConfirmation(null),
   };
 }

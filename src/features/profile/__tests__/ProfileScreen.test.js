@@ -51,6 +51,32 @@ it('stores a weight change of over 20% only after confirmation', async () => {
   expect(readProfile().weightKg).toBe(154);
 });
 
+it('asks about a first weight that is unusual for the age', async () => {
+  await renderProfile([]);
+  await pickValue('Sex', 'female');
+  await pickDateTime('Date of birth', '2022-09-10');
+  await enterText('Weight', '35');
+  await enterText('Height', '102');
+  await pressButton('Save profile');
+
+  expect(screen.getByText(/35 kg is unusual at 4 years/)).toBeOnTheScreen();
+});
+
+it('does not ask again about a stored unusual weight', async () => {
+  const profile = buildProfile({ birthDate: '2022-09-10', weightKg: 35 });
+  const { readProfile } = await renderProfile([profile]);
+  await enterText('Height', '110');
+  await pressButton('Save profile');
+
+  expect(readProfile().heightCm).toBe(110);
+});
+
+it('does not ask whether a young child smokes', async () => {
+  await renderProfile([buildProfile({ birthDate: '2022-09-10', weightKg: 16 })]);
+
+  expect(screen.queryByLabelText('Smoker')).toBeNull();
+});
+
 it('fills in the clearance from serum creatinine', async () => {
   await renderProfile([buildProfile({ sex: 'male', birthDate: '1967-01-01', weightKg: 72 })]);
   await pressButton('Work it out from a blood test');

@@ -1,3 +1,4 @@
+import { getAgeYears } from '@dosewave/domain';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import {
@@ -9,6 +10,7 @@ import {
   SelectField,
   SwitchRow,
 } from '../../../components/ui/index.js';
+import { useServices } from '../../../contexts/ClientContext.js';
 import { ClearanceSheet } from './ClearanceSheet.js';
 
 const HEPATIC_OPTIONS = [
@@ -18,12 +20,19 @@ const HEPATIC_OPTIONS = [
   { value: 'severe', label: 'Severe' },
 ];
 
+/** A younger child is not asked about smoking or pregnancy. */
+const MIN_SWITCH_AGE_YEARS = 8;
+
 export function HealthFields({ form }) {
   const { control } = form;
-  const sex = useWatch({ control, name: 'sex' });
+  const { clock } = useServices();
+  const [sex, birthDate] = useWatch({ control, name: ['sex', 'birthDate'] });
   const { field: smoker } = useController({ control, name: 'smoker' });
   const { field: pregnant } = useController({ control, name: 'pregnant' });
   const [isCalculatorOpen, setIsCalculatorOpen] = useState(false);
+  const isYoungChild = birthDate && getAgeYears(birthDate, clock.getNow()) < MIN_SWITCH_AGE_YEARS;
+  // A switch that is on stays visible, since its value still counts.
+  const hasSwitches = !isYoungChild || smoker.value || pregnant.value;
 
   function applyClearance(crClMlMin) {
     setIsCalculatorOpen(false);
@@ -58,17 +67,19 @@ export function HealthFields({ form }) {
           onPress={() => setIsCalculatorOpen(true)}
         />
       </Card>
-      <ListGroup>
-        <SwitchRow icon="flame" title="Smoker" value={smoker.value} onChange={smoker.onChange} />
-        {sex === 'female' && (
-          <SwitchRow
-            icon="heart"
-            title="Pregnant"
-            value={pregnant.value}
-            onChange={pregnant.onChange}
-          />
-        )}
-      </ListGroup>
+      {hasSwitches && (
+        <ListGroup>
+          <SwitchRow icon="flame" title="Smoker" value={smoker.value} onChange={smoker.onChange} />
+          {sex === 'female' && (
+            <SwitchRow
+              icon="heart"
+              title="Pregnant"
+              value={pregnant.value}
+              onChange={pregnant.onChange}
+            />
+          )}
+        </ListGroup>
+      )}
       {isCalculatorOpen && (
         <ClearanceSheet
           values={form.getValues()}
