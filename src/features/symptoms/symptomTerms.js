@@ -1,4 +1,5 @@
 import { DAY_MS, groupBy } from '@dosewave/domain';
+import { SYMPTOM_SYNONYMS } from './symptomSynonyms.js';
 
 const MAX_TERM_COUNT = 12;
 const MAX_LOGGED_TERM_COUNT = 4;
@@ -32,12 +33,20 @@ export function getSuggestedTerms({ symptoms, ...records }) {
   return [...new Set(terms)].slice(0, MAX_TERM_COUNT);
 }
 
+function matchesTerm(term, queryWords) {
+  const synonyms = SYMPTOM_SYNONYMS[term]?.split(' ') ?? [];
+  return queryWords.every(
+    (word) =>
+      term.toLowerCase().includes(word) || synonyms.some((synonym) => synonym.startsWith(word)),
+  );
+}
+
 /** Returns the catalog's matching `terms`, and the normalized query as `customTerm` unless one equals it. */
 export function searchTerms({ catalog, query }) {
   const text = query.trim().replace(/\s+/g, ' ');
   const words = text.toLowerCase().split(' ');
   const terms = catalog.symptomTerms
-    .filter((term) => words.every((word) => term.toLowerCase().includes(word)))
+    .filter((term) => matchesTerm(term, words))
     .sort((first, second) => first.length - second.length);
   const isListed = terms.some((term) => term.toLowerCase() === text.toLowerCase());
   return { terms: terms.slice(0, MAX_TERM_COUNT), customTerm: isListed ? null : text };

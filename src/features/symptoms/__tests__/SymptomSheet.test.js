@@ -34,6 +34,12 @@ it('finds a listed term whatever its case and spacing', async () => {
   expect(screen.getAllByRole('button', { name: /rash/i })).toHaveLength(1);
 });
 
+it('finds a listed term by a synonym', async () => {
+  await openSheet();
+  await enterText('Search symptoms', 'feeling sick');
+  expect(screen.getByRole('button', { name: 'Nausea' })).toBeOnTheScreen();
+});
+
 it('logs a custom term', async () => {
   const { server } = await openSheet();
   await enterText('Search symptoms', ' cold  feet');

@@ -46,7 +46,12 @@ export function SymptomSheet({ onClose }) {
     const doneButton = <Button label="I have read this" onPress={logging.closeAdvice} />;
     return (
       <BottomSheet title="Symptom logged" footer={doneButton} onClose={logging.closeAdvice}>
-        <Banner tone="danger" title={logging.urgentSymptom.term} message={URGENT_SYMPTOM_ADVICE} />
+        <Banner
+          isProminent
+          tone="danger"
+          title={logging.urgentSymptom.term}
+          message={URGENT_SYMPTOM_ADVICE}
+        />
       </BottomSheet>
     );
   }
