@@ -3,12 +3,8 @@ import { splitWords } from './searchIndex.js';
 /** A number with an optional unit, which may be half typed: "500", "2,5 mg", "50 mc". */
 const STRENGTH_PATTERN = /(\d*[.,]?\d+)\s*(?:(?:m|mg|mc|mcg|ug|µg|ml|g)\b)?/gi;
 
-/**
- * Strictest first, so that a correctly spelled name never lists its look-alikes. `fuzzy` returns the
- * maximum edit distance.
- */
-const MATCH_OPTIONS = [
-  { prefix: true },
+/** Strictest first. `fuzzy` returns the maximum edit distance. */
+const FUZZY_OPTIONS = [
   { prefix: true, fuzzy: (word) => (word.length >= 4 ? 1 : 0) },
   // Two swapped letters are two edits.
   { prefix: true, fuzzy: (word) => (word.length >= 5 ? 2 : 0) },
@@ -36,9 +32,16 @@ function createExpression(words) {
   };
 }
 
-function findProducts(catalog, words) {
-  const expression = createExpression(words);
-  for (const options of MATCH_OPTIONS) {
+/** The first search with a match decides, so a correctly spelled word never lists look-alikes. */
+function findProducts({ catalog, words, includesCategories }) {
+  const nameExpression = createExpression(words);
+  const categoryExpression = { combineWith: 'AND', queries: words, fields: ['category'] };
+  const searches = [
+    [nameExpression, { prefix: true }],
+    ...(includesCategories ? [[categoryExpression, { prefix: true }]] : []),
+    ...FUZZY_OPTIONS.map((options) => [nameExpression, options]),
+  ];
+  for (const [expression, options] of searches) {
     const matches = catalog
       .getSearchIndexes()
       .flatMap(({ engine, products }) =>
@@ -89,14 +92,15 @@ function findCustomDrugs(catalog, text) {
 
 /**
  * Returns the drugs whose generic, international or brand name matches `query`, best match first.
+ * With `includesCategories`, a query that is no name can match a category, such as "fever".
  * A number in the query ranks that strength first and hides no other.
  */
-export function searchDrugs({ catalog, query }) {
+export function searchDrugs({ catalog, query, includesCategories = false }) {
   const words = splitWords(query.replace(STRENGTH_PATTERN, ' '));
   if (words.length === 0) return findCustomDrugs(catalog, query.trim());
   const strengths = parseStrengths(query);
 
-  return findProducts(catalog, words)
+  return findProducts({ catalog, words, includesCategories })
     .flatMap((product) => createCandidates(product, strengths))
     .sort(compareCandidates)
     .map(({ drug }) => drug);

@@ -43,9 +43,13 @@ export function createSearchIndex({ drugs, ingredientsById }) {
     const ingredient = ingredientsById.get(ingredientId);
     return ingredient ? [ingredient.name, ...ingredient.aliases] : [];
   };
+  const getCategory = ({ category, ingredients }) =>
+    ingredients.length === 1
+      ? ingredientsById.get(ingredients[0].ingredientId)?.category
+      : category;
 
   const engine = new MiniSearch({
-    fields: ['name', 'otherNames', 'form'],
+    fields: ['name', 'otherNames', 'form', 'category'],
     tokenize: (text) => getUniqueValues(splitWords(text)),
   });
   engine.addAll(
@@ -53,6 +57,7 @@ export function createSearchIndex({ drugs, ingredientsById }) {
       id,
       name: joinNames([drug.name]),
       otherNames: joinNames([...drug.brandNames, ...drug.ingredients.flatMap(getIngredientNames)]),
+      category: getCategory(drug) ?? '',
       form: `${drug.form} ${RELEASE_WORDS[drug.release]} ${drug.unitVolumeMl ? 'liquid syrup' : ''}`,
     })),
   );

@@ -20,7 +20,7 @@ import { capitalize } from '../../utils/capitalize.js';
 import { CustomDrugSheet } from '../customDrugs/index.js';
 import { CoverageBadge } from './components/CoverageBadge.js';
 import { DrugFacts } from './components/DrugFacts.js';
-import { DrugReferences } from './components/DrugReferences.js';
+import { DrugReferences, LabelChangeBanner } from './components/DrugReferences.js';
 import { DrugTiming } from './components/DrugTiming.js';
 import { StrengthChoice } from './components/StrengthChoice.js';
 import { saveRecentDrug } from './drugs.api.js';
@@ -88,6 +88,7 @@ function DrugDetail({ drug }) {
         <CoverageBadge drug={drug} />
       </Row>
       <ExpiryBanner />
+      {!drug.isCustom && <LabelChangeBanner drug={drug} ingredients={ingredients} />}
       <StrengthChoice drug={drug} onChange={({ id }) => router.setParams({ drugId: id })} />
       {drug.covered ? (
         <DrugTiming drug={drug} />

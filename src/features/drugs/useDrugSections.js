@@ -32,7 +32,8 @@ export function useDrugSections(query) {
 
   return useMemo(() => {
     if (query.trim() !== '') {
-      const data = groupDrugs(searchDrugs({ catalog, query })).map((group) => group.drugs);
+      const drugs = searchDrugs({ catalog, query, includesCategories: true });
+      const data = groupDrugs(drugs).map((group) => group.drugs);
       return data.length > 0 ? [{ key: 'results', data }] : [];
     }
     const ownDrugIds = [

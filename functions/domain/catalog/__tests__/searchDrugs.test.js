@@ -5,7 +5,7 @@ const catalog = createCatalog(
   buildSnapshot({
     ingredients: [
       buildIngredient({ id: 'examplin', aliases: ['Samplamol'] }),
-      buildIngredient({ id: 'examplon' }),
+      buildIngredient({ id: 'examplon', category: 'Fever reducer' }),
       buildIngredient({ id: 'additive' }),
     ],
     drugs: [
@@ -60,7 +60,13 @@ describe('searchDrugs', () => {
     expect(searchIds('examplin')).not.toContain('look-alike');
   });
 
-  it.each(['', '  ', '(*', 'tablet', 'unrelated'])('finds nothing for "%s"', (query) => {
+  it('finds a category when includesCategories is set', () => {
+    expect(searchDrugs({ catalog, query: 'fever', includesCategories: true })).toMatchObject([
+      { id: 'look-alike' },
+    ]);
+  });
+
+  it.each(['', '  ', '(*', 'tablet', 'fever', 'unrelated'])('finds nothing for "%s"', (query) => {
     expect(searchIds(query)).toEqual([]);
   });
 

@@ -35,6 +35,20 @@ describe('search', () => {
     expect(screen.getAllByDisplayValue('Herbal tea')).toHaveLength(2);
   });
 
+  it('offers the form that a searched brand names before the other forms', async () => {
+    const brandDrugs = [400, 800].map((strengthMg) =>
+      buildDrug({ form: 'suspension', strengthMg, brandNames: ['Kidbrand'] }),
+    );
+    const drugs = [...buildFixtureSnapshot().drugs, ...brandDrugs];
+    await renderPatientApp({ url: '/simulate', snapshot: buildFixtureSnapshot({ drugs }) });
+    await pressButton('Choose a medicine');
+    await enterText('Search by name or brand', 'kidbrand');
+    await pressButton('Drug A');
+
+    const [firstChoice] = screen.getAllByRole('button', { name: /^400 mg/ });
+    expect(firstChoice).toHaveTextContent(/suspension/);
+  });
+
   it('lists a drug as recently viewed after it was opened', async () => {
     await renderPatientApp({ url: '/drugs' });
     await pressButton('Drug B');

@@ -9,12 +9,20 @@ import { saveRecentDrug } from '../drugs.api.js';
 import { formatProduct, getVariantKey } from '../drugText.js';
 import { DrugList } from './DrugList.js';
 
+/** Returns the whole group of `matchedDrugs`, with those first: a brand names only some forms. */
+function getStrengthChoices(catalog, matchedDrugs) {
+  const matchedKeys = matchedDrugs.map(getVariantKey);
+  const isMatched = (drug) => matchedKeys.includes(getVariantKey(drug));
+  const drugs = catalog.getGroupDrugs(matchedDrugs[0].groupId);
+  return [...drugs.filter(isMatched), ...drugs.filter((drug) => !isMatched(drug))];
+}
+
 /** Finds a drug, then asks for its strength when it has several. */
 export function DrugPickerSheet({ onSelect, onClose }) {
   const client = useClient();
   const catalog = useCatalog();
   const { isReadOnly } = usePatientSource();
-  const [groupId, setGroupId] = useState(null);
+  const [matchedDrugs, setMatchedDrugs] = useState(null);
 
   function selectDrug(drug) {
     // What a professional prescribes is patient data, which is not stored on their phone.
@@ -26,20 +34,20 @@ export function DrugPickerSheet({ onSelect, onClose }) {
   function selectEntry(drugs) {
     Keyboard.dismiss();
     if (drugs.length === 1) selectDrug(drugs[0]);
-    else setGroupId(drugs[0].groupId);
+    else setMatchedDrugs(drugs);
   }
 
   return (
     <BottomSheet
-      title={groupId ? 'Which one is on your package?' : 'Choose a medicine'}
+      title={matchedDrugs ? 'Which one is on your package?' : 'Choose a medicine'}
       isFullHeight
       onClose={onClose}
     >
-      {groupId ? (
+      {matchedDrugs ? (
         <StrengthList
-          drugs={catalog.getGroupDrugs(groupId)}
+          drugs={getStrengthChoices(catalog, matchedDrugs)}
           onSelect={selectDrug}
-          onBack={() => setGroupId(null)}
+          onBack={() => setMatchedDrugs(null)}
         />
       ) : (
         <DrugList onSelect={selectEntry} />

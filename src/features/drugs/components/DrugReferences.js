@@ -23,6 +23,19 @@ function getDrugSources({ catalog, drug, ingredients }) {
   return getSources(catalog, [drug.sourceRef, ...sourceRefs]);
 }
 
+/** Renders nothing unless a source of the drug's figures was revised after their extraction. */
+export function LabelChangeBanner({ drug, ingredients }) {
+  const sources = getDrugSources({ catalog: useCatalog(), drug, ingredients });
+  if (!sources.some((source) => source.needsReview)) return null;
+  return (
+    <Banner
+      tone="caution"
+      title="The label has changed"
+      message="The information here has not been compared with the new label yet. Read the full label."
+    />
+  );
+}
+
 /** The warnings, the link to the full label, and the sources behind the drug's figures. */
 export function DrugReferences({ drug, ingredients }) {
   const catalog = useCatalog();
@@ -34,13 +47,6 @@ export function DrugReferences({ drug, ingredients }) {
 
   return (
     <>
-      {sources.some((source) => source.needsReview) && (
-        <Banner
-          tone="caution"
-          title="The label has changed"
-          message="The information here has not been compared with the new label yet. Read the full label."
-        />
-      )}
       <ListGroup>
         {warnings.length > 0 && (
           <ListRow

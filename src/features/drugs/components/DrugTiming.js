@@ -1,6 +1,12 @@
-import { formatDuration, HOUR_MS, MINUTE_MS, simulateDose } from '@dosewave/domain';
+import {
+  formatDuration,
+  formatUnitCount,
+  HOUR_MS,
+  MINUTE_MS,
+  simulateDose,
+} from '@dosewave/domain';
 import { useMemo } from 'react';
-import { AdaptiveRow, StatTile } from '../../../components/ui/index.js';
+import { AdaptiveRow, Column, StatTile, Text } from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { usePatient } from '../../../hooks/usePatient.js';
@@ -32,7 +38,7 @@ function getTiles({ catalog, profile, drug, now }) {
   }
   const duration = endAt === null ? 'Over 48 h' : formatEstimate(endAt - onsetAt);
   return [
-    { icon: 'flash', label: 'Starts for you', value: formatEstimate(onsetAt - now), caption },
+    { icon: 'flash', label: 'Starts after', value: formatEstimate(onsetAt - now), caption },
     { icon: 'hourglass', label: 'Lasts', value: duration, caption },
   ];
 }
@@ -49,10 +55,15 @@ export function DrugTiming({ drug }) {
 
   if (!tiles) return null;
   return (
-    <AdaptiveRow align="stretch">
-      {tiles.map((tile) => (
-        <StatTile key={tile.label} {...tile} />
-      ))}
-    </AdaptiveRow>
+    <Column gap="sm">
+      <AdaptiveRow align="stretch">
+        {tiles.map((tile) => (
+          <StatTile key={tile.label} {...tile} />
+        ))}
+      </AdaptiveRow>
+      <Text variant="caption" align="center">
+        Estimated for {formatUnitCount({ drug, unitCount: 1 })} and your profile.
+      </Text>
+    </Column>
   );
 }
