@@ -30,6 +30,12 @@ const EMPTY_STATES = {
     title: 'No alerts',
     message: 'Too high a dose, an interaction or a dose left unmarked would show here.',
   },
+  expired: {
+    icon: 'notifications-off',
+    color: 'caution',
+    title: 'Doses are not being checked',
+    message: 'Only a dose left unmarked would show here.',
+  },
   past: {
     icon: 'time',
     title: 'No past alerts',
@@ -64,7 +70,7 @@ export function AlertsView() {
   const selectedAlert = alerts.find(({ id }) => id === alertId);
   const selectAlert = (id) => navigation.setParams({ alertId: id });
   // With dose checks off, "No alerts" would be a false reassurance.
-  const hasEmptyState = isHistoryComplete && !(isExpired && filter === 'open');
+  const emptyState = EMPTY_STATES[isExpired && filter === 'open' ? 'expired' : filter];
 
   const header = (
     <>
@@ -95,10 +101,16 @@ export function AlertsView() {
       <GroupedList
         sections={filter === 'open' ? getOpenSections(alerts) : getPastSections(alerts, timeFormat)}
         keyExtractor={({ id }) => id}
-        renderRow={(alert) => <AlertRow alert={alert} onPress={() => selectAlert(alert.id)} />}
+        renderRow={(alert) => (
+          <AlertRow
+            alert={alert}
+            isDateHidden={filter === 'past'}
+            onPress={() => selectAlert(alert.id)}
+          />
+        )}
         header={header}
         footer={footer}
-        empty={hasEmptyState ? <EmptyState {...EMPTY_STATES[filter]} /> : null}
+        empty={isHistoryComplete ? <EmptyState {...emptyState} /> : null}
       />
       {selectedAlert && (
         <AlertSheet key={alertId} alert={selectedAlert} onClose={() => selectAlert(undefined)} />

@@ -56,6 +56,20 @@ describe('the list', () => {
     ]);
   });
 
+  it('names the amount of a missed dose, not the strength of its tablets', async () => {
+    const plan = buildPlan({ drugId: DRUG_D, doseMg: 800, startDate: '2027-01-12' });
+    await renderAlerts({ records: { plans: [plan] } });
+    expect(await screen.findByRole('button', { name: MISSED_ROW })).toHaveTextContent(
+      /Drug D 800 mg/,
+    );
+  });
+
+  it('says that doses are not checked when an expired device has no alert', async () => {
+    const snapshot = buildFixtureSnapshot({ deviceInfo: buildExpiredCatalog().deviceInfo });
+    await renderAlerts({ snapshot });
+    expect(await screen.findByText('Doses are not being checked')).toBeOnTheScreen();
+  });
+
   it('shows a stored missed alert as resolved once the dose is marked', async () => {
     const plans = [buildPlan({ startDate: '2027-01-12' })];
     const alerts = deriveAlerts({ ...buildPatientRecords({ plans }), startAt: NOW - DAY_MS });

@@ -1,23 +1,23 @@
-import { formatList, getDrugName } from '@dosewave/domain';
 import { ListRow, SEVERITY_LABELS, Text, TONE_ICONS } from '../../../components/ui/index.js';
-import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { capitalize } from '../../../utils/capitalize.js';
+import { useAlertSubject } from '../useAlertSubject.js';
 
 function getStatusLabel({ resolvedAt, acknowledged }) {
   if (resolvedAt) return 'Resolved';
   return acknowledged ? 'Acknowledged' : null;
 }
 
-export function AlertRow({ alert, onPress }) {
-  const catalog = useCatalog();
-  const { formatDayTime } = useTimeFormat();
-  const { severity, title, findings, drugIds, repeatCount } = alert;
+/** Set `isDateHidden` under a heading that gives the date. */
+export function AlertRow({ alert, isDateHidden, onPress }) {
+  const subject = useAlertSubject(alert);
+  const { formatDayTime, formatTime } = useTimeFormat();
+  const { severity, title, findings, repeatCount } = alert;
   const color = alert.resolvedAt ? 'textMuted' : severity;
-  const subtitle =
-    findings[0]?.summary ?? formatList(drugIds.map((drugId) => getDrugName(catalog, drugId)));
+  const subtitle = findings[0]?.summary ?? subject;
+  const at = alert.plannedAt ?? alert.lastOccurredAt;
   const details = [
-    capitalize(formatDayTime(alert.plannedAt ?? alert.lastOccurredAt)),
+    isDateHidden ? formatTime(at) : capitalize(formatDayTime(at)),
     repeatCount > 1 && `${repeatCount} doses`,
     getStatusLabel(alert),
   ].filter(Boolean);

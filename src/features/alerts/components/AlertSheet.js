@@ -9,7 +9,7 @@ import { AlertSummary } from './AlertSummary.js';
 const TITLES_BY_KIND = {
   overdose: 'Dose alert',
   interaction: 'Interaction',
-  contraindication: 'Warning for your profile',
+  contraindication: 'Label warning',
   sideEffect: 'Possible side effect',
   missed: 'Planned dose',
   subtherapeutic: 'Low level',

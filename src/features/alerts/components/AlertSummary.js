@@ -9,13 +9,16 @@ import {
   TONE_ICONS,
 } from '../../../components/ui/index.js';
 import { SourceLinks } from '../../../components/verdict/index.js';
+import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
 
 /** An alert's summary and sources. `ref` gives the view that is shared as an image. */
 export function AlertSummary({ summary, ref }) {
   const styles = useStyles(createStyles);
+  const { isReadOnly } = usePatientSource();
   const { severity, headline, messages, advice, facts, sources } = summary;
-  // In danger, what to do comes before the explanation, which can fill a small screen.
+  // A patient in danger reads what to do first, since the explanation can fill a small screen.
+  const isAdviceFirst = severity === 'danger' && !isReadOnly;
   const adviceText = advice && <Text isBold>{advice}</Text>;
   return (
     <Column ref={ref} collapsable={false} style={styles.frame}>
@@ -26,11 +29,11 @@ export function AlertSummary({ summary, ref }) {
             {headline}
           </Text>
         </Row>
-        {severity === 'danger' && adviceText}
+        {isAdviceFirst && adviceText}
         {messages.map((message) => (
           <Text key={message}>{message}</Text>
         ))}
-        {severity !== 'danger' && adviceText}
+        {!isAdviceFirst && adviceText}
       </Card>
       <Column style={styles.facts}>
         {facts.map(({ label, value }) => (
