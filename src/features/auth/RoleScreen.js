@@ -14,8 +14,9 @@ import {
 } from '../../components/ui/index.js';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../hooks/useAsyncAction.js';
+import { useSession } from '../../hooks/useSession.js';
 import { chooseRole } from './auth.api.js';
-import { getAuthErrorMessage } from './authErrors.js';
+import { getAuthErrorMessage, isUnverifiedEmailError } from './authErrors.js';
 import { roleFormSchema } from './authSchemas.js';
 import { CredentialsFields } from './components/CredentialsFields.js';
 import { SwitchAccountButton } from './components/SwitchAccountButton.js';
@@ -36,6 +37,8 @@ const ROLES = [
   },
 ];
 
+const CARER_HINT = 'Caring for someone? Enter their name. Each person needs their own account.';
+
 export function RoleScreen() {
   const { functions } = useServices();
   const client = useClient();
@@ -45,10 +48,12 @@ export function RoleScreen() {
   });
   const role = useWatch({ control, name: 'role' });
   const request = useAsyncAction((fields) => chooseRole({ functions, client }, fields));
+  const isEmailVerified = useSession((session) => session.isEmailVerified);
+  const hasError = request.error && !(isEmailVerified && isUnverifiedEmailError(request.error));
 
   const footer = (
     <>
-      {request.error && <Banner tone="danger" message={getAuthErrorMessage(request.error)} />}
+      {hasError && <Banner tone="danger" message={getAuthErrorMessage(request.error)} />}
       <Button label="Continue" isLoading={request.isRunning} onPress={handleSubmit(request.run)} />
     </>
   );
@@ -66,6 +71,7 @@ export function RoleScreen() {
           control={control}
           name="displayName"
           label="Your name"
+          hint={role === 'patient' && CARER_HINT}
           autoComplete="name"
           autoCapitalize="words"
         />

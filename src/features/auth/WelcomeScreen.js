@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { Banner, Button, ListGroup, ListRow, Screen, Text } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { useClient, useServices } from '../../contexts/ClientContext.js';
@@ -11,6 +12,9 @@ import { WelcomeHero } from './components/WelcomeHero.js';
 
 const NOTICE =
   'Dosewave gives estimates and is not a substitute for professional advice. Ask a doctor or pharmacist before any medical decision.';
+
+/** In a shorter window the drawing would push the accept button out of view. */
+const MIN_DRAWING_WINDOW_HEIGHT = 720;
 
 const SIGN_OUT_MESSAGES = {
   expired:
@@ -42,11 +46,12 @@ export function WelcomeScreen() {
 function NoticeStep() {
   const client = useClient();
   const { clock } = useServices();
+  const { height } = useWindowDimensions();
   const acceptNotice = () => client.setPreferences({ noticeAcceptedAt: clock.getNow() });
 
   return (
     <Screen>
-      <WelcomeHero hasDrawing />
+      <WelcomeHero isTall hasDrawing={height >= MIN_DRAWING_WINDOW_HEIGHT} />
       <ListGroup>
         <ListRow
           icon="pulse"

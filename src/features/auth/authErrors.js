@@ -18,9 +18,13 @@ const MESSAGES = {
   'functions/unavailable': OFFLINE,
 };
 
+export function isUnverifiedEmailError(error) {
+  return error.details?.reason === 'emailNotVerified';
+}
+
 /** Returns the user's message for an error from Firebase Authentication or `setUserRole`. */
 export function getAuthErrorMessage(error) {
-  if (error.details?.reason === 'emailNotVerified') {
+  if (isUnverifiedEmailError(error)) {
     return 'Confirm your email first: open the link that we sent you.';
   }
   return MESSAGES[error.code] ?? 'That did not work. Check your connection and try again.';

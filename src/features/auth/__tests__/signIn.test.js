@@ -172,6 +172,20 @@ describe('role choice', () => {
     expect(server.callables.setUserRole.mock.lastCall[0].noticeAcceptedAt).toBe(DEFAULT_NOW);
   });
 
+  it('removes the request to confirm the email once it is confirmed', async () => {
+    const server = await renderRoleChoice();
+    server.callables.setUserRole.mockImplementation(() =>
+      Promise.reject({ details: { reason: 'emailNotVerified' } }),
+    );
+    await enterText('Your name', 'Patient A');
+    await pressButton('Continue');
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Confirm your email first/);
+
+    for (const account of server.accounts.values()) account.isEmailVerified = true;
+    await pressButton('I opened it');
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
   it('requires a licence number from a professional', async () => {
     const server = await renderRoleChoice();
     await selectOption('Professional');

@@ -7,11 +7,11 @@ import { createStyles, HERO_FOREGROUND } from '../WelcomeScreen.style.js';
 const TAKEN_PATH = 'M24 104 C44 104 44 26 72 26 C108 26 124 78 176 86';
 const PLANNED_PATH = 'M176 86 C192 86 194 18 222 18 C260 18 282 80 360 94';
 
-/** The name and tagline, over a drawing of two doses when `hasDrawing`. */
-export function WelcomeHero({ hasDrawing }) {
+/** The name and tagline, over a drawing of two doses when `hasDrawing`. `isTall` fills free space. */
+export function WelcomeHero({ isTall, hasDrawing }) {
   const styles = useStyles(createStyles);
   return (
-    <View style={[styles.hero, hasDrawing && styles.tallHero]}>
+    <View style={[styles.hero, isTall && styles.tallHero]}>
       <Column gap="xs" style={styles.heroText}>
         <Text variant="title" role="heading" color={HERO_FOREGROUND}>
           Dosewave
