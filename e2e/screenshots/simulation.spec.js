@@ -89,7 +89,10 @@ test('Simulate', async ({ page }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'When, Now');
   await captureScreen(page, 'simulate-time');
-  await pressButton(page, 'Close');
+  await pressButton(page, 'In 2 h');
+  await captureScreen(page, 'simulate-later');
+  await pressButton(page, /^When,/);
+  await pressButton(page, 'Now');
 
   await pressButton(page, 'What was checked');
   await captureScreen(page, 'simulate-checks');
@@ -102,6 +105,9 @@ test('Simulate', async ({ page }) => {
 
   await enterText(page, 'Dose', '1,000');
   await captureScreen(page, 'simulate-invalid');
+
+  await enterText(page, 'Dose', '4000');
+  await captureScreen(page, 'simulate-oversized');
 
   await openSimulation(page, 'hydrocodone-acetaminophen-5-325mg-tablet');
   await captureScreen(page, 'simulate-combination', { height: 1200 });

@@ -1,9 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
+import { useState } from 'react';
 import { ProfilePrompt } from '../../components/patient/ProfilePrompt.js';
 import { Screen } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { usePatient } from '../../hooks/usePatient.js';
+import { DrugField } from '../drugs/index.js';
 import { DoseSimulator } from './components/DoseSimulator.js';
 import { DrugChoice } from './components/DrugChoice.js';
 
@@ -12,11 +14,24 @@ export function SimulateScreen() {
   const { drugId } = useLocalSearchParams();
   const drug = useCatalog().getDrug(drugId);
   const hasProfile = usePatient((patient) => patient.profile !== null);
-  const changeDrug = (nextDrug) => navigation.setParams({ drugId: nextDrug?.id });
+  const [repeatedIntake, setRepeatedIntake] = useState(null);
+
+  function changeDrug(nextDrug, intake = null) {
+    setRepeatedIntake(intake);
+    navigation.setParams({ drugId: nextDrug?.id });
+  }
 
   // The key resets the amount, which must never carry over to another drug.
   if (hasProfile && drug) {
-    return <DoseSimulator key={drug.id} drug={drug} onChangeDrug={changeDrug} />;
+    return (
+      <DoseSimulator
+        key={drug.id}
+        drug={drug}
+        repeatedIntake={repeatedIntake?.drugId === drug.id ? repeatedIntake : null}
+        drugField={<DrugField drug={drug} onChange={changeDrug} />}
+        onRecorded={() => changeDrug(null)}
+      />
+    );
   }
   return (
     <Screen title="Simulate">

@@ -3,6 +3,8 @@ import { StyleSheet } from 'react-native';
 export const createStyles = ({ colors, spacing, radius, controlHeight, touchTarget }) =>
   StyleSheet.create({
     doseCard: { paddingVertical: spacing.md },
+    doseField: { flexGrow: 3, flexShrink: 1 },
+    timeField: { flexGrow: 1, minWidth: 100, maxWidth: '100%' },
     earliestTime: {
       minHeight: controlHeight,
       flexDirection: 'row',

@@ -1,8 +1,9 @@
-import { HOUR_MS } from '@dosewave/domain';
+import { HOUR_MS, MINUTE_MS } from '@dosewave/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { buildIntake, buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
+import { resumeAppAt } from '../../../../test/support/resumeApp.js';
 import { enterText, pickDrug, pressButton } from '../../../../test/support/screenActions.js';
 import { setOnline } from '../../../../test/support/setOnline.js';
 import * as drugText from '../../drugs/drugText.js';
@@ -54,7 +55,75 @@ describe('dose entry', () => {
   });
 });
 
+describe('a recent medicine', () => {
+  function renderAfterTwoTablets() {
+    const intakes = [buildIntake({ doseMg: 800, at: DEFAULT_NOW - 5 * HOUR_MS })];
+    return renderPatientApp({ url: '/simulate', records: { intakes } });
+  }
+
+  it('shows its last dose', async () => {
+    await renderAfterTwoTablets();
+
+    expect(screen.getByText('Last taken 07:00 · 2 tablets')).toBeOnTheScreen();
+  });
+
+  it('starts from its last amount', async () => {
+    await renderAfterTwoTablets();
+    await pressButton('Drug A');
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('800');
+  });
+
+  it('does not pass its last amount to another drug', async () => {
+    await renderAfterTwoTablets();
+    await pressButton('Drug A');
+    await pressButton('Change medicine');
+    await pickDrug('Drug D');
+
+    expect(screen.getByLabelText('Dose')).toHaveDisplayValue('400');
+  });
+});
+
+describe('dose time', () => {
+  async function selectTime(label) {
+    const { services } = await renderSimulation();
+    await pressButton('When, Now');
+    await pressButton(label);
+    return services;
+  }
+
+  it('says that a future result is not for now', async () => {
+    await selectTime('In 2 h');
+
+    expect(screen.getByText('For 14:00, not for now')).toBeOnTheScreen();
+  });
+
+  it('records at the current time once a future time has passed', async () => {
+    const services = await selectTime('In 2 h');
+    await resumeAppAt(services, DEFAULT_NOW + 5 * HOUR_MS);
+    await pressButton('Record as taken');
+
+    expect(services.server.listDocuments('intakes')).toMatchObject([
+      { at: DEFAULT_NOW + 5 * HOUR_MS },
+    ]);
+  });
+
+  it('keeps a time that was past when it was chosen', async () => {
+    const services = await selectTime('1 h ago');
+    await resumeAppAt(services, DEFAULT_NOW + HOUR_MS);
+    await pressButton('Record as taken');
+
+    expect(services.server.listDocuments('intakes')).toMatchObject([{ at: DEFAULT_NOW - HOUR_MS }]);
+  });
+});
+
 describe('result', () => {
+  it('names the age and weight that it is for', async () => {
+    await renderSimulation({ profiles: [buildProfile({ birthDate: '2022-09-10', weightKg: 16 })] });
+
+    expect(screen.getByText('Profile: 4 years, 16 kg')).toBeOnTheScreen();
+  });
+
   it('moves the dose to the earliest time within the limits in one press', async () => {
     await renderSimulation({
       intakes: [buildIntake({ doseMg: 1000, at: DEFAULT_NOW - 20 * HOUR_MS })],
@@ -78,6 +147,15 @@ describe('result', () => {
     await enterText('Dose', '100');
 
     expect(screen.getByText(/does not reach the effective level/)).toBeOnTheScreen();
+  });
+
+  it('never shows an effect that starts before the dose', async () => {
+    const { services } = await renderSimulation({
+      intakes: [buildIntake({ at: DEFAULT_NOW - 4 * HOUR_MS })],
+    });
+    await resumeAppAt(services, DEFAULT_NOW + MINUTE_MS);
+
+    expect(screen.getByLabelText('Effect from 12:01')).toBeOnTheScreen();
   });
 
   it('explains how the profile changed the estimate', async () => {
@@ -130,6 +208,7 @@ describe('recording', () => {
     await pressButton('In 2 h');
 
     expect(screen.getByRole('button', { name: 'Record as taken' })).toBeDisabled();
+    expect(screen.getByText('That is in 2 h, too far ahead to record.')).toBeOnTheScreen();
   });
 
   it('stores one intake for a double press', async () => {

@@ -48,6 +48,8 @@ export function CurveCard({ dose, result: { curves, effects } }) {
           onChange={setSelectedId}
         />
       )}
+      <EffectTimes effect={effect} effectType={curve.effectType} doseAt={dose.at} />
+      <Divider />
       <ConcentrationChart
         curves={curves}
         selectedIngredientId={effect.ingredientId}
@@ -57,8 +59,6 @@ export function CurveCard({ dose, result: { curves, effects } }) {
         label={`Chart of the estimated level of ${curve.name}, with and without this dose`}
       />
       <LevelThresholds curve={curve} />
-      <Divider />
-      <EffectTimes effect={effect} effectType={curve.effectType} doseAt={dose.at} />
     </Card>
   );
 }

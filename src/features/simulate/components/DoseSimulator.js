@@ -1,133 +1,99 @@
-import { useRouter } from 'expo-router';
+import { formatAge, formatDuration, formatWeight, MINUTE_MS } from '@dosewave/domain';
 import { useState } from 'react';
 import { ChartHelpButton } from '../../../components/chart/index.js';
-import { createDoseInput, DoseField } from '../../../components/dose/index.js';
+import { createDoseInput } from '../../../components/dose/index.js';
 import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
-import {
-  Button,
-  ButtonRow,
-  Card,
-  FieldButton,
-  MedicalNotice,
-  Screen,
-  Text,
-} from '../../../components/ui/index.js';
+import { Banner, Card, MedicalNotice, Screen } from '../../../components/ui/index.js';
 import { ExpiryBanner } from '../../../components/verdict/index.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
-import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
-import { useRecordIntake } from '../../../hooks/useRecordIntake.js';
+import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
+import { useNow } from '../../../hooks/useNow.js';
+import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
-import { capitalize } from '../../../utils/capitalize.js';
-import { DrugField } from '../../drugs/index.js';
+import { useUnitSystem } from '../../../hooks/useUnitSystem.js';
 import { createStyles } from '../SimulateScreen.style.js';
+import { useDoseTime } from '../useDoseTime.js';
 import { useSimulation } from '../useSimulation.js';
 import { CurveCard } from './CurveCard.js';
-import { DoseTimeSheet } from './DoseTimeSheet.js';
+import { DoseActions } from './DoseActions.js';
+import { DoseControls } from './DoseControls.js';
 import { SimulationVerdict } from './SimulationVerdict.js';
 
-export function DoseSimulator({ drug, onChangeDrug }) {
+/**
+ * Simulates `drug`, starting from the amount of `repeatedIntake` or else from one unit.
+ * `drugField` is an element, so that a change of the dose does not re-render it.
+ */
+export function DoseSimulator({ drug, repeatedIntake, drugField, onRecorded }) {
+  const styles = useStyles(createStyles);
+  const isLargeText = useIsLargeText();
+  const now = useNow();
+  const unitSystem = useUnitSystem();
+  const { birthDate, weightKg } = usePatient((patient) => patient.profile);
+  const [doseInput, setDoseInput] = useState(() => createDoseInput({ ...repeatedIntake, drug }));
+  const { selectedAt, isFuture, selectTime } = useDoseTime(now);
+  const { dose, result, earliestAt, inputError, amountError, isRecordable } = useSimulation({
+    drug,
+    doseInput,
+    selectedAt,
+    now,
+  });
+
+  const doseActions = result && (
+    <DoseActions
+      dose={dose}
+      verdict={result.verdict}
+      isFuture={isFuture}
+      isRecordable={isRecordable}
+      onRecorded={onRecorded}
+    />
+  );
+
   return (
-    <Screen title="Simulate" actions={drug.covered && <ChartHelpButton />}>
+    <Screen
+      overline={`Profile: ${formatAge(birthDate, now)}, ${formatWeight(weightKg, unitSystem)}`}
+      title="Simulate"
+      actions={drug.covered && <ChartHelpButton />}
+      // Stacked large buttons above the tab bar would leave little room for the verdict.
+      footer={!isLargeText && doseActions}
+    >
       <ExpiryBanner />
-      <DoseSimulation
-        drug={drug}
-        drugField={<DrugField drug={drug} onChange={onChangeDrug} />}
-        onRecorded={() => onChangeDrug(null)}
-      />
+      <Card gap="sm" style={styles.doseCard}>
+        {drugField}
+        <DoseControls
+          drug={drug}
+          doseInput={doseInput}
+          error={inputError}
+          selectedAt={selectedAt}
+          onChangeDose={setDoseInput}
+          onChangeTime={selectTime}
+        />
+      </Card>
+      {amountError && <Banner tone="danger" title="Check the amount" message={amountError} />}
+      {result && (
+        <>
+          {isFuture && <FutureDoseNotice at={dose.at} now={now} isRecordable={isRecordable} />}
+          <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={selectTime} />
+          {result.verdict !== null && <UnsyncedDosesNotice />}
+          {isLargeText && doseActions}
+          <CurveCard dose={dose} result={result} />
+        </>
+      )}
       <MedicalNotice />
     </Screen>
   );
 }
 
-/** Holds the dose, so that a change of it re-renders neither the screen's frame nor `drugField`. */
-function DoseSimulation({ drug, drugField, onRecorded }) {
-  const styles = useStyles(createStyles);
+/** Keeps an `ok` for a later time from being read as one for now. */
+function FutureDoseNotice({ at, now, isRecordable }) {
   const { formatDayTime } = useTimeFormat();
-  const [doseInput, setDoseInput] = useState(() => createDoseInput({ drug }));
-  const [selectedAt, setSelectedAt] = useState(null);
-  const [isTimeSheetOpen, setIsTimeSheetOpen] = useState(false);
-  const { dose, result, earliestAt, doseError, timeError } = useSimulation({
-    drug,
-    doseInput,
-    selectedAt,
-  });
-
-  const timeButton = (
-    <FieldButton
-      label="When"
-      icon="time-outline"
-      text={selectedAt === null ? 'Now' : capitalize(formatDayTime(selectedAt))}
-      onPress={() => setIsTimeSheetOpen(true)}
+  // Whole minutes, so that the delay agrees with the two clock times.
+  const minuteCount = Math.floor(at / MINUTE_MS) - Math.floor(now / MINUTE_MS);
+  const delayText = `That is in ${formatDuration(minuteCount * MINUTE_MS)}`;
+  return (
+    <Banner
+      icon="time"
+      title={`For ${formatDayTime(at)}, not for now`}
+      message={isRecordable ? `${delayText}.` : `${delayText}, too far ahead to record.`}
     />
-  );
-
-  return (
-    <>
-      <Card gap="sm" style={styles.doseCard}>
-        {drugField}
-        <DoseField
-          drug={drug}
-          value={doseInput}
-          error={doseError}
-          isLabelHidden
-          accessory={timeButton}
-          onChange={setDoseInput}
-        />
-      </Card>
-      {result && (
-        <>
-          <SimulationVerdict result={result} earliestAt={earliestAt} onApplyTime={setSelectedAt} />
-          {result.verdict !== null && <UnsyncedDosesNotice />}
-          <CurveCard dose={dose} result={result} />
-          <DoseActions dose={dose} timeError={timeError} onRecorded={onRecorded} />
-        </>
-      )}
-      {isTimeSheetOpen && (
-        <DoseTimeSheet
-          selectedAt={selectedAt}
-          onChange={setSelectedAt}
-          onClose={() => setIsTimeSheetOpen(false)}
-        />
-      )}
-    </>
-  );
-}
-
-function DoseActions({ dose, timeError, onRecorded }) {
-  const router = useRouter();
-  const recordIntake = useRecordIntake();
-  const { drugId, doseMg, unitCount } = dose;
-  const planParams = doseMg === null ? { drugId, unitCount } : { drugId, doseMg };
-
-  const request = useAsyncAction(async () => {
-    const isSaved = await recordIntake(dose);
-    if (!isSaved) return;
-    // Left on screen, the recorded dose would be simulated again as a second one.
-    onRecorded();
-    router.push('/history');
-  });
-
-  return (
-    <>
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label="Record as taken"
-          isDisabled={Boolean(timeError)}
-          isLoading={request.isRunning}
-          onPress={request.run}
-        />
-        <Button
-          variant="secondary"
-          label="Plan"
-          onPress={() => router.push({ pathname: '/plan', params: { ...planParams, at: dose.at } })}
-        />
-      </ButtonRow>
-      {timeError && (
-        <Text variant="caption" color="text" align="center">
-          {timeError}
-        </Text>
-      )}
-    </>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { useNow } from '../../../hooks/useNow.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 
-const DELAYS_H = [1, 2, 4, 8];
+const OFFSETS_H = [-1, -2, 1, 2, 4, 8];
 
 /** Chooses the instant of the simulated dose; null means now. */
 export function DoseTimeSheet({ selectedAt, onChange, onClose }) {
@@ -29,11 +29,11 @@ export function DoseTimeSheet({ selectedAt, onChange, onClose }) {
     <BottomSheet title="When is this dose?" onClose={onClose}>
       <Row gap="sm" isWrapping>
         <Chip label="Now" isSelected={selectedAt === null} onPress={() => selectAndClose(null)} />
-        {DELAYS_H.map((delayH) => (
+        {OFFSETS_H.map((offsetH) => (
           <Chip
-            key={delayH}
-            label={`In ${delayH} h`}
-            onPress={() => selectAndClose(now + delayH * HOUR_MS)}
+            key={offsetH}
+            label={offsetH < 0 ? `${-offsetH} h ago` : `In ${offsetH} h`}
+            onPress={() => selectAndClose(now + offsetH * HOUR_MS)}
           />
         ))}
       </Row>

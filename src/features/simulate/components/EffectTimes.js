@@ -22,7 +22,8 @@ export function EffectTimes({ effect, effectType, doseAt }) {
   /** The day is named only when it differs from the dose's. */
   function describeInstant(at) {
     if (at === null) return { value: 'Beyond 48 h' };
-    const roundedAt = roundEstimatedTime(at);
+    // Rounding must not put an effect before its dose.
+    const roundedAt = Math.max(roundEstimatedTime(at), doseAt);
     const date = getLocalDate(roundedAt, timeZone);
     const isDoseDay = date === getLocalDate(doseAt, timeZone);
     return { value: formatTime(roundedAt), day: isDoseDay ? null : formatDay(date) };
