@@ -2,6 +2,7 @@ import {
   formatDate,
   formatDrugDose,
   formatSchedule,
+  formatTimeZone,
   getDrugName,
   getLocalDate,
 } from '@dosewave/domain';
@@ -12,9 +13,9 @@ import { html } from './html.js';
 import { renderTable, renderTitledCell } from './renderTable.js';
 
 const PLAN_COLUMNS = [
-  { title: 'Medicine and dose', widthPercent: 47 },
-  { title: 'Schedule', widthPercent: 35 },
-  { title: 'Dates', widthPercent: 18 },
+  { title: 'Medicine and dose', widthPercent: 44 },
+  { title: 'Schedule', widthPercent: 33 },
+  { title: 'Dates', widthPercent: 23 },
 ];
 
 const ALERT_COLUMNS = [
@@ -23,8 +24,20 @@ const ALERT_COLUMNS = [
   { title: 'Last', widthPercent: 18 },
 ];
 
-/** An edited plan's dose and schedule hold from the edit, not from the start of its series. */
-function describePlanStart(plan) {
+function formatRegimen(plan, report) {
+  const drug = report.catalog.getDrug(plan.drugId);
+  return `${plan.drugId} ${formatDrugDose({ ...plan, drug })} ${formatSchedule(plan, report)}`;
+}
+
+/**
+ * An edited plan's dose and schedule hold from the edit, not from the start of its series. A
+ * version that keeps both, such as a move to another time zone, is not reported as a change.
+ */
+function describePlanStart(plan, report) {
+  const previousPlan = report.plans.find(({ id }) => id === plan.previousPlanId);
+  if (previousPlan && formatRegimen(previousPlan, report) === formatRegimen(plan, report)) {
+    return describePlanStart(previousPlan, report);
+  }
   const versionDate = getLocalDate(plan.validFrom, plan.timeZone);
   return plan.previousPlanId && versionDate > plan.startDate
     ? `Changed ${formatShortDate(versionDate)}`
@@ -37,11 +50,13 @@ function getPlanRow(plan, report) {
     ? `prescribed by ${plan.prescriberName}`
     : (plan.prescribedBy || plan.isPrescribed) && 'prescribed';
   const details = [drug && formatProduct(drug), prescription].filter(Boolean).join(', ');
+  const isInOtherZone = plan.timesOfDay.length > 0 && plan.timeZone !== report.timeZone;
+  const zoneText = isInOtherZone && ` (${formatTimeZone(plan.timeZone)} time)`;
   return [
     html`<b>${formatDrugDose({ ...plan, drug })}</b> <span class="caption">(${details})</span>`,
-    html`${formatSchedule(plan, report)}
+    html`${formatSchedule(plan, report)}${zoneText}
       <p class="caption">${plan.note}</p>`,
-    html`${describePlanStart(plan)}
+    html`${describePlanStart(plan, report)}
       <p class="caption">${plan.endDate && `Until ${formatShortDate(plan.endDate)}`}</p>`,
   ];
 }
