@@ -1,5 +1,5 @@
 import { formatAmount, parseDecimal } from '@dosewave/domain';
-import { TextInput, useWindowDimensions, View } from 'react-native';
+import { TextInput, View } from 'react-native';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { MAX_FONT_SCALE } from '../../styles/theme.js';
@@ -16,9 +16,7 @@ import {
 } from './doseInput.js';
 
 const MAX_TEXT_LENGTH = 10;
-
-/** The width that the stepper needs at the default text size. */
-const STEPPER_WIDTH = 190;
+const SIGNIFICANT_DIGIT_COUNT = 4;
 
 /** Returns 'Hydrocodone 5 mg + Acetaminophen 325 mg' for a combination, otherwise null. */
 function formatIngredientAmounts({ catalog, drug, input }) {
@@ -28,27 +26,19 @@ function formatIngredientAmounts({ catalog, drug, input }) {
     .filter(({ amountMg }) => amountMg !== null)
     .map(({ ingredientId, amountMg, ...unknownIngredient }) => {
       const { name, displayUnit } = catalog.getIngredient(ingredientId) ?? unknownIngredient;
-      return `${name} ${formatAmount((amountMg * doseMg) / drug.strengthMg, displayUnit)}`;
+      const ingredientMg = (amountMg * doseMg) / drug.strengthMg;
+      return `${name} ${formatAmount(Number(ingredientMg.toPrecision(SIGNIFICANT_DIGIT_COUNT)), displayUnit)}`;
     })
     .join(' + ');
 }
 
 /**
  * A dose that is typed or stepped, with its equivalent in the other unit. `value` is a dose input
- * (see doseInput.js). `accessory` is a control that shares the line when there is room.
+ * (see doseInput.js).
  */
-export function DoseField({
-  drug,
-  value,
-  error,
-  label = 'Dose',
-  isLabelHidden,
-  accessory,
-  onChange,
-}) {
+export function DoseField({ drug, value, error, label = 'Dose', isLabelHidden, onChange }) {
   const { colors, isDark } = useTheme();
   const styles = useStyles(createStyles);
-  const { fontScale } = useWindowDimensions();
   const catalog = useCatalog();
   const dose = { drug, input: value };
   const unitCount = parseDecimal(value.text).value;
@@ -63,48 +53,39 @@ export function DoseField({
 
   return (
     <Field label={isLabelHidden ? null : label} error={error}>
-      <Row gap="sm" isWrapping>
-        <View
-          style={[
-            styles.stepper,
-            { flexBasis: STEPPER_WIDTH * fontScale },
-            error && styles.invalidStepper,
-          ]}
-        >
-          <IconButton
-            variant="plain"
-            color="brand"
-            icon="remove"
-            label="Less"
-            onPress={() => stepDose(-1)}
-          />
-          <TextInput
-            aria-label={label}
-            accessibilityHint={`In ${unitLabel}`}
-            inputMode="decimal"
-            enterKeyHint="done"
-            selectTextOnFocus
-            maxLength={MAX_TEXT_LENGTH}
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-            cursorColor={colors.brand}
-            keyboardAppearance={isDark ? 'dark' : 'light'}
-            style={styles.input}
-            value={value.text}
-            onChangeText={(text) => onChange({ ...value, text })}
-          />
-          <Text variant="label" style={styles.unit}>
-            {unitLabel}
-          </Text>
-          <IconButton
-            variant="plain"
-            color="brand"
-            icon="add"
-            label="More"
-            onPress={() => stepDose(1)}
-          />
-        </View>
-        {accessory && <View style={styles.accessory}>{accessory}</View>}
-      </Row>
+      <View style={[styles.stepper, error && styles.invalidStepper]}>
+        <IconButton
+          variant="plain"
+          color="brand"
+          icon="remove"
+          label="Less"
+          onPress={() => stepDose(-1)}
+        />
+        <TextInput
+          aria-label={label}
+          accessibilityHint={`In ${unitLabel}`}
+          inputMode="decimal"
+          enterKeyHint="done"
+          selectTextOnFocus
+          maxLength={MAX_TEXT_LENGTH}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
+          cursorColor={colors.brand}
+          keyboardAppearance={isDark ? 'dark' : 'light'}
+          style={styles.input}
+          value={value.text}
+          onChangeText={(text) => onChange({ ...value, text })}
+        />
+        <Text variant="label" style={styles.unit}>
+          {unitLabel}
+        </Text>
+        <IconButton
+          variant="plain"
+          color="brand"
+          icon="add"
+          label="More"
+          onPress={() => stepDose(1)}
+        />
+      </View>
       {Boolean(equivalent) && (
         <Row gap="xs" justify="space-between" isWrapping>
           <Text variant="caption">{equivalent}</Text>

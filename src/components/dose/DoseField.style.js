@@ -4,11 +4,7 @@ import { createFieldStyles } from '../ui/Field.js';
 export function createStyles(theme) {
   const fieldStyles = createFieldStyles(theme);
   return StyleSheet.create({
-    stepper: {
-      ...fieldStyles.frame,
-      flexGrow: 3,
-      flexShrink: 1,
-    },
+    stepper: fieldStyles.frame,
     invalidStepper: fieldStyles.invalidFrame,
     input: {
       ...fieldStyles.input,
@@ -18,7 +14,6 @@ export function createStyles(theme) {
       fontWeight: '500',
     },
     unit: { flexGrow: 1, flexShrink: 0 },
-    accessory: { flexGrow: 1, minWidth: 110, maxWidth: '100%' },
     unitSwitch: {
       minHeight: 24,
       flexDirection: 'row',

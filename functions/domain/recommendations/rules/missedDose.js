@@ -8,13 +8,13 @@ import { ON_TIME_TOLERANCE_MS } from '../../verdict/schedule.js';
 const DEFAULT_ADVICE = 'Dosewave has no label advice on a missed dose, so ask your pharmacist.';
 
 /** An ingredient's advice does not carry over to a combination, which has its own label. */
-function getLabelAdvice(catalog, { ingredients }) {
-  if (ingredients.length !== 1) return null;
+export function getMissedDoseAdvice(catalog, { ingredients, isReviewed }) {
+  if (!isReviewed || ingredients.length !== 1) return null;
   return catalog.getIngredient(ingredients[0].ingredientId)?.missedDose ?? null;
 }
 
 /** Advice to take a missed dose would double one that was recorded off plan, in any strength. */
-function isTakenUnplanned({ catalog, intakes }, dose) {
+export function isTakenUnplanned({ catalog, intakes }, dose) {
   const { groupId } = catalog.getDrug(dose.drugId);
   return intakes
     .filter(({ status, at }) => at >= dose.at - ON_TIME_TOLERANCE_MS && status === 'taken')
@@ -29,7 +29,7 @@ function getMissedDoses({ catalog, plans, currentPlans, intakes, now }) {
     const dose = dosesBySeriesId.get(seriesId)?.at(-1);
     const drug = dose?.status === 'missed' && catalog.getDrug(dose.drugId);
     if (!drug?.isReviewed || isTakenUnplanned({ catalog, intakes }, dose)) return [];
-    return { ...dose, drug, advice: getLabelAdvice(catalog, drug) ?? DEFAULT_ADVICE };
+    return { ...dose, drug, advice: getMissedDoseAdvice(catalog, drug) ?? DEFAULT_ADVICE };
   });
 }
 
