@@ -112,6 +112,14 @@ test('agenda with notifications denied, several doses due and a long name', asyn
   await captureScreen(page, 'agenda-denied', { height: 950 });
   await openTab(page, 'Home');
   await captureScreen(page, 'home-several-due');
+
+  await pressButton(page, 'Take Lisinopril 10 mg');
+  await expect(getButton(page, 'Take the rest at 08:00')).toBeVisible();
+  await page.clock.setSystemTime(getTestAt('10:00'));
+  await page.reload();
+  await expect(getButton(page, /No record for 08:00/)).toBeVisible();
+  await captureScreen(page, 'home-missed');
+  await captureSheet(page, /No record for 08:00/, 'agenda-slot-missed');
 });
 
 test.describe('in New York', () => {

@@ -1,4 +1,4 @@
-import { groupBy, MAX_EARLY_MS } from '@dosewave/domain';
+import { DAY_MS, groupBy, MAX_EARLY_MS } from '@dosewave/domain';
 
 /** How each status of an agenda dose is named and drawn. */
 export const DOSE_STATUSES = {
@@ -24,6 +24,21 @@ export function isAwaitingAnswer(dose, now) {
 
 export const isEarly = (dose, now) => dose.at - now > MAX_EARLY_MS;
 export const isLate = (dose, now) => now > dose.missedAt;
+
+/**
+ * Returns the last intake of the drug of `dose` that was unplanned or over 2 h from its planned
+ * time, if it is less than half of the plan's even interval before `dose`.
+ */
+export function findRecentExtraIntake(dose, intakes) {
+  const startAt = dose.at - DAY_MS / dose.plan.timesOfDay.length / 2;
+  return intakes.findLast(
+    ({ drugId, status, at, plannedAt }) =>
+      drugId === dose.drugId &&
+      status === 'taken' &&
+      at > startAt &&
+      (plannedAt === null || Math.abs(at - plannedAt) > MAX_EARLY_MS),
+  );
+}
 
 /** Groups doses by planned time, in their order. */
 export function groupBySlot(doses) {

@@ -1,7 +1,7 @@
 import { MedicalNotice, ScrollContent } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
-import { DueDoses, NextDoses } from '../agenda/index.js';
+import { DoseProgress, DueDoses, NextDoses } from '../agenda/index.js';
 import { OpenAlerts, useAlerts } from '../alerts/index.js';
 import { TimeZonePrompt } from '../plans/index.js';
 import { PendingProposals } from '../proposals/index.js';
@@ -25,6 +25,7 @@ export function HomeContent({ alerts }) {
       <TimeZonePrompt />
       <DueDoses />
       <OpenAlerts title="Needs attention" alerts={dangerAlerts} />
+      <DoseProgress />
       <PendingProposals />
       <TodayLevels />
       <OpenAlerts title="Open alerts" alerts={otherAlerts} />

@@ -1,36 +1,25 @@
-import { findNextOccurrence } from '@dosewave/domain';
 import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
-  buildAsNeededPlan,
   buildIntake,
   buildOccurrenceIntake,
   buildPlan,
 } from '../../../../test/factories/records.js';
-import { renderApp, renderPatientApp } from '../../../../test/support/renderApp.js';
+import { renderApp } from '../../../../test/support/renderApp.js';
 import { resumeAppAt } from '../../../../test/support/resumeApp.js';
 import { pressButton, selectOption } from '../../../../test/support/screenActions.js';
 import { setOnline } from '../../../../test/support/setOnline.js';
 
-const startDate = '2027-02-01';
-const planA = buildPlan({ startDate });
-const planB = buildPlan({ startDate, drugId: 'drug-b-400mg-tablet' });
-const planD = buildPlan({ startDate, drugId: 'drug-d-400mg-tablet' });
-const asNeededPlan = buildAsNeededPlan();
-const morningDose = findNextOccurrence({ plans: [planA], at: getParisAt('02-01 00:00') });
-const ROW_NAME = /^Drug A 400 mg, 08:00/;
-
-/** Renders the app at `time` on Monday 1 February. */
-async function renderAt(time, { url = '/agenda', plans = [planA], intakes = [] } = {}) {
-  const { services } = await renderPatientApp({
-    url,
-    now: getParisAt(`02-01 ${time}`),
-    records: { plans, intakes },
-  });
-  return { services, getIntakes: () => services.server.listDocuments('intakes') };
-}
-
-const getRow = (name = ROW_NAME) => screen.getByRole('button', { name });
+import {
+  asNeededPlan,
+  getRow,
+  morningDose,
+  planA,
+  planB,
+  planD,
+  renderAt,
+  startDate,
+} from './agendaFixtures.js';
 
 describe('a due dose', () => {
   it('is taken at the actual time by its button', async () => {
@@ -114,6 +103,38 @@ describe('a due dose', () => {
     expect(getIntakes()).toMatchObject([{ status: 'taken' }]);
   });
 
+  it.each(['/home', '/agenda'])(
+    'counts its tablets on %s when it is not one whole',
+    async (url) => {
+      await renderAt('08:20', { url, plans: [buildPlan({ startDate, doseMg: 200 })] });
+      expect(screen.getAllByText(/0.5 tablet of 400 mg/)[0]).toBeOnTheScreen();
+    },
+  );
+
+  it.each(['/home', '/agenda'])('names a recent unplanned intake on %s', async (url) => {
+    await renderAt('08:20', { url, intakes: [buildIntake({ at: getParisAt('02-01 04:00') })] });
+    expect(screen.getByText(/^Last taken 04:00. Ask a pharmacist/)).toBeOnTheScreen();
+  });
+
+  it('does not name the previous dose that was taken on time', async () => {
+    const plans = [{ ...planA, timesOfDay: ['08:00', '12:00'] }];
+    await renderAt('12:00', { plans, intakes: [buildOccurrenceIntake(morningDose)] });
+    expect(screen.queryByText(/^Last taken/)).toBeNull();
+  });
+
+  it('keeps its card on Home just after it is taken', async () => {
+    await renderAt('08:20', { url: '/home' });
+    await pressButton('Take Drug A 400 mg');
+    expect(screen.getByText('Done · 08:00')).toBeOnTheScreen();
+  });
+
+  it('has no card on Home a minute after it is taken', async () => {
+    const { services } = await renderAt('08:20', { url: '/home' });
+    await pressButton('Take Drug A 400 mg');
+    await resumeAppAt(services, getParisAt('02-01 08:21'));
+    expect(screen.queryByText('Done · 08:00')).toBeNull();
+  });
+
   it('is still due on Home after a restart with no network', async () => {
     const { services } = await renderAt('08:00');
     await screen.unmountAsync();
@@ -130,45 +151,12 @@ describe('Take all', () => {
     await pressButton('Take all at 08:00');
     expect(getIntakes().map(({ drugId }) => drugId)).toEqual([planA.drugId, planD.drugId]);
   });
-});
 
-describe('a dose far from its planned time', () => {
-  it('is taken without a confirmation 2 h early', async () => {
-    const { getIntakes } = await renderAt('06:00');
-    await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
-    expect(getIntakes()).toHaveLength(1);
-  });
-
-  it('waits for a confirmation more than 2 h early', async () => {
-    const { getIntakes } = await renderAt('05:59');
-    await fireEventAsync(getRow(), 'swipeableWillOpen', 'right');
-    expect(getIntakes()).toEqual([]);
-    await pressButton('Take early');
-    expect(getIntakes()).toHaveLength(1);
-  });
-
-  it('can be recorded at its planned time once it is missed', async () => {
-    const { getIntakes } = await renderAt('11:45');
-    await pressButton(ROW_NAME);
-    await pressButton('I took it at 08:00');
-    expect(getIntakes()).toMatchObject([{ at: morningDose.at }]);
-  });
-
-  it('cannot be taken now once the next dose is due', async () => {
-    const plans = [buildPlan({ startDate, timesOfDay: ['08:00', '13:00'] })];
-    await renderAt('13:00', { plans });
-    await pressButton(ROW_NAME);
-    expect(screen.getByRole('button', { name: 'I took it at 08:00' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Take now' })).toBeNull();
-  });
-
-  it('can be unmarked later', async () => {
-    const { getIntakes } = await renderAt('18:00', {
-      intakes: [buildOccurrenceIntake(morningDose)],
-    });
-    await pressButton(ROW_NAME);
-    await pressButton('Mark as not taken');
-    expect(getIntakes()).toEqual([]);
+  it('becomes "Take the rest" on Home once a dose is answered', async () => {
+    const { getIntakes } = await renderAt('08:20', { url: '/home', plans: [planA, planD] });
+    await pressButton('Take Drug A 400 mg');
+    await pressButton('Take the rest at 08:00');
+    expect(getIntakes()).toHaveLength(2);
   });
 });
 
@@ -221,9 +209,23 @@ describe('an as-needed dose', () => {
     await pressButton(/Drug A 400 mg/);
     expect(screen.getByText(/^Danger: /)).toBeOnTheScreen();
   });
+
+  it('is not recorded when a danger verdict is answered with "Not now"', async () => {
+    const intakes = [buildIntake({ doseMg: 1000, at: getParisAt('02-01 01:00') })];
+    const { getIntakes } = await renderAt('10:00', { plans: [asNeededPlan], intakes });
+    await pressButton(/Drug A 400 mg/);
+    await pressButton('Not now');
+    expect(getIntakes()).toHaveLength(1);
+  });
 });
 
 describe('the calendar', () => {
+  it('links to Supply', async () => {
+    await renderAt('10:00');
+    await pressButton(/Supply/);
+    expect(screen.getByText('Know when to get a refill')).toBeOnTheScreen();
+  });
+
   it('explains how to add the first plan', async () => {
     await renderAt('10:00', { plans: [] });
     expect(screen.getByRole('button', { name: 'Add your first plan' })).toBeOnTheScreen();

@@ -41,6 +41,12 @@ export function AgendaCalendar({ calendar, mode, now, onChangeMode }) {
           subtitle="Change or end a plan"
           onPress={() => router.push('/plans')}
         />
+        <ListRow
+          icon="cube"
+          title="Supply"
+          subtitle="What is left, and refills"
+          onPress={() => router.push('/inventory')}
+        />
       </ListGroup>
     </>
   );

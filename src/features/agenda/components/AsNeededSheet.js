@@ -1,7 +1,13 @@
 import { evaluateDose, findEarliestDoseTime } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
-import { Banner, BottomSheet, Button, MedicalNotice } from '../../../components/ui/index.js';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  ButtonRow,
+  MedicalNotice,
+} from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
@@ -37,11 +43,14 @@ export function AsNeededSheet({ name, drug, plan, now, onClose }) {
 
   const footer = (
     <>
-      <Button
-        variant={hasWarning ? 'secondary' : 'primary'}
-        label="Record as taken"
-        onPress={request.run}
-      />
+      <ButtonRow>
+        {verdict === 'danger' && <Button label="Not now" onPress={onClose} />}
+        <Button
+          variant={hasWarning ? 'secondary' : 'primary'}
+          label="Record as taken"
+          onPress={request.run}
+        />
+      </ButtonRow>
       <Button variant="text" label="Another amount or time" onPress={simulateOtherDose} />
     </>
   );
@@ -50,14 +59,14 @@ export function AsNeededSheet({ name, drug, plan, now, onClose }) {
     <BottomSheet title="Take a dose now?" footer={footer} onClose={onClose}>
       <DoseSummary name={name} drug={drug} plan={plan} />
       <ExpiryBanner />
-      <VerdictCard verdict={verdict} findings={findings} />
       {earliestAt > now && (
         <Banner
           tone="neutral"
           icon="time-outline"
-          message={`Within the limits from ${formatDayTime(earliestAt)}`}
+          message={`Wait until ${formatDayTime(earliestAt)} to stay within the limits.`}
         />
       )}
+      <VerdictCard verdict={verdict} findings={findings} />
       <UnsyncedDosesNotice />
       <MedicalNotice />
     </BottomSheet>

@@ -1,26 +1,32 @@
-import { formatDuration, getOccurrenceDose, isSuperseded } from '@dosewave/domain';
+import { findNextOccurrence, formatDuration } from '@dosewave/domain';
 import { Banner, Button, ButtonRow } from '../../../components/ui/index.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
 import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { isEarly, isLate } from '../doseStatus.js';
-import { DoseCheck } from './DoseCheck.js';
+import { DoseChecks } from './DoseChecks.js';
+import { MissedDoseAdvice } from './MissedDoseAdvice.js';
+
+/** Returns the first instant at which a plan of `doses` has another dose, or Infinity. */
+function getNextDoseAt(plans, doses) {
+  const seriesPlans = plans.filter((plan) => doses.some((dose) => dose.seriesId === plan.seriesId));
+  return findNextOccurrence({ plans: seriesPlans, at: doses[0].at + 1 })?.at ?? Infinity;
+}
 
 /** The ways to answer the open `doses` of one slot. `onAnswer(action)` closes the sheet and runs it. */
 export function DoseAnswers({ doses, now, onAnswer }) {
   const { takeDoses, snoozeDoses, skipDoses } = useDoseActions();
   const plans = usePatient((patient) => patient.plans);
-  const { formatTime } = useTimeFormat();
+  const { formatTime, formatDayTime } = useTimeFormat();
   const plannedAt = doses[0].at;
 
   const renderButton = (label, action, variant = 'secondary') => (
     <Button label={label} variant={variant} onPress={() => onAnswer(action)} />
   );
   const takeNow = () => takeDoses(doses);
-  const skipButton = renderButton('Skip', () => skipDoses(doses));
-  const checks = doses.map((dose) => (
-    <DoseCheck key={dose.id} dose={getOccurrenceDose(dose, now)} />
-  ));
+  const skip = () => skipDoses(doses);
+  const skipButton = renderButton('Skip', skip);
+  const checks = <DoseChecks doses={doses} now={now} />;
 
   if (isEarly(doses[0], now)) {
     return (
@@ -40,25 +46,40 @@ export function DoseAnswers({ doses, now, onAnswer }) {
   }
 
   if (doses.some((dose) => isLate(dose, now))) {
+    const pronoun = doses.length === 1 ? 'it' : 'them';
+    const nextDoseAt = getNextDoseAt(plans, doses);
     // Once the next dose is due, taking this one as well would double it.
-    const canTakeNow = doses.every((occurrence) => !isSuperseded({ plans, occurrence, now }));
+    const canTakeNow = now < nextDoseAt;
+    const isNextDoseNearer = nextDoseAt - now < now - plannedAt;
     return (
       <>
         <Banner
           tone="caution"
           icon="help-circle"
           title="No dose recorded"
-          message="Did you take it? If you are not sure, ask a pharmacist before you take another."
+          message={`Did you take ${pronoun}? If you are not sure, ask a pharmacist before you take more.`}
         />
         {renderButton(
-          `I took it at ${formatTime(plannedAt)}`,
+          `I took ${pronoun} at ${formatTime(plannedAt)}`,
           () => takeDoses(doses, plannedAt),
           'primary',
         )}
-        {canTakeNow && checks}
+        {canTakeNow && (
+          <>
+            {isNextDoseNearer && (
+              <Banner
+                tone="caution"
+                title={`Next dose: ${formatDayTime(nextDoseAt)}`}
+                message={`Taking ${pronoun} now puts two doses ${formatDuration(nextDoseAt - now)} apart.`}
+              />
+            )}
+            <MissedDoseAdvice doses={doses} />
+            {checks}
+          </>
+        )}
         <ButtonRow>
           {canTakeNow && renderButton('Take now', takeNow)}
-          {skipButton}
+          {canTakeNow ? skipButton : renderButton(`I did not take ${pronoun}`, skip)}
         </ButtonRow>
       </>
     );

@@ -41,7 +41,8 @@ function RecordedAnswer({ dose, onAnswer }) {
 }
 
 /** The details and actions of the doses that `controls` (see `useDoseControls`) has opened. */
-export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
+export function DoseSheet({ controls, now }) {
+  const { selectedDoses, closeDoses } = controls;
   const router = useRouter();
   const { formatDayAtTime } = useTimeFormat();
   if (selectedDoses.length === 0) return null;
@@ -57,8 +58,14 @@ export function DoseSheet({ controls: { selectedDoses, closeDoses }, now }) {
 
   return (
     <BottomSheet title={formatDayAtTime(at)} onClose={closeDoses}>
-      {openDoses.map(({ id, name, drug, plan }) => (
-        <DoseSummary key={id} name={name} drug={drug} plan={plan} />
+      {openDoses.map((dose) => (
+        <DoseSummary
+          key={dose.id}
+          name={dose.name}
+          drug={dose.drug}
+          plan={dose.plan}
+          onPress={openDoses.length > 1 ? () => controls.openDoses([dose]) : undefined}
+        />
       ))}
       {openDoses.length > 0 ? (
         <DoseAnswers doses={openDoses} now={now} onAnswer={runAction} />

@@ -1,5 +1,6 @@
-import { DAY_MS } from '@dosewave/domain';
+import { DAY_MS, isAnswered, MINUTE_MS } from '@dosewave/domain';
 import { StyleSheet } from 'react-native';
+import { formatUnitsHint } from '../../../components/dose/index.js';
 import { AdaptiveRow, Badge, Button, Card, Column, Text } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
@@ -7,10 +8,44 @@ import { useDoseActions } from '../../../hooks/useDoseActions.js';
 import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
-import { DOSE_STATUSES, groupBySlot, isAwaitingAnswer } from '../doseStatus.js';
+import { DOSE_STATUSES, groupBySlot, isAwaitingAnswer, isLate } from '../doseStatus.js';
 import { useAgendaDoses } from '../useAgendaDoses.js';
+import { useRepeatWarning } from '../useRepeatWarning.js';
 
-/** Answered doses keep their row, so that no other dose's button moves under the user's finger. */
+/**
+ * An answered dose keeps its row, and its slot stays for a minute, so that the second tap of a
+ * double tap cannot reach another dose's button.
+ */
+function isShown(dose, now) {
+  const isJustTaken = dose.status === 'taken' && now - dose.intake.at < MINUTE_MS;
+  return isAwaitingAnswer(dose, now) || (isJustTaken && !isLate(dose, now));
+}
+
+function getSlotTitle(dueDoses) {
+  if (dueDoses.length === 0) return 'Done';
+  return dueDoses.every((dose) => dose.status === 'snoozed') ? 'Snoozed' : 'Due now';
+}
+
+function DoseHints({ dose }) {
+  const unitsHint = formatUnitsHint(dose);
+  const repeatWarning = useRepeatWarning(dose);
+  return (
+    <>
+      {unitsHint && <Text color="onBrandSurface">{unitsHint}</Text>}
+      {repeatWarning && (
+        <Text variant="caption" color="caution" isBold>
+          {repeatWarning}
+        </Text>
+      )}
+      {dose.plan.note && (
+        <Text variant="caption" color="onBrandSurface" numberOfLines={2}>
+          {dose.plan.note}
+        </Text>
+      )}
+    </>
+  );
+}
+
 function DueSlot({ doses, now }) {
   const styles = useStyles(createStyles);
   const { isReadOnly } = usePatientSource();
@@ -23,8 +58,18 @@ function DueSlot({ doses, now }) {
 
   const heading = (
     <Text variant="overline" color="onBrandSurface" role="heading">
-      {dueDoses.every((dose) => dose.status === 'snoozed') ? 'Snoozed' : 'Due now'} · {timeText}
+      {getSlotTitle(dueDoses)} · {timeText}
     </Text>
+  );
+
+  const slotLabel = dueDoses.length > 0 && doses.some(isAnswered) ? 'Take the rest' : 'Take all';
+  const slotButton = !isSingleDose && !isReadOnly && (
+    <Button
+      label={slotLabel}
+      aria-label={`${slotLabel} at ${timeText}`}
+      isDisabled={dueDoses.length === 0}
+      onPress={() => takeDoses(dueDoses)}
+    />
   );
 
   function renderControl(dose) {
@@ -41,9 +86,11 @@ function DueSlot({ doses, now }) {
     );
   }
 
+  // With large text, three doses push a button that follows them off the screen.
   return (
-    <Card tone="brand" gap={isLargeText ? 'xl' : 'sm'}>
+    <Card tone="brand" gap={isLargeText ? 'lg' : 'sm'}>
       {!isSingleDose && heading}
+      {isLargeText && slotButton}
       {doses.map((dose) => (
         <AdaptiveRow key={dose.id} style={styles.row}>
           <Column gap="none" isFlexible>
@@ -51,22 +98,12 @@ function DueSlot({ doses, now }) {
             <Text variant={isSingleDose ? 'heading' : 'label'} color="onBrandSurface" isBold>
               {dose.name}
             </Text>
-            {dose.plan.note && (
-              <Text variant="caption" color="onBrandSurface" numberOfLines={2}>
-                {dose.plan.note}
-              </Text>
-            )}
+            <DoseHints dose={dose} />
           </Column>
           {renderControl(dose)}
         </AdaptiveRow>
       ))}
-      {dueDoses.length > 1 && !isReadOnly && (
-        <Button
-          label="Take all"
-          aria-label={`Take all at ${timeText}`}
-          onPress={() => takeDoses(dueDoses)}
-        />
-      )}
+      {!isLargeText && slotButton}
     </Card>
   );
 }
@@ -75,7 +112,7 @@ function DueSlot({ doses, now }) {
 export function DueDoses() {
   const now = useNow();
   return groupBySlot(useAgendaDoses({ startAt: now - DAY_MS, endAt: now + 1, now }))
-    .filter((doses) => doses.some((dose) => isAwaitingAnswer(dose, now)))
+    .filter((doses) => doses.some((dose) => isShown(dose, now)))
     .map((doses) => <DueSlot key={doses[0].at} doses={doses} now={now} />);
 }
 

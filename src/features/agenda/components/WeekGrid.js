@@ -7,7 +7,7 @@ import { DOSE_STATUSES } from '../doseStatus.js';
 
 function StatusIcon({ status }) {
   const { icon, color } = DOSE_STATUSES[status];
-  return <Icon name={icon} size={16} color={color} isFixedSize />;
+  return <Icon name={icon} size={16} color={color} />;
 }
 
 function DrugWeek({ name, drug, days, todayDate, onSelectDate }) {
