@@ -7,7 +7,7 @@ const selectOption = (page, name) => page.getByRole('radio', { name, exact: true
 
 async function openEditor(page, query) {
   await page.goto(`/plan${query}`);
-  await expect(getButton(page, 'Review plan')).toBeVisible();
+  await expect(getButton(page, query ? 'Review plan' : /Choose a medicine/)).toBeVisible();
 }
 
 test('plan editor', async ({ page }) => {

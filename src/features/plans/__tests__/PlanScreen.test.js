@@ -124,10 +124,9 @@ describe('a new plan', () => {
 });
 
 describe('validation', () => {
-  it('requires a drug', async () => {
+  it('offers no review until a drug is chosen', async () => {
     await renderScreen('/plan');
-    await pressButton('Review plan');
-    expect(screen.getByText('Choose a medicine.')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Review plan' })).toBeNull();
   });
 
   it.each([
@@ -239,6 +238,12 @@ describe('after a change of time zone', () => {
     await renderScreen('/home', options);
     await pressButton('Choose which time to follow');
     expect(screen.getByText('30 h after the dose before it')).toBeOnTheScreen();
+  });
+
+  it('shows how much later than usual the first local dose is', async () => {
+    await renderScreen('/home', options);
+    await pressButton('Choose which time to follow');
+    expect(screen.getByText('6 h later than usual')).toBeOnTheScreen();
   });
 
   it.each([

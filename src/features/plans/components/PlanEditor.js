@@ -1,6 +1,7 @@
 import { INPUT_LIMITS } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { Keyboard } from 'react-native';
 import {
   Banner,
@@ -31,6 +32,7 @@ export function PlanEditor(formOptions) {
   const { editedPlans, timeZone, todayDate } = form;
   const { errors, isDirty } = form.formState;
   const [plan] = editedPlans;
+  const drugId = useWatch({ control: form.control, name: 'drugId' });
   const [review, setReview] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
 
@@ -58,7 +60,7 @@ export function PlanEditor(formOptions) {
   }, [isSaved, router]);
 
   const fieldsMessage = Object.keys(errors).length > 0 && 'Check the marked fields.';
-  const footer = (
+  const footer = drugId && (
     <>
       <FieldError message={errors.root?.message ?? fieldsMessage} />
       <Button label="Review plan" isDisabled={isSaved} onPress={() => openReview()} />

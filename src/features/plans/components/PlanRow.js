@@ -6,6 +6,7 @@ import {
   formatTimeZone,
 } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import { DrugTile } from '../../../components/dose/index.js';
 import { Button, ListRow, PendingMark, Text } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
@@ -43,6 +44,7 @@ export function PlanRow({ steps, isPast, todayDate }) {
       variant="text"
       label="Plan again"
       aria-label={`Plan ${title} again`}
+      style={styles.restartButton}
       onPress={() => openEditor(doseMg === null ? { drugId, unitCount } : { drugId, doseMg })}
     />
   );
@@ -64,3 +66,5 @@ export function PlanRow({ steps, isPast, todayDate }) {
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ restartButton: { paddingHorizontal: 0 } });

@@ -1,5 +1,13 @@
 import { formatDose, formatDrugDose, formatSchedule } from '@dosewave/domain';
-import { Banner, Column, ConfirmSheet, Text } from '../../../components/ui/index.js';
+import { formatUnitsHint } from '../../../components/dose/index.js';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  Column,
+  FieldError,
+  Text,
+} from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
@@ -12,24 +20,39 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
   const { uses24HourClock, formatDayAtTime } = useTimeFormat();
   const { verdict, findings, nextDose } = preview;
   const isDanger = verdict === 'danger';
+  const saveProps = { isLoading: save.isRunning, onPress: () => save.run(steps) };
+
+  // "Change it" is last, where the second tap of a double tap on "Review plan" lands.
+  const footer = (
+    <>
+      <FieldError message={save.error && STORAGE_ERROR_MESSAGE} />
+      {isDanger ? (
+        <Button variant="dangerText" label="I understand, save anyway" {...saveProps} />
+      ) : (
+        <Button label="Save plan" {...saveProps} />
+      )}
+      <Button variant={isDanger ? 'primary' : 'text'} label="Change it" onPress={onCancel} />
+    </>
+  );
 
   return (
-    <ConfirmSheet
+    <BottomSheet
       title={isDanger ? 'This plan could be harmful' : 'Check your plan'}
-      confirmLabel={isDanger ? 'I understand, save anyway' : 'Save plan'}
-      cancelLabel="Change it"
-      isDestructive={isDanger}
-      isLoading={save.isRunning}
-      error={save.error && STORAGE_ERROR_MESSAGE}
-      onConfirm={() => save.run(steps)}
-      onCancel={onCancel}
+      footer={footer}
+      onClose={onCancel}
     >
       {isDanger && <VerdictCard verdict={verdict} findings={findings} />}
       {steps.map((step) => (
         <Column key={step.startDate} gap="none">
           <Text variant="label">{formatDrugDose({ ...step, drug })}</Text>
           <Text variant="caption">
-            {formatSchedule(step, { uses24HourClock })} · {formatPlanDates(step, todayDate)}
+            {[
+              formatUnitsHint({ ...step, drug }),
+              formatSchedule(step, { uses24HourClock }),
+              formatPlanDates(step, todayDate),
+            ]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Column>
       ))}
@@ -46,6 +69,6 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
       )}
       <ExpiryBanner />
       {!isDanger && <VerdictCard verdict={verdict} findings={findings} />}
-    </ConfirmSheet>
+    </BottomSheet>
   );
 }

@@ -1,7 +1,9 @@
 import {
+  findNextOccurrence,
   formatDrugDose,
   formatDuration,
   formatTimeZone,
+  getMissedDoseAdvice,
   movePlanToTimeZone,
 } from '@dosewave/domain';
 import { DrugTile } from '../../../components/dose/index.js';
@@ -23,8 +25,19 @@ import { STORAGE_ERROR_MESSAGE } from '../../../utils/storageError.js';
 import { showToast } from '../../../utils/toast.js';
 import { moveToTimeZone } from '../plans.api.js';
 
+/** Returns how much later `firstLocalDose` is than the dose that home time would give next. */
+function getDelayMs({ plan, firstLocalDose, gapMs, plans }) {
+  if (gapMs === null) return 0;
+  const homeDose = findNextOccurrence({
+    plans: plans.filter(({ seriesId }) => seriesId === plan.seriesId),
+    at: firstLocalDose.at - gapMs + 1,
+  });
+  return homeDose ? firstLocalDose.at - homeDose.at : 0;
+}
+
 function MovedPlan({ plan }) {
-  const drug = useCatalog().getDrug(plan.drugId);
+  const catalog = useCatalog();
+  const drug = catalog.getDrug(plan.drugId);
   const plans = usePatient((patient) => patient.plans);
   const intakes = usePatient((patient) => patient.intakes);
   const now = useNow();
@@ -38,6 +51,8 @@ function MovedPlan({ plan }) {
     intakes,
     now,
   });
+  const delayMs = getDelayMs({ plan, firstLocalDose, gapMs, plans });
+  const advice = drug && delayMs > 0 && getMissedDoseAdvice(catalog, drug);
 
   return (
     <Row align="flex-start">
@@ -51,6 +66,16 @@ function MovedPlan({ plan }) {
         </Text>
         {gapMs !== null && (
           <Text variant="caption">{formatDuration(gapMs)} after the dose before it</Text>
+        )}
+        {delayMs !== 0 && (
+          <Text variant="caption" color="caution" isBold>
+            {formatDuration(Math.abs(delayMs))} {delayMs > 0 ? 'later' : 'sooner'} than usual
+          </Text>
+        )}
+        {advice && (
+          <Text variant="caption" color="text">
+            The label, on a missed dose: {advice}
+          </Text>
         )}
       </Column>
     </Row>
@@ -87,7 +112,7 @@ export function TimeZoneSheet({ movedPlans, onKeepHomeTime, onClose }) {
     <BottomSheet title="Which time should your plans follow?" footer={footer} onClose={onClose}>
       <Text>
         On {homeName} time, the gaps between doses stay the same. Moving to {localName} time changes
-        one gap:
+        one gap of each plan:
       </Text>
       {movedPlans.map((plan) => (
         <MovedPlan key={plan.id} plan={plan} />
