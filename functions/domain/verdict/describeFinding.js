@@ -21,7 +21,8 @@ export function getSources(catalog, sourceRefs) {
 
 /**
  * Returns a finding in patients' words: `{ title, message, advice, sources }`. With `isTaken`, the
- * advice is for a dose that has been taken.
+ * advice is for a dose that has been taken. Only `advice` addresses the patient, since professionals
+ * read the same `title` and `message`.
  */
 export function describeFinding({ catalog, finding, isTaken = false }) {
   const [ingredientId, otherIngredientId] = finding.ingredientIds;

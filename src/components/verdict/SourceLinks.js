@@ -5,7 +5,7 @@ import { openLink } from '../../utils/openLink.js';
 import { Icon, Text, Touchable } from '../ui/index.js';
 
 export function formatSource({ kind, title, date }) {
-  return kind === 'label' ? `${title}, ${formatDate(date, 'MMM YYYY')}` : title;
+  return kind === 'label' ? `${title}, ${formatDate(date, 'D MMM YYYY')}` : title;
 }
 
 /** Names catalog sources, and links to those that have an address. */

@@ -1,4 +1,5 @@
 import { Fragment, useState } from 'react';
+import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
 import { applyOpacity, getToneColors } from '../../styles/theme.js';
@@ -14,7 +15,6 @@ import {
   Touchable,
 } from '../ui/index.js';
 import { describeFindings } from './describeFindings.js';
-import { PatientWordingNote } from './PatientWordingNote.js';
 import { CollapsibleSourceLinks } from './SourceLinks.js';
 
 const AMOUNT_PATTERN = /(\d[\d,./]* (?:mg|mcg)(?:\/L|\/kg)?)/;
@@ -73,13 +73,26 @@ function FindingDetail({ description, isPrimary }) {
       )}
       {(!isNote || isNoteExpanded) && (
         <>
-          <PatientWordingNote />
           <Text>{emphasizeAmounts(message)}</Text>
-          {Boolean(advice) && <Text variant="label">{advice}</Text>}
+          {Boolean(advice) && <Advice text={advice} />}
           <CollapsibleSourceLinks sources={sources} />
         </>
       )}
     </Column>
+  );
+}
+
+/** `text` addresses the patient, so a professional sees it labelled and de-emphasized. */
+function Advice({ text }) {
+  const { isReadOnly } = usePatientSource();
+  if (!isReadOnly) return <Text variant="label">{text}</Text>;
+  return (
+    <Text variant="caption" color="text">
+      <Text variant="caption" color="text" isBold>
+        Advice to the patient:
+      </Text>{' '}
+      {text}
+    </Text>
   );
 }
 

@@ -3,6 +3,7 @@ import { describeFinding } from '@dosewave/domain';
 /**
  * Returns `{ severity, title, message, advice, sources }` for each finding. Notes with the same
  * title and advice, such as one for each ingredient of a combination, are merged into one.
+ * Findings with identical text appear once.
  */
 export function describeFindings({ catalog, findings, isTaken }) {
   const descriptions = [];
@@ -11,18 +12,20 @@ export function describeFindings({ catalog, findings, isTaken }) {
       ...describeFinding({ catalog, finding, isTaken }),
       severity: finding.severity,
     };
-    const note = descriptions.find((other) => isSameNote(other, description));
-    if (note) {
-      note.message = `${note.message} ${description.message}`;
-      note.sources = [...new Set([...note.sources, ...description.sources])];
-    } else {
+    const match = descriptions.find((other) => canMerge(other, description));
+    if (!match) {
       descriptions.push(description);
+      continue;
     }
+    if (!match.message.includes(description.message)) match.message += ` ${description.message}`;
+    match.sources = [...new Set([...match.sources, ...description.sources])];
   }
   return descriptions;
 }
 
-function isSameNote(first, second) {
-  const areNotes = first.severity === 'info' && second.severity === 'info';
-  return areNotes && first.title === second.title && first.advice === second.advice;
+function canMerge(first, second) {
+  return (
+    ['severity', 'title', 'advice'].every((key) => first[key] === second[key]) &&
+    (first.severity === 'info' || first.message === second.message)
+  );
 }

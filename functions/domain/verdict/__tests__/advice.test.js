@@ -1,5 +1,6 @@
 import { buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import {
+  buildCatalogWithLimits,
   buildDoseArguments,
   buildEarlierIntake,
   DRUG_B,
@@ -30,4 +31,15 @@ it('names the poison centre after a child’s dose that no limit covers', () => 
 it('gives no emergency advice after a dose that is only 10 min early', () => {
   const intakes = [8, 16, 23.83].map((elapsedH) => buildEarlierIntake(elapsedH));
   expect(getTakenAdvice({ intakes })).toMatch(/^Take no extra dose/);
+});
+
+it('rounds a child’s limit of 213.76 mg down', () => {
+  const band = { minAgeYears: 2, belowAgeYears: 12, maxSingleMgPerKg: 13.36, maxDailyMgPerKg: 40 };
+  const input = buildDoseArguments({
+    catalog: buildCatalogWithLimits({ maxDailyMg: 1200, adultAgeYears: 12, paediatric: [band] }),
+    profile: buildProfile({ birthDate: '2022-01-01', weightKg: 16 }),
+  });
+  const [finding] = evaluateDose(input).findings;
+
+  expect(describeFinding({ ...input, finding }).message).toContain('allows 213 mg at this age');
 });

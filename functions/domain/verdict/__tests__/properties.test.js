@@ -120,6 +120,16 @@ it('gives the same findings for any order of intakes', () => {
   fc.assert(property, OPTIONS);
 });
 
+it('does not address the patient in a title or a message', () => {
+  const property = fc.property(simulation, (input) => {
+    for (const finding of getEvaluation(input).findings) {
+      const { title, message } = describeFinding({ catalog, finding });
+      expect(`${title} ${message}`).not.toMatch(/\byou(rs?)?\b/i);
+    }
+  });
+  fc.assert(property, OPTIONS);
+});
+
 it('never gives a larger dose a milder verdict', () => {
   const property = fc.property(simulation, doseMg, (input, addedMg) => {
     const dose = { ...input.dose, doseMg: input.dose.doseMg + addedMg };

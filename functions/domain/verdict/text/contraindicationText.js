@@ -6,24 +6,24 @@ import { getLabelAdvice } from './labelAdvice.js';
 const PLAN_START_NOTE = ' Only the first day of this plan is over it, with the doses before it.';
 
 function describeClearance({ crClMlMin }, comparison) {
-  const ownValue = formatNumber(crClMlMin, { maxDecimalCount: 1 });
-  return `with kidney function (creatinine clearance) ${comparison} mL/min (yours is ${ownValue})`;
+  const profileValue = formatNumber(crClMlMin, { maxDecimalCount: 1 });
+  return `with kidney function (creatinine clearance) ${comparison} mL/min (the profile lists ${profileValue})`;
 }
 
 /** For each test of a condition: its topic for a title, and its phrase for a sentence. */
 const CONDITION_WORDS = {
   pregnant: { topic: 'pregnancy', describe: () => 'in pregnancy' },
   crClBelow: {
-    topic: 'your kidneys',
+    topic: 'the kidneys',
     describe: (clearance, finding) => describeClearance(finding, `below ${clearance}`),
   },
   crClAtLeast: {
-    topic: 'your kidneys',
+    topic: 'the kidneys',
     describe: (clearance, finding) =>
       finding.when.crClBelow ? null : describeClearance(finding, `from ${clearance}`),
   },
   hepaticAtLeast: {
-    topic: 'your liver',
+    topic: 'the liver',
     describe: (level) =>
       `with ${{ mild: 'any', moderate: 'moderate or severe', severe: 'severe' }[level]} liver impairment`,
   },
@@ -34,7 +34,7 @@ const CONDITION_WORDS = {
     describe: (years) =>
       `under the age of ${years < 1 ? `${Math.round(years * 12)} months` : years}`,
   },
-  sex: { topic: 'your profile', describe: (sex) => `by ${sex === 'female' ? 'women' : 'men'}` },
+  sex: { topic: 'this profile', describe: (sex) => `by ${sex === 'female' ? 'women' : 'men'}` },
 };
 
 function describeCondition({ finding, ingredient, name, isTaken }) {
@@ -62,7 +62,7 @@ function describeAllergy({ catalog, finding, name, drugNames, isTaken }) {
       : `${name} belongs to the same group.`;
   return {
     title: `Allergy: ${formatInSentence(name)}`,
-    message: `Your profile lists an allergy to ${formatInSentence(allergen?.name ?? allergyId)}. ${relation}`,
+    message: `The profile lists an allergy to ${formatInSentence(allergen?.name ?? allergyId)}. ${relation}`,
     advice: isTaken
       ? 'Call your prescriber or pharmacist now. If you have swelling, a rash or trouble breathing, call your local emergency number.'
       : 'Tell your prescriber or pharmacist about the allergy before you take it.',

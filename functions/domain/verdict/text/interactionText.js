@@ -4,16 +4,16 @@ import { formatHours } from './names.js';
 
 function describeActivity({ catalog, finding, name, otherName }) {
   const washoutH = catalog.getIngredient(finding.ingredientIds[1])?.washoutH;
-  if (finding.activityReason === 'plan') return `${otherName} is on your plan.`;
+  if (finding.activityReason === 'plan') return `${otherName} is on the treatment plan.`;
   if (finding.activityReason === 'asNeeded')
-    return `${otherName} is on your plan, to take as needed.`;
+    return `${otherName} is on the treatment plan, to take as needed.`;
   if (finding.activityReason === 'later') {
     return `${name} is still acting when ${formatInSentence(otherName)} follows.`;
   }
   if (finding.activityReason === 'washout' && washoutH) {
     return `${otherName} keeps acting for ${formatHours(washoutH)} after the last dose.`;
   }
-  return `${otherName} is still in your body at the time of this dose.`;
+  return `${otherName} is still in the body at the time of this dose.`;
 }
 
 function describeGap({ finding, otherName }) {

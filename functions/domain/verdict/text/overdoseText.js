@@ -64,11 +64,19 @@ function describeTotal(subject, period) {
     .join(' ');
 }
 
+/** Rounds down to 3 significant digits, so that a weight-based limit is never overstated. */
+function roundLimitDown(limitMg) {
+  const scale = 10 ** (2 - Math.floor(Math.log10(limitMg)));
+  return Math.floor(Number((limitMg * scale).toPrecision(10))) / scale;
+}
+
 function describeLimit(subject) {
-  const limit = `The label allows ${formatLimitAmount(subject, subject.finding.limitMg)}`;
-  if (subject.finding.scope === 'child') return `${limit} at this age and weight.`;
+  const { scope, limitMg } = subject.finding;
+  const shownLimitMg = scope === 'child' ? roundLimitDown(limitMg) : limitMg;
+  const limit = `The label allows ${formatLimitAmount(subject, shownLimitMg)}`;
+  if (scope === 'child') return `${limit} at this age and weight.`;
   if (isOverTheCounterLimit(subject)) return `${limit} without a prescription.`;
-  return subject.finding.scope === 'product' ? `${limit} of this product.` : `${limit}.`;
+  return scope === 'product' ? `${limit} of this product.` : `${limit}.`;
 }
 
 function createLimitDescriber(title, period) {
@@ -98,8 +106,8 @@ export const OVERDOSE_DESCRIBERS = {
     advice: getAdvice(subject),
   }),
   weeklyPlanAmount: (subject) => ({
-    title: 'More than your weekly dose',
-    message: `${describeTotal(subject, 'in under a week')} Your plan is for ${formatLimitAmount(subject, subject.finding.limitMg)} a week.`,
+    title: 'More than the weekly dose',
+    message: `${describeTotal(subject, 'in under a week')} The plan is for ${formatLimitAmount(subject, subject.finding.limitMg)} a week.`,
     advice: getAdvice(subject),
   }),
   weeklyRepeat: (subject) => ({
@@ -119,7 +127,7 @@ export const OVERDOSE_DESCRIBERS = {
   }),
   recentOverdose: (subject) => ({
     title: 'Over the limit in the last 3 days',
-    message: `Your history shows ${formatLimitAmount(subject, subject.finding.totalMg)} of ${formatInSentence(subject.name)} in 24 hours. ${describeLimit(subject)}`,
+    message: `The history shows ${formatLimitAmount(subject, subject.finding.totalMg)} of ${formatInSentence(subject.name)} in 24 hours. ${describeLimit(subject)}`,
     advice:
       'Harm can take days to show. Call your poison centre or a doctor before you take more, unless you already have.',
   }),
@@ -130,7 +138,7 @@ export const OVERDOSE_DESCRIBERS = {
   }),
   toxicPeak: (subject) => ({
     title: 'Level high enough to cause harm',
-    message: `${subject.name} is estimated to reach ${formatLevel(subject.finding.peakMgL)} in your blood. Harm is reported above ${formatLevel(subject.finding.mtcMgL)}.`,
+    message: `${subject.name} is estimated to reach ${formatLevel(subject.finding.peakMgL)} in the blood. Harm is reported above ${formatLevel(subject.finding.mtcMgL)}.`,
     advice: getAdvice(subject),
   }),
 };

@@ -9,8 +9,8 @@ function describeDoubledDose({ finding, drug, isTaken }) {
   const formatUnits = (unitCount) => (drug ? formatUnitCount({ drug, unitCount }) : unitCount);
   const start = finding.doseCount > 1 ? 'With the dose close to it, this makes' : 'This is';
   return {
-    title: 'At least twice your planned dose',
-    message: `${start} ${formatUnits(finding.unitCount)}. Your plan is for ${formatUnits(finding.plannedUnitCount)} at a time.`,
+    title: 'At least twice the planned dose',
+    message: `${start} ${formatUnits(finding.unitCount)}. The plan is for ${formatUnits(finding.plannedUnitCount)} at a time.`,
     advice: isTaken
       ? MISTAKE_ADVICE
       : 'Check the amount. Ask your pharmacist before making up for a missed dose.',
@@ -44,13 +44,13 @@ export const OVERLAP_DESCRIBERS = {
       : 'Take it again only if your prescription says so. If unsure, ask your pharmacist.',
   }),
   plannedOverLimit: ({ catalog, finding }) => ({
-    title: 'Over a limit with your planned doses',
+    title: 'Over a limit with the planned doses',
     message: `Together with the ${getDrugName(catalog, finding.plannedDrugId)} planned ${formatHours(Math.abs(finding.offsetH))} ${finding.offsetH < 0 ? 'earlier' : 'later'}, this dose would go over a limit.`,
     advice: 'Ask your prescriber or pharmacist before taking both.',
   }),
   duplicatePlan: ({ drugNames }) => ({
-    title: 'Already on your plan',
-    message: `You have another plan for ${drugNames[0]}, so the doses of both add up.`,
+    title: 'Already planned',
+    message: `There is another plan for ${drugNames[0]}, so the doses of both add up.`,
     advice: 'If this one replaces it, edit that plan instead.',
   }),
 };

@@ -6,12 +6,12 @@ const CHILD_ADVICE =
 
 export const UNCHECKED_DESCRIBERS = {
   noProfile: () => ({
-    title: 'Not checked against your profile',
+    title: 'Not checked against a profile',
     message: 'Without a profile, age, weight, allergies and label warnings cannot be checked.',
     advice: 'Complete your profile, then check again.',
   }),
   incompleteHistory: () => ({
-    title: 'Your history is still loading',
+    title: 'The history is still loading',
     message: 'Earlier doses may be missing, so totals and interactions are not fully checked.',
     advice: 'Connect to the internet, then check again.',
   }),
@@ -42,7 +42,7 @@ export const UNCHECKED_DESCRIBERS = {
   }),
   noClearance: ({ name }) => ({
     title: 'Kidney function assumed normal',
-    message: `The result for ${formatInSentence(name)} depends on kidney function (creatinine clearance), and your profile has no value.`,
+    message: `The result for ${formatInSentence(name)} depends on kidney function (creatinine clearance), and the profile has no value.`,
     advice: 'If you have kidney problems, add the value to your profile or ask your prescriber.',
   }),
   otherUnreviewedDrug: ({ drugNames }) => ({
@@ -51,7 +51,7 @@ export const UNCHECKED_DESCRIBERS = {
     advice: 'Ask a pharmacist whether they go together.',
   }),
   otherUnknownDrug: () => ({
-    title: 'One of your medicines is not recognised',
+    title: 'Another medicine is not recognised',
     message: 'A recent dose or plan is for a medicine that this phone has no information on yet.',
     advice: 'Connect to the internet to update the medicine list, then check again.',
   }),

@@ -2,12 +2,12 @@ import { createCatalog } from '@dosewave/domain';
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { describeFindings } from '../describeFindings.js';
 
-function describeTwoIngredients(severity) {
+function describeTwoIngredients(severity, rule = 'noClearance') {
   const findings = ['drug-a', 'drug-b'].map((ingredientId) => ({
-    rule: 'noClearance',
+    rule,
     severity,
     ingredientIds: [ingredientId],
-    drugIds: [],
+    drugIds: ['drug-a-400mg-tablet'],
     sourceRefs: [],
   }));
   return describeFindings({ catalog: createCatalog(buildFixtureSnapshot()), findings });
@@ -21,4 +21,10 @@ it('merges notes with the same title, and keeps both messages', () => {
 
 it.each(['caution', 'danger'])('keeps findings of severity %s apart', (severity) => {
   expect(describeTwoIngredients(severity)).toHaveLength(2);
+});
+
+it('lists findings with identical text once', () => {
+  expect(describeTwoIngredients('caution', 'noDoseLimit')).toMatchObject([
+    { message: 'Dosewave has no dose limit that covers this use of Drug A 400 mg.' },
+  ]);
 });
