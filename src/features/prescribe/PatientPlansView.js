@@ -5,11 +5,12 @@ import { useNow } from '../../hooks/useNow.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { useSession } from '../../hooks/useSession.js';
 import { formatElapsedTime } from '../../utils/formatElapsedTime.js';
+import { EndedPlans } from './components/EndedPlans.js';
 import { PlanGroup } from './components/PlanGroup.js';
 import { PlanSheet } from './components/PlanSheet.js';
 import { WithdrawSheet } from './components/WithdrawSheet.js';
 
-const DECLINED_VISIBLE_MS = 30 * DAY_MS;
+const RECENT_PERIOD_MS = 30 * DAY_MS;
 
 const getPrescriberName = (plan, uid) => (plan.prescribedBy === uid ? 'you' : plan.prescriberName);
 
@@ -18,7 +19,7 @@ function describeOrigin(plan, uid) {
   return plan.isPrescribed ? 'Prescribed outside Dosewave' : 'Added by the patient';
 }
 
-/** The mirrored patient's open proposals, current plans and recently declined proposals. */
+/** The mirrored patient's open proposals and current plans, then those recently declined or ended. */
 export function PatientPlansView() {
   const uid = useSession((session) => session.uid);
   const plans = usePatient((patient) => patient.plans);
@@ -29,7 +30,7 @@ export function PatientPlansView() {
   const proposals = getOpenProposals(plans);
   const currentPlans = getCurrentPlans({ plans, now });
   const declinedProposals = plans.filter(
-    ({ endReason, updatedAt }) => endReason === 'declined' && now - updatedAt < DECLINED_VISIBLE_MS,
+    ({ endReason, updatedAt }) => endReason === 'declined' && now - updatedAt < RECENT_PERIOD_MS,
   );
   const selectedProposal = proposals.find(({ id }) => id === selectedId);
   const selectedPlan = currentPlans.find(({ id }) => id === selectedId);
@@ -66,6 +67,7 @@ export function PatientPlansView() {
           detail: `Declined ${formatElapsedTime(proposal.updatedAt, now)}`,
         })}
       />
+      <EndedPlans startAt={now - RECENT_PERIOD_MS} now={now} />
       {selectedProposal && <WithdrawSheet proposal={selectedProposal} onClose={closeSheet} />}
       {selectedPlan && (
         <PlanSheet

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@dosewave/domain';
 import { screen } from '@testing-library/react-native';
 import { buildProposal } from '../../../../test/factories/care.js';
 import { buildPlan, USER_ID } from '../../../../test/factories/records.js';
@@ -66,6 +67,26 @@ it('compares the peak of a changed dose with that of the current plan', async ()
 
   // 400 mg peaks at 5.99 mg/L, or 6.04 mg/L with the previous day's dose; the model is linear.
   expect(await screen.findByLabelText('Drug A peak: from 6 mg/L to 12 mg/L')).toBeOnTheScreen();
+});
+
+it('shows the previous dose in the review of a change', async () => {
+  await openPlans([PLAN]);
+  await openChangeForm();
+  await enterText('Dose', '200');
+
+  await pressButton('Review proposal');
+
+  // One comparison is in the form, and one in the sheet.
+  expect(screen.getAllByLabelText('Dose: from Drug A 400 mg to Drug A 200 mg')).toHaveLength(2);
+});
+
+it("labels a finding's advice as the patient's", async () => {
+  await openPlans([PLAN]);
+  await openChangeForm();
+
+  await enterText('Dose', '1600');
+
+  expect(await screen.findAllByText('Advice to the patient:')).not.toHaveLength(0);
 });
 
 it('repeats the request id when a change is sent again after a failure', async () => {
@@ -140,4 +161,49 @@ it('shows that the patient declined', async () => {
   ]);
 
   expect(screen.getByText(/Declined just now/)).toBeOnTheScreen();
+});
+
+describe('a plan that has ended', () => {
+  const buildStoppedPlan = (dayCount) =>
+    buildPlan({
+      status: 'ended',
+      endReason: 'stopped',
+      validUntil: DEFAULT_NOW - dayCount * DAY_MS,
+    });
+
+  it('is attributed to the patient when no stop was proposed', async () => {
+    await openPlans([buildStoppedPlan(2)]);
+
+    expect(screen.getByText('Stopped by the patient 2 days ago')).toBeOnTheScreen();
+  });
+
+  it('is attributed to an accepted proposal', async () => {
+    const { seriesId } = PLAN;
+    await openPlans([
+      buildStoppedPlan(2),
+      buildProposal({ seriesId, proposalKind: 'stop', status: 'ended', endReason: 'stopped' }),
+    ]);
+
+    expect(screen.getByText('Stopped as proposed 2 days ago')).toBeOnTheScreen();
+  });
+
+  it('is listed when an offline edit is its newest version', async () => {
+    const offlineEdit = { ...PLAN, id: `${PLAN.id}_edit`, createdAt: PLAN.createdAt + 1 };
+
+    await openPlans([buildStoppedPlan(2), offlineEdit]);
+
+    expect(screen.getByText('Stopped by the patient 2 days ago')).toBeOnTheScreen();
+  });
+
+  it('is finished after its last day', async () => {
+    await openPlans([buildPlan({ endDate: '2027-01-28' })]);
+
+    expect(screen.getByText('Finished 3 days ago')).toBeOnTheScreen();
+  });
+
+  it('is not listed after 30 days', async () => {
+    await openPlans([buildStoppedPlan(31)]);
+
+    expect(screen.queryByRole('heading', { name: 'Recently ended' })).toBeNull();
+  });
 });

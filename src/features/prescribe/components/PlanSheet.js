@@ -10,6 +10,7 @@ import {
   FieldError,
   FormTextField,
 } from '../../../components/ui/index.js';
+import { useDescribePlan } from '../../proposals/index.js';
 import { useOpenPrescribe } from '../useOpenPrescribe.js';
 import { usePropose } from '../usePropose.js';
 import { PlanDetails } from './PlanDetails.js';
@@ -19,6 +20,7 @@ const stopFormSchema = z.object({ note: noteSchema });
 /** A current plan, with the actions that propose to change or stop it. */
 export function PlanSheet({ plan, hasOpenProposal, onClose }) {
   const { seriesId } = plan;
+  const { dose } = useDescribePlan()(plan);
   const openPrescribe = useOpenPrescribe();
   const [isStopping, setIsStopping] = useState(false);
   const { control, handleSubmit } = useForm({
@@ -53,7 +55,7 @@ export function PlanSheet({ plan, hasOpenProposal, onClose }) {
 
   return (
     <BottomSheet
-      title={isStopping ? 'Propose to stop this plan?' : 'Current plan'}
+      title={isStopping ? `Propose to stop ${dose}?` : 'Current plan'}
       footer={!hasOpenProposal && actions}
       onClose={onClose}
     >

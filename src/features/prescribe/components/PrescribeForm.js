@@ -2,13 +2,13 @@ import { planFieldsSchema } from '@dosewave/domain';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, DiscardChangesGuard, FieldError, Screen } from '../../../components/ui/index.js';
+import { VerdictLine } from '../../../components/verdict/index.js';
 import { ProfileFlags } from '../../patients/index.js';
 import { PlanFields, PlanPreview, usePlanForm } from '../../plans/index.js';
 import { usePropose } from '../usePropose.js';
 import { ChangeResult } from './ChangeResult.js';
 import { OtherPlans } from './OtherPlans.js';
 import { ReviewSheet } from './ReviewSheet.js';
-import { VerdictLine } from './VerdictLine.js';
 
 /** Proposes a new plan, or a change to `plan`, after showing it on the patient's own model. */
 export function PrescribeForm({ patientName, plan }) {
@@ -50,6 +50,7 @@ export function PrescribeForm({ patientName, plan }) {
       {review && (
         <ReviewSheet
           plan={{ ...review.fields, timeZone: form.timeZone }}
+          currentPlan={plan}
           preview={review.preview}
           patientName={patientName}
           request={request}

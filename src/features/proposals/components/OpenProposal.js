@@ -1,4 +1,4 @@
-import { findCurrentPlan, formatDose } from '@dosewave/domain';
+import { findCurrentPlan, formatDrugName, formatUnitCount } from '@dosewave/domain';
 import { useMemo } from 'react';
 import { Avatar, Badge, Banner, ListGroup, ListRow, Screen } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
@@ -14,7 +14,7 @@ import { ProposalActions } from './ProposalActions.js';
 
 const TITLES = { new: 'Start a medicine', change: 'Change a plan', stop: 'Stop a medicine' };
 
-/** Who proposes what, what would change, and the result on the patient's own model. */
+/** What would change, who proposes it, and the result on the patient's own model. */
 export function OpenProposal({ proposal }) {
   const { proposalKind, prescriberName, seriesId, note } = proposal;
   const records = usePatientRecords();
@@ -32,15 +32,6 @@ export function OpenProposal({ proposal }) {
       title={TITLES[proposalKind]}
       footer={<ProposalActions proposal={proposal} preview={preview} canAccept={canAccept} />}
     >
-      <ListGroup>
-        <ListRow
-          leading={<Avatar name={prescriberName} />}
-          title={prescriberName}
-          subtitle={`Sent ${formatElapsedTime(proposal.createdAt, now)}`}
-          trailing={<Badge tone="info" label="Proposed" />}
-        />
-        {note && <ListRow icon="chatbubble-ellipses" title={note} />}
-      </ListGroup>
       {!canAccept && (
         <Banner
           tone="caution"
@@ -51,14 +42,25 @@ export function OpenProposal({ proposal }) {
       {proposalKind === 'change' && currentPlan ? (
         <PlanComparison currentPlan={currentPlan} proposedPlan={proposal} />
       ) : (
-        <ListGroup
-          footnote={
-            proposalKind === 'stop' &&
-            'If you accept, its reminders stop now. The doses that you recorded stay in your history.'
-          }
-        >
+        <ListGroup>
           <PlanSummaryRow plan={{ ...(currentPlan ?? proposal), proposalKind }} />
         </ListGroup>
+      )}
+      <ListGroup>
+        <ListRow
+          leading={<Avatar name={prescriberName} />}
+          title={prescriberName}
+          subtitle={`Sent ${formatElapsedTime(proposal.createdAt, now)}`}
+          trailing={<Badge tone="info" label="Proposed" />}
+        />
+        {note && <ListRow icon="chatbubble-ellipses" title={note} />}
+      </ListGroup>
+      {canAccept && proposalKind === 'stop' && (
+        <Banner
+          icon="notifications-off-outline"
+          title="If you accept"
+          message="Its reminders stop now. The doses that you recorded stay in your history."
+        />
       )}
       {preview?.nextDose && <NextDoseBanner dose={preview.nextDose} />}
       {preview && <PlanResult plan={proposal} simulation={preview} />}
@@ -69,11 +71,12 @@ export function OpenProposal({ proposal }) {
 function NextDoseBanner({ dose }) {
   const drug = useCatalog().getDrug(dose.drugId);
   const { formatDayAtTime } = useTimeFormat();
+  const unitCount = dose.unitCount ?? dose.doseMg / drug.strengthMg;
   return (
     <Banner
       icon="time-outline"
       title="Next dose if you accept"
-      message={`${formatDayAtTime(dose.at)}, ${formatDose({ ...dose, drug })}`}
+      message={`${formatDayAtTime(dose.at)}: ${formatUnitCount({ drug, unitCount })} of ${formatDrugName(drug)}`}
     />
   );
 }

@@ -5,11 +5,12 @@ import { useDescribePlan } from '../useDescribePlan.js';
 /** A plan or proposal as a list row. `detail` is a last line; other props go to ListRow. */
 export function PlanSummaryRow({ plan, detail, ...rowProps }) {
   const { drug, title, schedule, dates } = useDescribePlan()(plan);
+  const isStopped = plan.proposalKind === 'stop' || plan.endReason === 'stopped';
   return (
     <ListRow
       leading={<DrugTile drug={drug} />}
       title={title}
-      subtitle={`${schedule} · ${dates}`}
+      subtitle={isStopped ? schedule : `${schedule} · ${dates}`}
       {...rowProps}
     >
       {detail && (

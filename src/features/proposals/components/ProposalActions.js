@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button, ButtonRow, ConfirmSheet, FieldError } from '../../../components/ui/index.js';
-import { VerdictCard } from '../../../components/verdict/index.js';
+import { VerdictCard, VerdictLine } from '../../../components/verdict/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useServerAction } from '../../../hooks/useServerAction.js';
 import { playSuccessHaptic } from '../../../utils/haptics.js';
@@ -23,6 +23,7 @@ export function ProposalActions({ proposal, preview, canAccept }) {
 
   return (
     <>
+      {preview && <VerdictLine simulation={preview} />}
       {!isDanger && <FieldError message={acceptance.errorMessage} />}
       <ButtonRow>
         <Button
@@ -33,6 +34,7 @@ export function ProposalActions({ proposal, preview, canAccept }) {
         />
         {canAccept && (
           <Button
+            variant={isDanger ? 'secondary' : 'primary'}
             label="Accept"
             isLoading={acceptance.isRunning}
             onPress={isDanger ? () => setSheetName('danger') : acceptance.run}
