@@ -6,13 +6,14 @@ import {
   Screen,
   SearchField,
   StatTile,
+  TONE_ICONS,
 } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { useNow } from '../../hooks/useNow.js';
-import { useSession } from '../../hooks/useSession.js';
+import { NoPatients } from './components/NoPatients.js';
 import { PatientDataPlaceholder } from './components/PatientDataPlaceholder.js';
 import { PatientRow } from './components/PatientRow.js';
-import { getPatientSections, needsAttention } from './linkSummaries.js';
+import { getPatientAlerts, getPatientSections, needsAttention } from './linkSummaries.js';
 import { usePatientLinks } from './PatientLinksContext.js';
 import { useOpenMirror } from './useOpenMirror.js';
 
@@ -54,12 +55,13 @@ export function PatientsScreen() {
 
 function PatientCounts({ links }) {
   const attentionCount = links.filter(needsAttention).length;
+  const attentionTone = attentionCount > 0 ? getPatientAlerts(links)[0].severity : 'brand';
   const proposalCount = links.reduce((count, { summary }) => count + summary.proposalCount, 0);
   return (
     <AdaptiveRow align="stretch">
       <StatTile
-        icon={attentionCount > 0 ? 'alert-circle' : 'checkmark-circle'}
-        color={attentionCount > 0 ? 'danger' : 'brand'}
+        icon={TONE_ICONS[attentionTone]}
+        color={attentionTone}
         label="Need attention"
         value={attentionCount}
         valueVariant="title"
@@ -75,17 +77,8 @@ function PatientCounts({ links }) {
 }
 
 function EmptyList({ links, onClearSearch }) {
-  const email = useSession((session) => session.email);
   if (!links) return <PatientDataPlaceholder />;
-  if (links.length === 0) {
-    return (
-      <EmptyState
-        icon="people"
-        title="No patients yet"
-        message={`Ask a patient to open Sharing in Dosewave and invite ${email}.`}
-      />
-    );
-  }
+  if (links.length === 0) return <NoPatients />;
   return (
     <EmptyState
       icon="search"

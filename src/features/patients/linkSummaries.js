@@ -1,4 +1,4 @@
-import { compareSummaryAlerts } from '@dosewave/domain';
+import { compareSummaryAlerts, groupBy } from '@dosewave/domain';
 import { matchesSearch } from '../../utils/matchesSearch.js';
 
 const nameCollator = new Intl.Collator(undefined, { numeric: true });
@@ -38,11 +38,20 @@ export function getPatientAlerts(links) {
     .sort(compareSummaryAlerts);
 }
 
-/** Returns the sections of the Alerts tab. */
+/** Keeps the first of the `alerts` that differ only in time, and sets its `isRepeated`. */
+function collapseRepeats(alerts) {
+  const groups = groupBy(alerts, ({ patientId, severity, title, drugIds }) =>
+    JSON.stringify([patientId, severity, title, drugIds]),
+  );
+  return [...groups.values()].map((group) => ({ ...group[0], isRepeated: group.length > 1 }));
+}
+
+/** Returns the sections of the Alerts tab. Each unviewed alert has its own row. */
 export function getAlertSections(links) {
   const alerts = getPatientAlerts(links);
+  const viewedAlerts = alerts.filter(({ isUnviewed }) => !isUnviewed);
   return [
     { key: 'unviewed', title: 'New for you', data: alerts.filter(({ isUnviewed }) => isUnviewed) },
-    { key: 'open', title: 'Still open', data: alerts.filter(({ isUnviewed }) => !isUnviewed) },
+    { key: 'open', title: 'Still open', data: collapseRepeats(viewedAlerts) },
   ].filter(hasData);
 }

@@ -1,4 +1,4 @@
-import { createCatalog, deriveAlerts } from '@dosewave/domain';
+import { createCatalog, DAY_MS, deriveAlerts } from '@dosewave/domain';
 import { act, screen } from '@testing-library/react-native';
 import { buildCareLink, buildSummaryAlert } from '../../../../test/factories/care.js';
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
@@ -31,6 +31,14 @@ it("shows a due dose without the patient's actions", async () => {
 
   expect(await screen.findByText(/^Due now/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Take/ })).toBeNull();
+});
+
+it('warns that records may be incomplete when the last sync is over 24 h old', async () => {
+  const summary = { lastSyncedAt: DEFAULT_NOW - 3 * DAY_MS };
+
+  await renderMirror({ careLinks: [buildCareLink({ summary })] });
+
+  expect(await screen.findByText('Last synced 3 days ago, doses may be missing')).toBeOnTheScreen();
 });
 
 it("shows times in the patient's zone and names it", async () => {

@@ -50,6 +50,12 @@ describe('patient list', () => {
     ).toBeOnTheScreen();
   });
 
+  it('says which patient has an open proposal', async () => {
+    await renderPatients([buildLink('Patient A', { proposalCount: 1 })]);
+
+    expect(await screen.findByLabelText(/^Patient A.*1 proposal waiting/)).toBeOnTheScreen();
+  });
+
   it('searches names without regard to case, accents or word order', async () => {
     await renderPatients([buildLink('Patient Éx'), buildLink('Patient B')]);
 
@@ -75,9 +81,43 @@ describe('patient list', () => {
 
     expect(await screen.findByText(/invite hcp@example.com/)).toBeOnTheScreen();
   });
+
+  it('shares instructions with the address to invite', async () => {
+    const { services } = await renderPatients([]);
+    const shareText = jest.spyOn(services.sharing, 'shareText');
+
+    await pressButton('Send instructions');
+
+    expect(shareText).toHaveBeenCalledWith(expect.stringContaining('invite hcp@example.com'));
+  });
 });
 
 describe('Alerts tab', () => {
+  function renderRepeatedAlerts({ isUnviewed }) {
+    const alerts = [2, 3].map((dayCount) =>
+      buildSummaryAlert({
+        id: `alert${dayCount}`,
+        lastOccurredAt: DEFAULT_NOW - dayCount * DAY_MS,
+        isUnviewed,
+      }),
+    );
+    return renderPatients([buildLink('Patient A', { alerts })], '/hcp/alerts');
+  }
+
+  it('lists the repeats of an alert in one row', async () => {
+    await renderRepeatedAlerts({ isUnviewed: false });
+
+    expect(await screen.findByRole('button', { name: /^Patient A/ })).toHaveAccessibleName(
+      'Patient A. Danger: Over the daily limit. Drug A. Repeated, last 2 days ago',
+    );
+  });
+
+  it('gives each unviewed repeat its own row', async () => {
+    await renderRepeatedAlerts({ isUnviewed: true });
+
+    expect(await screen.findAllByRole('button', { name: /^Patient A/ })).toHaveLength(2);
+  });
+
   it('lists an alert that a patient sent as new', async () => {
     const alert = buildSummaryAlert({ severity: 'caution', isUnviewed: true, isShared: true });
 

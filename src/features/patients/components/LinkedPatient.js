@@ -59,7 +59,7 @@ function MirroredRecords({ link: { patientId, summary }, children }) {
       {error ? (
         <ErrorState
           title="The records did not load"
-          message="The server refused or dropped the request."
+          message="Check your connection, then try again."
           onRetry={source.start}
         />
       ) : (

@@ -1,16 +1,19 @@
-import { formatList, getDrugName } from '@dosewave/domain';
+import { formatList } from '@dosewave/domain';
 import { ListRow, SEVERITY_LABELS, Text, TONE_ICONS } from '../../../components/ui/index.js';
 import { useCatalogState } from '../../../hooks/useCatalogState.js';
 import { capitalize } from '../../../utils/capitalize.js';
 import { formatElapsedTime } from '../../../utils/formatElapsedTime.js';
 
 export function PatientAlertRow({ alert, now, onPress }) {
-  const { patientName, severity, title, drugIds, lastOccurredAt, isShared } = alert;
+  const { patientName, severity, title, drugIds, lastOccurredAt, isShared, isRepeated } = alert;
   const catalog = useCatalogState((state) => state.catalog);
   const headline = `${SEVERITY_LABELS[severity]}: ${title}`;
-  const drugNames = formatList(drugIds.map((drugId) => getDrugName(catalog, drugId)));
-  const elapsedText = capitalize(formatElapsedTime(lastOccurredAt, now));
-  const origin = isShared ? `${elapsedText} · sent by the patient` : elapsedText;
+  // A product's strength is omitted, since it would be misread as the dose that was taken.
+  const names = drugIds.map((drugId) => catalog.getDrug(drugId)?.name ?? 'A medicine');
+  const drugNames = formatList([...new Set(names)]);
+  const elapsedText = formatElapsedTime(lastOccurredAt, now);
+  const timeText = isRepeated ? `Repeated, last ${elapsedText}` : capitalize(elapsedText);
+  const origin = isShared ? `${timeText} · sent by the patient` : timeText;
 
   return (
     <ListRow

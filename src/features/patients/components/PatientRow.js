@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_OPEN_ALERT_COUNT } from '@dosewave/domain';
+import { MAX_OPEN_ALERT_COUNT } from '@dosewave/domain';
 import {
   Avatar,
   Badge,
@@ -10,15 +10,12 @@ import {
   TONE_ICONS,
 } from '../../../components/ui/index.js';
 import { formatElapsedTime } from '../../../utils/formatElapsedTime.js';
-import { formatLastSync } from '../formatLastSync.js';
-
-/** After this long without a sync, the absence of alerts says little about a patient. */
-const STALE_AFTER_MS = DAY_MS;
+import { formatLastSync, isSyncStale } from '../lastSync.js';
 
 export function PatientRow({ summary, now, onPress }) {
-  const { patientName, lastSyncedAt, openAlertCount } = summary;
+  const { patientName, lastSyncedAt, openAlertCount, proposalCount } = summary;
   const [worstAlert] = summary.alerts;
-  const isStale = lastSyncedAt === null || now - lastSyncedAt > STALE_AFTER_MS;
+  const isStale = isSyncStale(lastSyncedAt, now);
   const syncText = formatLastSync(lastSyncedAt, now);
   const countText = `${openAlertCount}${openAlertCount < MAX_OPEN_ALERT_COUNT ? '' : '+'}`;
   const alertText =
@@ -26,6 +23,9 @@ export function PatientRow({ summary, now, onPress }) {
   const alertLabel = worstAlert
     ? `Open alerts: ${countText}. ${SEVERITY_LABELS[worstAlert.severity]}: ${alertText}`
     : 'No alerts';
+  const proposalText =
+    proposalCount > 0 &&
+    `${proposalCount} ${proposalCount === 1 ? 'proposal' : 'proposals'} waiting`;
 
   return (
     <ListRow
@@ -41,7 +41,7 @@ export function PatientRow({ summary, now, onPress }) {
           />
         )
       }
-      aria-label={`${patientName}. ${alertLabel}. ${syncText}`}
+      aria-label={[patientName, alertLabel, syncText, proposalText].filter(Boolean).join('. ')}
       onPress={onPress}
     >
       {(isStale || !worstAlert) && (
@@ -49,6 +49,11 @@ export function PatientRow({ summary, now, onPress }) {
           {isStale && <Icon name="cloud-offline-outline" size={14} />}
           <Text variant="caption">{syncText}</Text>
         </Row>
+      )}
+      {proposalText && (
+        <Text variant="caption" color="info">
+          {proposalText}
+        </Text>
       )}
     </ListRow>
   );
