@@ -6,6 +6,7 @@ import {
   EmptyState,
   IconButton,
   Screen,
+  Text,
 } from '../../components/ui/index.js';
 import { useSession } from '../../hooks/useSession.js';
 import { SignOutButton } from '../settings/index.js';
@@ -61,6 +62,9 @@ function Pending({ user }) {
           ]}
         />
       </Card>
+      <Text variant="caption" align="center">
+        If we cannot verify these details, you can correct them here and ask again.
+      </Text>
     </>
   );
 }

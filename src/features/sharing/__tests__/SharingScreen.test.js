@@ -63,6 +63,14 @@ it('offers to resend an invitation whose mail failed', async () => {
   expect(inviteHcp).toHaveBeenCalledWith({ hcpEmail: 'hcp@example.com' }, expect.anything());
 });
 
+it('explains an invitation whose mail failed', async () => {
+  await renderSharing([buildInvite({ mailStatus: 'failed' })]);
+
+  await pressButton(/hcp@example.com. Not sent/);
+
+  expect(screen.getByText(/The email could not be sent/)).toBeOnTheScreen();
+});
+
 it('marks an invitation expired at its expiry time', async () => {
   await renderSharing([buildInvite({ expiresAt: DEFAULT_NOW })]);
 

@@ -1,4 +1,11 @@
-import { BottomSheet, Button, DetailList, FieldError, Text } from '../../../components/ui/index.js';
+import {
+  Banner,
+  BottomSheet,
+  Button,
+  DetailList,
+  FieldError,
+  Text,
+} from '../../../components/ui/index.js';
 import { useServices } from '../../../contexts/ClientContext.js';
 import { useServerAction } from '../../../hooks/useServerAction.js';
 import { showToast } from '../../../utils/toast.js';
@@ -79,6 +86,9 @@ function InvitationSheet({ link, revocation, onClose }) {
           { label: 'Status', value: label },
         ]}
       />
+      {link.mailStatus === 'failed' && (
+        <Banner tone="caution" message="The email could not be sent, so they have not been told." />
+      )}
       <Text color="textMuted">
         They see nothing until they have a professional account with this address and we have
         checked their licence.
