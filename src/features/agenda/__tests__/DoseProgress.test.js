@@ -10,7 +10,7 @@ describe('the progress on Home', () => {
   it('counts the doses taken today', async () => {
     const intakes = [buildOccurrenceIntake(morningDose)];
     await renderAt('12:00', { url: '/home', plans: [twiceDailyPlan], intakes });
-    expect(screen.getByText('1 of 2 doses taken today')).toBeOnTheScreen();
+    expect(screen.getByText('1 of 2 planned doses taken')).toBeOnTheScreen();
   });
 
   it('records a missed slot at its planned time', async () => {

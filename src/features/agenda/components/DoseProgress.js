@@ -23,12 +23,12 @@ function TakenCountRow({ doses }) {
   const { formatDayTime } = useTimeFormat();
   const takenAts = doses.filter(({ status }) => status === 'taken').map(({ intake }) => intake.at);
   const nextDose = doses.find(({ status }) => status === 'planned');
-  const lastText = `Last dose ${formatDayTime(Math.max(...takenAts))}`;
+  const lastText = `Latest ${formatDayTime(Math.max(...takenAts))}`;
 
   return (
     <ListRow
       icon={DOSE_STATUSES.taken.icon}
-      title={`${takenAts.length} of ${formatCount(doses.length, 'dose')} taken today`}
+      title={`${takenAts.length} of ${formatCount(doses.length, 'planned dose')} taken`}
       subtitle={nextDose ? `${lastText} · next ${formatDayTime(nextDose.at)}` : lastText}
       onPress={isReadOnly ? undefined : () => router.navigate('/agenda')}
     />

@@ -7,8 +7,15 @@ import { useStyles } from '../../../contexts/ThemeContext.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
 import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
+import { usePatient } from '../../../hooks/usePatient.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
-import { DOSE_STATUSES, groupBySlot, isAwaitingAnswer, isLate } from '../doseStatus.js';
+import {
+  DOSE_STATUSES,
+  findRecentExtraIntake,
+  groupBySlot,
+  isAwaitingAnswer,
+  isLate,
+} from '../doseStatus.js';
 import { useAgendaDoses } from '../useAgendaDoses.js';
 import { useRepeatWarning } from '../useRepeatWarning.js';
 
@@ -51,6 +58,7 @@ function DueSlot({ doses, now }) {
   const { isReadOnly } = usePatientSource();
   const { takeDoses } = useDoseActions();
   const { formatTime } = useTimeFormat();
+  const intakes = usePatient((patient) => patient.intakes);
   const isLargeText = useIsLargeText();
   const dueDoses = doses.filter((dose) => isAwaitingAnswer(dose, now));
   const isSingleDose = doses.length === 1;
@@ -86,11 +94,13 @@ function DueSlot({ doses, now }) {
     );
   }
 
-  // With large text, three doses push a button that follows them off the screen.
+  // Large text pushes a trailing button off the screen, but a repeat warning must be read first.
+  const isButtonFirst = isLargeText && !doses.some((dose) => findRecentExtraIntake(dose, intakes));
+
   return (
     <Card tone="brand" gap={isLargeText ? 'lg' : 'sm'}>
       {!isSingleDose && heading}
-      {isLargeText && slotButton}
+      {isButtonFirst && slotButton}
       {doses.map((dose) => (
         <AdaptiveRow key={dose.id} style={styles.row}>
           <Column gap="none" isFlexible>
@@ -103,7 +113,7 @@ function DueSlot({ doses, now }) {
           {renderControl(dose)}
         </AdaptiveRow>
       ))}
-      {!isLargeText && slotButton}
+      {!isButtonFirst && slotButton}
     </Card>
   );
 }
