@@ -3,7 +3,7 @@ import { expect, test } from '@playwright/test';
 import { DEMO_ACCOUNTS } from '../../dev/seed/demoAccounts.js';
 import { buildIntake, buildOccurrenceIntake } from '../../test/factories/records.js';
 import { updateDocument, writeDocuments } from '../../test/support/emulatorDocuments.js';
-import { getButton, openTab, pressButton, signIn } from '../support/appActions.js';
+import { enterText, getButton, openTab, pressButton, signIn } from '../support/appActions.js';
 import { saveScreenshot } from '../support/captureScreen.js';
 import { createPlannedPatient, getTestAt, TEST_DATE } from '../support/plannedPatient.js';
 
@@ -75,7 +75,7 @@ test('README: Simulate', async ({ page }) => {
   });
   await openTab(page, 'Simulate');
   await pressButton(page, /^Ibuprofen 200 mg tablet/);
-  await pressButton(page, 'More');
+  await enterText(page, 'Dose', '400');
   await expect(page.getByText('Danger: Over the daily limit')).toBeVisible();
   await expect(page.getByText('Not synced yet')).toBeHidden();
   await saveReadmeImage(page, 'simulate');

@@ -7,7 +7,7 @@ import { createPatient } from '../support/emulatorAccounts.js';
 import { publishFixtureCatalog } from '../support/emulatorCatalog.js';
 import { writeDocuments } from '../support/emulatorDocuments.js';
 import { renderEmulatorApp } from '../support/renderEmulatorApp.js';
-import { pickDrug, pressButton, pressTab } from '../support/screenActions.js';
+import { enterText, pickDrug, pressButton, pressTab } from '../support/screenActions.js';
 
 async function createPatientWithIntakes(intakes) {
   const account = await createPatient({ profile: buildProfile({ weightKg: 70 }) });
@@ -55,6 +55,7 @@ it('check 3: gives danger for 400 mg after 1,000 mg, with a daily maximum of 1,2
   await pressTab('Simulate');
   await screen.findByText('Your medicines');
   await pressButton(/^Drug A$/);
+  await enterText('Dose', '400');
 
   expect(await screen.findByText('Danger: Over the daily limit')).toBeOnTheScreen();
   expect(screen.getByText('1,400 mg')).toBeOnTheScreen();
