@@ -1,3 +1,8 @@
+import { EMULATOR_ENVIRONMENT } from './dev/runner/emulatorEnvironment.js';
+
+// Even if no emulator runs, the Admin SDK must not look for credentials or a real project.
+Object.assign(process.env, EMULATOR_ENVIRONMENT);
+
 const EMULATOR_TEST_PATTERN = '\\.emulator\\.test\\.js$';
 const PHONE_TEST_DIRECTORIES = 'components|contexts|features|hooks|services';
 
