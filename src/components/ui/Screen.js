@@ -45,7 +45,7 @@ function Footer({ bottomInset, tabBarHeight = 0, children }) {
   const [height, setHeight] = useState(0);
   return (
     <View
-      style={[styles.footer, { paddingBottom: bottomInset }]}
+      style={[tabBarHeight > 0 ? styles.tabFooter : styles.footer, { paddingBottom: bottomInset }]}
       onLayout={(event) => setHeight(event.nativeEvent.layout.height)}
     >
       <View style={styles.footerContent}>{children}</View>
@@ -83,5 +83,7 @@ const createStyles = ({ colors, spacing, radius }) =>
       backgroundColor: colors.surface,
       boxShadow: `0 -2px 12px ${colors.shadow}`,
     },
+    // The tab bar below is already a rounded surface.
+    tabFooter: { borderTopWidth: 1, borderTopColor: colors.outline },
     footerContent: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   });

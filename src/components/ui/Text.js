@@ -8,6 +8,8 @@ const SPACE_BEFORE_UNIT =
   /(\d) (?=(?:mg|mcg|ng|mL|kg|lb|cm|ft|in|h|hours?|min|AM|PM|tablets?|capsules?|doses?)\b)/g;
 /** A shorter address fits on one line of a card at 200% text. */
 const LONG_EMAIL_ADDRESS = /(?=\S{21})\S+@\S+/g;
+/** Excludes the last dot, which would leave ".com" alone on a line. */
+const EMAIL_SEPARATOR = /@|\.(?=\S*\.\w)/g;
 
 /** Joins a number and its unit with a no-break space, so that "500 mg" never wraps. */
 const attachUnits = (text) => text.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
@@ -15,7 +17,9 @@ const attachUnits = (text) => text.replace(SPACE_BEFORE_UNIT, '$1\u00A0');
 /** Inserts zero-width spaces, so that an address wraps before "@" or "." and not inside a word. */
 function addEmailBreaks(text) {
   if (!text.includes('@')) return text;
-  return text.replace(LONG_EMAIL_ADDRESS, (address) => address.replace(/[@.](?=\w)/g, '\u200B$&'));
+  return text.replace(LONG_EMAIL_ADDRESS, (address) =>
+    address.replace(EMAIL_SEPARATOR, '\u200B$&'),
+  );
 }
 
 function formatLineBreaks(children) {
