@@ -12,7 +12,13 @@ const LIMIT_FIELDS = [
   { figureName: 'maxWeekly', fieldName: 'maxWeeklyMg', convert: getMaximumMg },
   { figureName: 'catchUpMax', fieldName: 'catchUpMaxMg', convert: getMaximumMg },
   { figureName: 'maxSinglePerKg', fieldName: 'maxSingleMgPerKg', convert: getMaximumMg },
+  { figureName: 'usualMaxSinglePerKg', fieldName: 'usualMaxSingleMgPerKg', convert: getMaximumMg },
   { figureName: 'maxDailyPerKg', fieldName: 'maxDailyMgPerKg', convert: getMaximumMg },
+  {
+    figureName: 'maxDailyDoseCount',
+    fieldName: 'maxDailyDoseCount',
+    convert: ({ value }) => value,
+  },
   {
     figureName: 'minInterval',
     fieldName: 'minIntervalH',

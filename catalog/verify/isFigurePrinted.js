@@ -23,6 +23,7 @@ const UNIT_GROUPS = [
   {
     unit: 'tablets?|caplets?|capsules?|softgels?|gelcaps?|geltabs?|liquicaps?|doses?|packets?|powders?|bottles?',
   },
+  { dose: 'doses?|times' },
   { mL: MILLILITRE },
   { mEq: 'meq' },
   { min: 'minutes?|mins?', h: HOUR, day: 'days?', week: 'weeks?', month: 'months?' },

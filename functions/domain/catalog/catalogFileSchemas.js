@@ -4,6 +4,7 @@ import {
   amountSchema,
   citationSchema,
   concentrationSchema,
+  doseCountSchema,
   durationSchema,
   exposureSchema,
   fractionSchema,
@@ -44,6 +45,8 @@ const paediatricLimitSchema = z.strictObject({
   maxSingle: amountSchema.optional(),
   maxDaily: amountSchema.optional(),
   maxSinglePerKg: amountPerKgSchema.optional(),
+  // The highest single dose without a prescription, where `maxSinglePerKg` is for a prescribed use.
+  usualMaxSinglePerKg: amountPerKgSchema.optional(),
   maxDailyPerKg: amountPerKgSchema.optional(),
 });
 
@@ -159,7 +162,13 @@ const commonProductFields = {
   // False where the model of this release does not describe the product.
   isModelled: z.literal(false).optional(),
   // In the basis that the package prints for the first ingredient.
-  limits: z.strictObject({ ...commonLimitFields, maxUse: durationSchema.optional() }).optional(),
+  limits: z
+    .strictObject({
+      ...commonLimitFields,
+      maxDailyDoseCount: doseCountSchema.optional(),
+      maxUse: durationSchema.optional(),
+    })
+    .optional(),
 };
 
 /**

@@ -28,6 +28,8 @@ export const amountPerKgSchema = createFigureSchema(['mcg/kg', 'mg/kg'], {
   doseCount: positiveNumber.optional(),
 });
 
+export const doseCountSchema = createFigureSchema(['dose']);
+
 export const durationSchema = createFigureSchema(['min', 'h', 'day', 'week', 'month']);
 
 const CONCENTRATION_UNITS = ['pg/mL', 'ng/mL', 'mcg/L', 'mcg/mL', 'mg/L', 'mcg/dL', 'mg/dL'];

@@ -17,6 +17,7 @@ const RESOLVING_DELAYS_MS = {
   dailyLimit: () => [ONCE_DAILY_GAP_MS, DAY_MS],
   usualLimit: () => [ONCE_DAILY_GAP_MS, DAY_MS],
   shiftedDose: () => [ONCE_DAILY_GAP_MS, DAY_MS],
+  doseCount: () => [DAY_MS],
   weeklyLimit: () => [WEEKLY_WINDOW_MS],
   // A weekly drug is next due after a full week, although the check tolerates an earlier dose.
   weeklyPlanAmount: () => [7 * DAY_MS],

@@ -40,6 +40,8 @@ function getChildScope(context, exposure) {
       isInRange(weightKg, minWeightKg, belowWeightKg),
   );
   if (!band) return null;
+  const hasPrescription = isPrescribed(context, exposure);
+  const { sourceRef } = band;
   const limits = {
     maxSingleMg: getLowerLimitMg({
       fixedMg: band.maxSingleMg,
@@ -51,9 +53,12 @@ function getChildScope(context, exposure) {
       mgPerKg: band.maxDailyMgPerKg,
       weightKg,
     }),
-    sourceRefs: { maxSingleMg: band.sourceRef, maxDailyMg: band.sourceRef },
+    usualMaxSingleMg: hasPrescription
+      ? null
+      : getLowerLimitMg({ mgPerKg: band.usualMaxSingleMgPerKg, weightKg }),
+    sourceRefs: { maxSingleMg: sourceRef, maxDailyMg: sourceRef, usualMaxSingleMg: sourceRef },
   };
-  const isRounded = exposure.dose.drug.isOverTheCounter || isPrescribed(context, exposure);
+  const isRounded = exposure.dose.drug.isOverTheCounter || hasPrescription;
   const cautionFactor = isRounded ? CHILD_ROUNDING_FACTOR : 1;
   return { ...exposure, name: 'child', limits, cautionFactor };
 }

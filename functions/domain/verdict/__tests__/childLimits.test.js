@@ -77,6 +77,30 @@ describe('a child’s dose', () => {
     ).toEqual(expected);
   });
 
+  describe('against a usual dose of 7 mg/kg at 14 kg', () => {
+    const records = {
+      catalog: buildCatalogWithLimits({
+        usualMaxSingleMg: 400,
+        paediatric: [{ ...band, usualMaxSingleMgPerKg: 7 }],
+      }),
+      profile: buildProfile({ birthDate: '2022-01-01', weightKg: 14 }),
+    };
+
+    it.each([
+      [97, {}],
+      [98, {}],
+      [99, { usualSingleLimit: 'caution' }],
+    ])('of %s mg gives %j', (doseMg, expected) => {
+      expect(getSeveritiesByRule({ ...records, dose: { doseMg } })).toEqual(expected);
+    });
+
+    it('may be higher on a prescription', () => {
+      const plans = [buildPlan({ doseMg: 120, timesOfDay: ['12:00'], isPrescribed: true })];
+      const dose = { doseMg: 120, planId: plans[0].id, plannedAt: NOW };
+      expect(getSeveritiesByRule({ ...records, plans, dose })).toEqual({});
+    });
+  });
+
   it('is unchecked for a product whose own label starts at a higher age', () => {
     expect(
       getSeveritiesByRule({

@@ -4,6 +4,7 @@ import { HOUR_MS } from '../../time/index.js';
 import { findDailyExcess, isAllowedCatchUp, startsNextDayEarly } from '../dailyExcess.js';
 import { createFinding, isDanger } from '../findings.js';
 import { getLimitScopes, isChild } from '../limitScopes.js';
+import { checkDoseCount } from './doseCount.js';
 import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
 import { checkChildCoverage } from './unchecked.js';
 import {
@@ -22,9 +23,10 @@ function checkSingleDose(context, scope) {
   return createLimitFinding(scope, { rule: 'singleLimit', limitName: 'maxSingleMg', window });
 }
 
-/** A product's own usual dose replaces the ingredient's; its scope is the last one. */
+/** A child's usual dose replaces a product's, whose scope is last and replaces the ingredient's. */
 function checkUsualSingleDose(context, scopes) {
-  const scope = scopes.filter(({ limits }) => limits.usualMaxSingleMg).at(-1);
+  const usualScopes = scopes.filter(({ limits }) => limits.usualMaxSingleMg);
+  const scope = usualScopes.find(({ name }) => name === 'child') ?? usualScopes.at(-1);
   if (!scope) return [];
   const { usualMaxSingleMg: limitMg, minIntervalH = Infinity } = scope.limits;
   // A label can allow a repeat within minutes, as nitroglycerin's does.
@@ -67,6 +69,7 @@ export function checkDoseLimits(context, exposure) {
     checkWeeklyFrequency(exposure),
     ...scopes.flatMap((scope) => [
       checkDailyTotal(context, scope) ?? checkUsualTotal(context, scope),
+      checkDoseCount(scope),
       checkSingleDose(context, scope),
       checkWeeklyTotal(scope),
     ]),

@@ -70,11 +70,16 @@ function roundLimitDown(limitMg) {
   return Math.floor(Number((limitMg * scale).toPrecision(10))) / scale;
 }
 
-function describeLimit(subject) {
+function formatLimit(subject) {
   const { scope, limitMg } = subject.finding;
-  const shownLimitMg = scope === 'child' ? roundLimitDown(limitMg) : limitMg;
-  const limit = `The label allows ${formatLimitAmount(subject, shownLimitMg)}`;
-  if (scope === 'child') return `${limit} at this age and weight.`;
+  return scope === 'child'
+    ? `${formatLimitAmount(subject, roundLimitDown(limitMg))} at this age and weight`
+    : formatLimitAmount(subject, limitMg);
+}
+
+function describeLimit(subject) {
+  const { scope } = subject.finding;
+  const limit = `The label allows ${formatLimit(subject)}`;
   if (isOverTheCounterLimit(subject)) return `${limit} without a prescription.`;
   return scope === 'product' ? `${limit} of this product.` : `${limit}.`;
 }
@@ -102,7 +107,12 @@ export const OVERDOSE_DESCRIBERS = {
   }),
   usualSingleLimit: (subject) => ({
     title: 'More than usual at once',
-    message: `${describeTotal(subject, 'at once')} The highest usual single dose is ${formatLimitAmount(subject, subject.finding.limitMg)}.`,
+    message: `${describeTotal(subject, 'at once')} The highest usual single dose is ${formatLimit(subject)}.`,
+    advice: getAdvice(subject),
+  }),
+  doseCount: (subject) => ({
+    title: 'Too many doses in 24 hours',
+    message: `${describeCause(subject.finding)} makes ${subject.finding.doseCount} doses in 24 hours. The label allows ${subject.finding.maxDailyDoseCount}.`,
     advice: getAdvice(subject),
   }),
   weeklyPlanAmount: (subject) => ({
