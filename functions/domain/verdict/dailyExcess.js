@@ -21,7 +21,7 @@ import {
 export const ONCE_DAILY_GAP_MS = 18 * HOUR_MS;
 
 /** The same planned time on two days is 23 h apart when the clocks go forward. */
-const SHORTEST_DAY_MS = 23 * HOUR_MS;
+export const SHORTEST_DAY_MS = 23 * HOUR_MS;
 
 /** Covers the day of a missed dose, the day of its catch-up dose and the day after. */
 const CATCH_UP_PERIOD_MS = 3 * DAY_MS;

@@ -69,7 +69,7 @@ export function checkDoseLimits(context, exposure) {
     checkWeeklyFrequency(exposure),
     ...scopes.flatMap((scope) => [
       checkDailyTotal(context, scope) ?? checkUsualTotal(context, scope),
-      checkDoseCount(scope),
+      checkDoseCount(context, scope),
       checkSingleDose(context, scope),
       checkWeeklyTotal(scope),
     ]),
