@@ -1,4 +1,10 @@
-import { getInstant, getLocalDate, getLocalTime, validateDose } from '@dosewave/domain';
+import {
+  getInstant,
+  getLocalDate,
+  getLocalTime,
+  getZoneOffsetMs,
+  validateDose,
+} from '@dosewave/domain';
 
 import { createDoseInput, parseDoseInput } from '../../components/dose/index.js';
 
@@ -15,14 +21,22 @@ export function getFormValues({ catalog, intake, now, timeZone }) {
   };
 }
 
-function getIntakeTime({ values: { status, date, time }, intake, timeZone }) {
+/** A clock change repeats an hour; a time in it resolves with the UTC offset of `referenceAt`. */
+function resolveLocalTime({ date, time, timeZone, referenceAt }) {
+  const offsetMs = getZoneOffsetMs(referenceAt, timeZone);
+  const at = getInstant({ date, time, timeZone: 'UTC' }) - offsetMs;
+  return getZoneOffsetMs(at, timeZone) === offsetMs ? at : getInstant({ date, time, timeZone });
+}
+
+function getIntakeTime({ values: { status, date, time }, intake, now, timeZone }) {
   if (status === 'skipped') return intake.plannedAt;
-  // A local time drops the seconds, and is ambiguous in the hour that a clock change repeats.
+  // A local time drops the seconds.
   const isUnchanged =
     intake &&
     date === getLocalDate(intake.at, timeZone) &&
     time === getLocalTime(intake.at, timeZone);
-  return isUnchanged ? intake.at : getInstant({ date, time, timeZone });
+  if (isUnchanged) return intake.at;
+  return resolveLocalTime({ date, time, timeZone, referenceAt: intake?.at ?? now });
 }
 
 const createFailure = (field, message) => ({
@@ -44,9 +58,11 @@ export function resolveIntake(values, { catalog, intake, now, timeZone }) {
   const dose = {
     ...intake,
     drugId,
+    // With another drug's planId, the confirmation would leave out this drug's cautions.
+    planId: drugId === intake?.drugId ? intake.planId : null,
     ...amount,
     status,
-    at: getIntakeTime({ values, intake, timeZone }),
+    at: getIntakeTime({ values, intake, now, timeZone }),
   };
   const failure = status === 'taken' && validateDose({ catalog, dose, now });
   if (failure) return createFailure(failure.field === 'at' ? 'time' : 'dose', failure.message);
