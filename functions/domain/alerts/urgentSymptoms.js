@@ -1,11 +1,12 @@
 /** Matches the catalog's terms, and users' own words, for signs that must not wait. */
 const URGENT_TERM_PATTERNS = [
-  /chest (pain|tight|pressure)|(tight|pain in (my|the)) chest/i,
+  /chest (pain|hurt|tight|pressure)|(tight|pain in (my|the)) chest/i,
   /(irregular|slow) (heart|pulse)/i,
   /breath(less|ing)|(of|cannot|can.?t) breath/i,
   /faint|passed out|seizure|confus|hallucinat|suicid/i,
   /(swollen|swelling of( my| the)?) (face|throat|tongue|lip)/i,
-  /(bloody|black) stool|(vomit|cough)(ing|ed)( up)? blood/i,
+  /(face|throat|tongue|lips?)( is| are)? (swollen|swelling)/i,
+  /(bloody|black|blood in( my| the)?) stool|(vomit|cough)(ing|ed)( up)? blood/i,
   /skin blister|yellow (skin|eyes)/i,
 ];
 

@@ -9,6 +9,10 @@ it.each([
   'passed out',
   'can’t breathe',
   'swelling of my tongue',
+  'throat swelling',
+  'my lips are swollen',
+  'blood in my stool',
+  'my chest hurts',
 ])('treats "%s" as urgent', (term) => {
   expect(isUrgentSymptom(term)).toBe(true);
 });
