@@ -2,7 +2,7 @@ import { loadAllRecords } from '../../sync/loadRecords.js';
 import { compareRecords, mergeRecords, RECORD_COLLECTIONS } from '../../sync/patientState.js';
 import { createOwnLinksQuery } from '../sharing/index.js';
 
-const ACCOUNT_FORMAT_VERSION = 1;
+const EXPORT_FORMAT_VERSION = 1;
 
 /** The cache holds only the recent records of these collections, and all of the others. */
 const PAGED_COLLECTIONS = ['intakes', 'symptoms', 'alerts'];
@@ -56,7 +56,7 @@ export async function loadAccountData({ client, database, now }, onPage) {
   const patient = source.store.getState();
   const { user, failedWrites } = client.sessionStore.getState();
   return {
-    formatVersion: ACCOUNT_FORMAT_VERSION,
+    formatVersion: EXPORT_FORMAT_VERSION,
     exportedAt: now,
     user,
     profile: patient.profile,
