@@ -101,6 +101,19 @@ describe('a child’s dose', () => {
     });
   });
 
+  it('keeps the adult’s usual dose where the one per kg is higher', () => {
+    expect(
+      getSeveritiesByRule({
+        catalog: buildCatalogWithLimits({
+          usualMaxSingleMg: 90,
+          paediatric: [{ ...band, usualMaxSingleMgPerKg: 7 }],
+        }),
+        profile: buildProfile({ birthDate: '2022-01-01', weightKg: 14 }),
+        dose: { doseMg: 95 },
+      }),
+    ).toEqual({ usualSingleLimit: 'caution' });
+  });
+
   it('is unchecked for a product whose own label starts at a higher age', () => {
     expect(
       getSeveritiesByRule({

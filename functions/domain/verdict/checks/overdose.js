@@ -23,11 +23,7 @@ function checkSingleDose(context, scope) {
   return createLimitFinding(scope, { rule: 'singleLimit', limitName: 'maxSingleMg', window });
 }
 
-/** A child's usual dose replaces a product's, whose scope is last and replaces the ingredient's. */
-function checkUsualSingleDose(context, scopes) {
-  const usualScopes = scopes.filter(({ limits }) => limits.usualMaxSingleMg);
-  const scope = usualScopes.find(({ name }) => name === 'child') ?? usualScopes.at(-1);
-  if (!scope) return [];
+function checkUsualSingleDose(context, scope) {
   const { usualMaxSingleMg: limitMg, minIntervalH = Infinity } = scope.limits;
   // A label can allow a repeat within minutes, as nitroglycerin's does.
   const durationMs = Math.min(SINGLE_DOSE_WINDOW_MS, Math.round(minIntervalH * HOUR_MS));
@@ -35,6 +31,15 @@ function checkUsualSingleDose(context, scopes) {
   if (!window || isAllowedCatchUp(context, scope)) return [];
   const fields = { rule: 'usualSingleLimit', limitName: 'usualMaxSingleMg', severity: 'caution' };
   return [createLimitFinding(scope, { ...fields, window })];
+}
+
+/** A product's usual dose, whose scope is last, replaces the ingredient's. A child's applies too. */
+function checkUsualSingleDoses(context, scopes) {
+  const usualScopes = scopes.filter(({ limits }) => limits.usualMaxSingleMg);
+  return usualScopes
+    .filter((scope) => scope.name === 'child' || scope === usualScopes.at(-1))
+    .flatMap((scope) => checkUsualSingleDose(context, scope))
+    .slice(0, 1);
 }
 
 function checkDailyTotal(context, scope) {
@@ -75,7 +80,7 @@ export function checkDoseLimits(context, exposure) {
     ]),
     checkWeeklyPlanAmount(context, exposure),
   ].filter((finding) => finding !== null);
-  return findings.length > 0 ? findings : checkUsualSingleDose(context, scopes);
+  return findings.length > 0 ? findings : checkUsualSingleDoses(context, scopes);
 }
 
 /** Models describe adults, so for a child with normal elimination the label's limits decide. */
