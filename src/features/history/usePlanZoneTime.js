@@ -1,12 +1,18 @@
-import { formatTime, formatTimeZone } from '@dosewave/domain';
+import { formatTime, formatTimeZone, getLocalDate } from '@dosewave/domain';
 
 import { usePatient } from '../../hooks/usePatient.js';
 import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 
+/** A proposal has no `validFrom`, and a plan that runs to its `endDate` gets no `validUntil`. */
+function isValidAt({ validFrom, validUntil, endDate, timeZone }, at) {
+  if (validFrom === null || at < validFrom || at >= (validUntil ?? Infinity)) return false;
+  return !endDate || getLocalDate(at, timeZone) <= endDate;
+}
+
 /** An intake has no zone of its own, so an unplanned one uses that of a plan valid at its time. */
 function findPlanTimeZone(plans, { planId, at }) {
-  const isValid = (plan) => plan.validFrom <= at && at < (plan.validUntil ?? Infinity);
-  return (plans.find((plan) => plan.id === planId) ?? plans.find(isValid))?.timeZone;
+  const ownPlan = plans.find((plan) => plan.id === planId);
+  return (ownPlan ?? plans.find((plan) => isValidAt(plan, at)))?.timeZone;
 }
 
 /**

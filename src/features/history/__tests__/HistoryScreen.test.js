@@ -1,6 +1,7 @@
 import { DAY_MS, expandPlans } from '@dosewave/domain';
 import { fireEventAsync, getDefaultNormalizer, screen } from '@testing-library/react-native';
 
+import { buildProposal } from '../../../../test/factories/care.js';
 import { buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { getParisAt } from '../../../../test/factories/instants.js';
 import {
@@ -199,6 +200,15 @@ describe('after a change of time zone', () => {
     await pickDateTime('Time taken', '03:30');
 
     expect(screen.getByText('New York time. That is 09:30 Paris time.')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['a proposal', buildProposal()],
+    ['a plan that had finished', { ...plan, endDate: '2027-01-10' }],
+  ])('ignores the zone of %s', async (_description, otherPlan) => {
+    await renderHistory({ plans: [otherPlan], intakes: [intake] }, { timeZone });
+
+    expect(screen.getByRole('button', { name: /Taken at 02:00/ })).not.toHaveTextContent(/Paris/);
   });
 
   it('lists one time where both zones have the same offset', async () => {
