@@ -1,4 +1,4 @@
-import { findCurrentPlan, formatDrugName, formatUnitCount } from '@dosewave/domain';
+import { findCurrentPlan, formatDrugName, formatUnitCount, getUnitCount } from '@dosewave/domain';
 import { useMemo } from 'react';
 import { Avatar, Badge, Banner, ListGroup, ListRow, Screen } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
@@ -71,7 +71,7 @@ export function OpenProposal({ proposal }) {
 function NextDoseBanner({ dose }) {
   const drug = useCatalog().getDrug(dose.drugId);
   const { formatDayAtTime } = useTimeFormat();
-  const unitCount = dose.unitCount ?? dose.doseMg / drug.strengthMg;
+  const unitCount = getUnitCount(drug, dose);
   return (
     <Banner
       icon="time-outline"

@@ -1,4 +1,4 @@
-import { formatUnitCount } from '@dosewave/domain';
+import { formatUnitCount, getUnitCount } from '@dosewave/domain';
 import { useMemo, useState } from 'react';
 import { DrugTile } from '../../../components/dose/index.js';
 import { Card, EmptyState, ListGroup, ListRow, Text } from '../../../components/ui/index.js';
@@ -8,8 +8,8 @@ import { DrugPickerSheet, formatProduct } from '../../drugs/index.js';
 
 const MAX_SUGGESTION_COUNT = 8;
 
-function formatLastAmount(drug, { doseMg, unitCount }) {
-  return formatUnitCount({ drug, unitCount: unitCount ?? doseMg / drug.strengthMg });
+function formatLastAmount(drug, intake) {
+  return formatUnitCount({ drug, unitCount: getUnitCount(drug, intake) });
 }
 
 /** Returns `{ drug, lastIntake }`, the most recent first. A drug that was only skipped has none. */
