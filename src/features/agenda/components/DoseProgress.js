@@ -21,14 +21,16 @@ function TakenCountRow({ doses }) {
   const router = useRouter();
   const { isReadOnly } = usePatientSource();
   const { formatDayTime } = useTimeFormat();
-  const takenAts = doses.filter(({ status }) => status === 'taken').map(({ intake }) => intake.at);
+  const takenTimes = doses
+    .filter(({ status }) => status === 'taken')
+    .map(({ intake }) => intake.at);
   const nextDose = doses.find(({ status }) => status === 'planned');
-  const lastText = `Latest ${formatDayTime(Math.max(...takenAts))}`;
+  const lastText = `Latest ${formatDayTime(Math.max(...takenTimes))}`;
 
   return (
     <ListRow
       icon={DOSE_STATUSES.taken.icon}
-      title={`${takenAts.length} of ${formatCount(doses.length, 'planned dose')} taken`}
+      title={`${takenTimes.length} of ${formatCount(doses.length, 'planned dose')} taken`}
       subtitle={nextDose ? `${lastText} · next ${formatDayTime(nextDose.at)}` : lastText}
       onPress={isReadOnly ? undefined : () => router.navigate('/agenda')}
     />
