@@ -1,16 +1,14 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useStyles, useTheme } from '../../contexts/ThemeContext.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { Button } from './Button.js';
 import { Icon, TONE_ICONS } from './Icon.js';
 import { AdaptiveRow, Row } from './Layout.js';
 import { Text } from './Text.js';
 import { useToastOffset } from './ToastClearance.js';
-
-/** A toast can open under the finger, where the second tap of a double tap would undo the first. */
-const ACTION_DELAY_MS = 600;
 
 const TOAST_CONFIG = {
   message: ({ isVisible, props, hide }) => isVisible && <ToastMessage {...props} onHide={hide} />,
@@ -45,13 +43,7 @@ function ToastMessage({ message, tone, action, onHide }) {
 
 function ToastAction({ action, onHide }) {
   const styles = useStyles(createStyles);
-  const [enabledAction, setEnabledAction] = useState(null);
-  const isEnabled = enabledAction === action;
-
-  useEffect(() => {
-    const timer = setTimeout(() => setEnabledAction(action), ACTION_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [action]);
+  const isGuarded = useDoubleTapGuard(action);
 
   function runAction() {
     onHide();
@@ -59,11 +51,11 @@ function ToastAction({ action, onHide }) {
   }
 
   return (
-    <View aria-hidden={!isEnabled}>
+    <View aria-hidden={isGuarded}>
       <Button
         variant="text"
         label={action.label}
-        isDisabled={!isEnabled}
+        isDisabled={isGuarded}
         style={styles.action}
         onPress={runAction}
       />

@@ -4,6 +4,7 @@ import { ProfilePrompt } from '../../components/patient/ProfilePrompt.js';
 import { Screen } from '../../components/ui/index.js';
 import { ExpiryBanner } from '../../components/verdict/index.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard.js';
 import { usePatient } from '../../hooks/usePatient.js';
 import { DrugField } from '../drugs/index.js';
 import { DoseSimulator } from './components/DoseSimulator.js';
@@ -14,10 +15,11 @@ export function SimulateScreen() {
   const { drugId } = useLocalSearchParams();
   const drug = useCatalog().getDrug(drugId);
   const hasProfile = usePatient((patient) => patient.profile !== null);
-  const [repeatedIntake, setRepeatedIntake] = useState(null);
+  const [selection, setSelection] = useState(null);
+  const areActionsGuarded = useDoubleTapGuard(selection);
 
   function changeDrug(nextDrug, intake = null) {
-    setRepeatedIntake(intake);
+    setSelection({ intake });
     navigation.setParams({ drugId: nextDrug?.id });
   }
 
@@ -27,7 +29,8 @@ export function SimulateScreen() {
       <DoseSimulator
         key={drug.id}
         drug={drug}
-        repeatedIntake={repeatedIntake?.drugId === drug.id ? repeatedIntake : null}
+        repeatedIntake={selection?.intake?.drugId === drug.id ? selection.intake : null}
+        areActionsGuarded={areActionsGuarded}
         drugField={<DrugField drug={drug} onChange={changeDrug} />}
         onRecorded={() => changeDrug(null)}
       />

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS } from '@dosewave/domain';
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildIntake, buildPlan, buildProfile } from '../../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
@@ -72,6 +72,15 @@ describe('a recent medicine', () => {
     await pressButton('Drug A');
 
     expect(screen.getByLabelText('Dose')).toHaveDisplayValue('800');
+  });
+
+  it('is not recorded by the second tap of a double tap on its row', async () => {
+    const { services } = await renderAfterTwoTablets();
+
+    fireEvent.press(screen.getByRole('button', { name: 'Drug A' }));
+    await fireEventAsync.press(screen.getByRole('button', { name: 'Record as taken' }));
+
+    expect(services.server.listDocuments('intakes')).toHaveLength(1);
   });
 
   it('does not pass its last amount to another drug', async () => {

@@ -23,7 +23,7 @@ import { SimulationVerdict } from './SimulationVerdict.js';
  * Simulates `drug`, starting from the amount of `repeatedIntake` or else from one unit.
  * `drugField` is an element, so that a change of the dose does not re-render it.
  */
-export function DoseSimulator({ drug, repeatedIntake, drugField, onRecorded }) {
+export function DoseSimulator({ drug, repeatedIntake, drugField, areActionsGuarded, onRecorded }) {
   const styles = useStyles(createStyles);
   const isLargeText = useIsLargeText();
   const now = useNow();
@@ -44,6 +44,7 @@ export function DoseSimulator({ drug, repeatedIntake, drugField, onRecorded }) {
       verdict={result.verdict}
       isFuture={isFuture}
       isRecordable={isRecordable}
+      isGuarded={areActionsGuarded}
       onRecorded={onRecorded}
     />
   );
