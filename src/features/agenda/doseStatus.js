@@ -26,16 +26,17 @@ export const isEarly = (dose, now) => dose.at - now > MAX_EARLY_MS;
 export const isLate = (dose, now) => now > dose.missedAt;
 
 /**
- * Returns the last intake of the drug of `dose` that was unplanned or over 2 h from its planned
- * time, if it is less than half of the plan's even interval before `dose`.
+ * Returns the last intake of the drug of `dose`, in any strength, that was unplanned or over 2 h
+ * from its planned time, if it is less than half of the plan's even interval before `dose`.
  */
-export function findRecentExtraIntake(dose, intakes) {
+export function findRecentExtraIntake({ catalog, intakes, dose }) {
   const startAt = dose.at - DAY_MS / dose.plan.timesOfDay.length / 2;
+  const getGroupId = (drugId) => catalog.getDrug(drugId)?.groupId ?? drugId;
   return intakes.findLast(
     ({ drugId, status, at, plannedAt }) =>
-      drugId === dose.drugId &&
-      status === 'taken' &&
       at > startAt &&
+      status === 'taken' &&
+      getGroupId(drugId) === getGroupId(dose.drugId) &&
       (plannedAt === null || Math.abs(at - plannedAt) > MAX_EARLY_MS),
   );
 }

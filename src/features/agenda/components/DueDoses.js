@@ -4,6 +4,7 @@ import { formatUnitsHint } from '../../../components/dose/index.js';
 import { AdaptiveRow, Badge, Button, Card, Column, Text } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
 import { useStyles } from '../../../contexts/ThemeContext.js';
+import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
 import { useIsLargeText } from '../../../hooks/useIsLargeText.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -58,6 +59,7 @@ function DueSlot({ doses, now }) {
   const { isReadOnly } = usePatientSource();
   const { takeDoses } = useDoseActions();
   const { formatTime } = useTimeFormat();
+  const catalog = useCatalog();
   const intakes = usePatient((patient) => patient.intakes);
   const isLargeText = useIsLargeText();
   const dueDoses = doses.filter((dose) => isAwaitingAnswer(dose, now));
@@ -95,7 +97,8 @@ function DueSlot({ doses, now }) {
   }
 
   // Large text pushes a trailing button off the screen, but a repeat warning must be read first.
-  const isButtonFirst = isLargeText && !doses.some((dose) => findRecentExtraIntake(dose, intakes));
+  const isButtonFirst =
+    isLargeText && !doses.some((dose) => findRecentExtraIntake({ catalog, intakes, dose }));
 
   return (
     <Card tone="brand" gap={isLargeText ? 'lg' : 'sm'}>
