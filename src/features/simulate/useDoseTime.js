@@ -1,16 +1,20 @@
+import { HOUR_MS } from '@dosewave/domain';
 import { useState } from 'react';
 
+const PAST_SELECTION_LIFETIME_MS = 2 * HOUR_MS;
+
 /**
- * Holds the instant of the simulated dose; a null `selectedAt` means now. A future instant becomes
- * null once it has passed: the tab stays mounted, and a dose taken hours later would otherwise be
- * recorded too early.
+ * Holds the instant of the simulated dose; a null `selectedAt` means now. The tab stays mounted, so
+ * a selection expires: a future one when it has passed, and a past one 2 h after it was made.
+ * Otherwise a later dose would be checked and recorded at the wrong time.
  */
 export function useDoseTime(now) {
-  const [selection, setSelection] = useState({ at: null, wasFuture: false });
-  const isFuture = selection.at !== null && selection.at > now;
+  const [selection, setSelection] = useState(null);
+  const selectedAt = selection && now < selection.expiresAt ? selection.at : null;
   return {
-    selectedAt: selection.wasFuture && !isFuture ? null : selection.at,
-    isFuture,
-    selectTime: (at) => setSelection({ at, wasFuture: at !== null && at > now }),
+    selectedAt,
+    isFuture: selectedAt !== null && selectedAt > now,
+    selectTime: (at) =>
+      setSelection({ at, expiresAt: at > now ? at : now + PAST_SELECTION_LIFETIME_MS }),
   };
 }

@@ -124,6 +124,13 @@ describe('dose time', () => {
 
     expect(services.server.listDocuments('intakes')).toMatchObject([{ at: DEFAULT_NOW - HOUR_MS }]);
   });
+
+  it('returns to now 2 h after a past time was chosen', async () => {
+    const services = await selectTime('1 h ago');
+    await resumeAppAt(services, DEFAULT_NOW + 2 * HOUR_MS);
+
+    expect(screen.getByRole('button', { name: 'When, Now' })).toBeOnTheScreen();
+  });
 });
 
 describe('result', () => {
