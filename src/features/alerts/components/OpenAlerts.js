@@ -1,29 +1,59 @@
-import { isAlertOpen } from '@dosewave/domain';
+import { getLocalDate, groupBy, isAlertOpen } from '@dosewave/domain';
 import { useRouter } from 'expo-router';
 import { useState } from 'react';
 import { ListGroup, ListRow } from '../../../components/ui/index.js';
 import { usePatientSource } from '../../../contexts/PatientSourceContext.js';
+import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
 import { AlertRow } from './AlertRow.js';
 import { AlertSheet } from './AlertSheet.js';
 
 const MAX_ROW_COUNT = 3;
+
+/** Doses that were missed together share a row, or one forgotten evening would fill the card. */
+function groupAlertsByRow(alerts) {
+  return [
+    ...groupBy(alerts, ({ id, kind, plannedAt }) => (kind === 'missed' ? plannedAt : id)).values(),
+  ];
+}
+
+function MissedSlotRow({ alerts }) {
+  const router = useRouter();
+  const { isReadOnly } = usePatientSource();
+  const { timeZone } = useTimeFormat();
+  const date = getLocalDate(alerts[0].plannedAt, timeZone);
+  const slotAlert = {
+    ...alerts[0],
+    title: `${alerts.length} doses not recorded`,
+    drugIds: alerts.flatMap(({ drugIds }) => drugIds),
+  };
+  return (
+    <AlertRow
+      alert={slotAlert}
+      onPress={isReadOnly ? undefined : () => router.navigate(`/agenda?date=${date}`)}
+    />
+  );
+}
 
 /** Home's card with the most severe open alerts. */
 export function OpenAlerts({ title, alerts }) {
   const router = useRouter();
   const { isReadOnly } = usePatientSource();
   const [selectedId, setSelectedId] = useState(null);
-  const openAlerts = alerts.filter(isAlertOpen);
+  const rows = groupAlertsByRow(alerts.filter(isAlertOpen));
   const selectedAlert = alerts.find(({ id }) => id === selectedId);
-  const hiddenCount = openAlerts.length - MAX_ROW_COUNT;
+  const hiddenCount = rows.slice(MAX_ROW_COUNT).flat().length;
+
+  function renderRow(rowAlerts) {
+    const [alert] = rowAlerts;
+    if (rowAlerts.length > 1) return <MissedSlotRow key={alert.id} alerts={rowAlerts} />;
+    return <AlertRow key={alert.id} alert={alert} onPress={() => setSelectedId(alert.id)} />;
+  }
 
   return (
     <>
-      {openAlerts.length > 0 && (
+      {rows.length > 0 && (
         <ListGroup title={title}>
-          {openAlerts.slice(0, MAX_ROW_COUNT).map((alert) => (
-            <AlertRow key={alert.id} alert={alert} onPress={() => setSelectedId(alert.id)} />
-          ))}
+          {rows.slice(0, MAX_ROW_COUNT).map(renderRow)}
           {hiddenCount > 0 && (
             <ListRow
               title={`${hiddenCount} more in Alerts`}
