@@ -3,15 +3,7 @@ import { SHORTEST_DAY_MS } from '../dailyExcess.js';
 import { createFinding } from '../findings.js';
 import { isOnSchedule } from '../schedule.js';
 import { getRollingWindows } from '../totals.js';
-import { SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
-
-/** An entry that closely follows another is part of the same dose. */
-function countDoses(entries) {
-  const instants = entries.map(({ at }) => at).sort((first, second) => first - second);
-  return instants.filter(
-    (at, index) => index === 0 || at - instants[index - 1] >= SINGLE_DOSE_WINDOW_MS,
-  ).length;
-}
+import { countDoses } from './limitFindings.js';
 
 /** True if all `doses` are on schedule, and no day of their planned times exceeds `maxCount`. */
 function followsPlansWithinCount(plans, doses, maxCount) {

@@ -5,6 +5,14 @@ import { exceedsLimit, getRollingWindows } from '../totals.js';
 /** Entries this close together are one dose, so that a split entry has the same limit. */
 export const SINGLE_DOSE_WINDOW_MS = 15 * MINUTE_MS;
 
+/** An entry that closely follows another is part of the same dose. */
+export function countDoses(entries) {
+  const instants = entries.map(({ at }) => at).sort((first, second) => first - second);
+  return instants.filter(
+    (at, index) => index === 0 || at - instants[index - 1] >= SINGLE_DOSE_WINDOW_MS,
+  ).length;
+}
+
 /** Returns the finding for a `window` of doses above the limit `limitName` of a scope. */
 export function createLimitFinding(scope, { rule, limitName, window, severity = 'danger' }) {
   const limitMg = scope.limits[limitName];

@@ -4,7 +4,12 @@ import { createFinding } from '../findings.js';
 import { getMinIntervalH } from '../limitScopes.js';
 import { getScheduledDoses, isPlannedDose } from '../schedule.js';
 import { getDosesNear, getHighestTotalMg, getRollingWindows } from '../totals.js';
-import { createLimitFinding, findExcess, SINGLE_DOSE_WINDOW_MS } from './limitFindings.js';
+import {
+  countDoses,
+  createLimitFinding,
+  findExcess,
+  SINGLE_DOSE_WINDOW_MS,
+} from './limitFindings.js';
 
 /** Shorter than a week, so that a weekly dose can move by up to two days. */
 export const WEEKLY_WINDOW_MS = 5 * DAY_MS;
@@ -100,12 +105,6 @@ export function checkWeeklyPlanAmount({ timeline }, exposure) {
   });
 }
 
-function countDosingTimes({ doses }) {
-  return doses.filter(
-    ({ at }, index) => index === 0 || at - doses[index - 1].at >= SINGLE_DOSE_WINDOW_MS,
-  ).length;
-}
-
 /**
  * A label's short interval allows for one late dose, not for a faster schedule: of three doses, two
  * must still be about a week apart.
@@ -116,7 +115,9 @@ export function checkWeeklyFrequency(exposure) {
   if (dose.drug.frequency !== 'weekly' || intervalMs === WEEKLY_WINDOW_MS) return null;
   const durationMs = intervalMs + SHORTEST_WEEK_MS - TIME_OF_DAY_TOLERANCE_MS;
   const doseCount = Math.max(
-    ...getRollingWindows({ doses: takenDoses, at: dose.at, durationMs }).map(countDosingTimes),
+    ...getRollingWindows({ doses: takenDoses, at: dose.at, durationMs }).map(({ doses }) =>
+      countDoses(doses),
+    ),
   );
   if (doseCount < 3) return null;
   return createFinding(exposure, {
