@@ -12,6 +12,7 @@ export {
 export {
   getDayRange,
   getInstant,
+  getInstantNear,
   getLocalDate,
   getLocalTime,
   getTimeOfDayMs,

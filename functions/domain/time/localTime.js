@@ -57,6 +57,13 @@ export function getInstant({ date, time, timeZone }) {
   return getInstantInDay(getLocalDay(getDayNumber(date), timeZone), getTimeOfDayMs(time));
 }
 
+/** As `getInstant`, but a time that a clock change repeats takes the UTC offset of `referenceAt`. */
+export function getInstantNear({ date, time, timeZone, referenceAt }) {
+  const offsetMs = getZoneOffsetMs(referenceAt, timeZone);
+  const at = getInstant({ date, time, timeZone: 'UTC' }) - offsetMs;
+  return getZoneOffsetMs(at, timeZone) === offsetMs ? at : getInstant({ date, time, timeZone });
+}
+
 /** Returns a local day as [startAt, endAt). It lasts 23 or 25 h when the clocks change. */
 export function getDayRange(date, timeZone) {
   const dayNumber = getDayNumber(date);

@@ -1,10 +1,4 @@
-import {
-  getInstant,
-  getLocalDate,
-  getLocalTime,
-  getZoneOffsetMs,
-  validateDose,
-} from '@dosewave/domain';
+import { getInstantNear, getLocalDate, getLocalTime, validateDose } from '@dosewave/domain';
 
 import { createDoseInput, parseDoseInput } from '../../components/dose/index.js';
 
@@ -21,13 +15,6 @@ export function getFormValues({ catalog, intake, now, timeZone }) {
   };
 }
 
-/** A clock change repeats an hour; a time in it resolves with the UTC offset of `referenceAt`. */
-function resolveLocalTime({ date, time, timeZone, referenceAt }) {
-  const offsetMs = getZoneOffsetMs(referenceAt, timeZone);
-  const at = getInstant({ date, time, timeZone: 'UTC' }) - offsetMs;
-  return getZoneOffsetMs(at, timeZone) === offsetMs ? at : getInstant({ date, time, timeZone });
-}
-
 function getIntakeTime({ values: { status, date, time }, intake, now, timeZone }) {
   if (status === 'skipped') return intake.plannedAt;
   // A local time drops the seconds.
@@ -36,7 +23,7 @@ function getIntakeTime({ values: { status, date, time }, intake, now, timeZone }
     date === getLocalDate(intake.at, timeZone) &&
     time === getLocalTime(intake.at, timeZone);
   if (isUnchanged) return intake.at;
-  return resolveLocalTime({ date, time, timeZone, referenceAt: intake?.at ?? now });
+  return getInstantNear({ date, time, timeZone, referenceAt: intake?.at ?? now });
 }
 
 const createFailure = (field, message) => ({

@@ -1,4 +1,4 @@
-import { formatDrugDose, formatTimeZone, getInstant } from '@dosewave/domain';
+import { formatDrugDose, formatTimeZone, getInstantNear } from '@dosewave/domain';
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
@@ -32,7 +32,7 @@ export function useIntakeForm(intake) {
   const { drugId, status, date, time } = useWatch({ control });
   const planZoneTime = usePlanZoneTime({
     planId: intake?.planId,
-    at: getInstant({ date, time, timeZone }),
+    at: getInstantNear({ date, time, timeZone, referenceAt: intake?.at ?? clock.getNow() }),
   });
   const formatIntake = (record) =>
     formatDrugDose({ ...record, drug: catalog.getDrug(record.drugId) });

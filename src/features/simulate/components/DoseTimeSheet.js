@@ -1,4 +1,4 @@
-import { getInstant, getLocalDate, getLocalTime, HOUR_MS } from '@dosewave/domain';
+import { getInstantNear, getLocalDate, getLocalTime, HOUR_MS } from '@dosewave/domain';
 import {
   BottomSheet,
   Button,
@@ -16,9 +16,11 @@ const OFFSETS_H = [-1, -2, 1, 2, 4, 8];
 export function DoseTimeSheet({ selectedAt, onChange, onClose }) {
   const now = useNow();
   const { timeZone } = useTimeFormat();
-  const date = getLocalDate(selectedAt ?? now, timeZone);
-  const time = getLocalTime(selectedAt ?? now, timeZone);
-  const changeInstant = (changes) => onChange(getInstant({ date, time, timeZone, ...changes }));
+  const referenceAt = selectedAt ?? now;
+  const date = getLocalDate(referenceAt, timeZone);
+  const time = getLocalTime(referenceAt, timeZone);
+  const changeInstant = (changes) =>
+    onChange(getInstantNear({ date, time, timeZone, referenceAt, ...changes }));
 
   function selectAndClose(at) {
     onChange(at);
