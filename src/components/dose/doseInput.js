@@ -10,9 +10,10 @@ import {
 // A dose input is `{ text, unit }`. `unit` is 'mass' (mg or mcg) or 'count' (tablets, puffs or mL).
 
 const MG_PER_MCG = 0.001;
+const MAX_PRECISION = 12;
 
 /** Removes binary rounding error, so that 3 × 0.1 mg compares equal to a limit of 0.3 mg. */
-const roundAmount = (value) => Number(value.toPrecision(12));
+const roundAmount = (value) => Number(value.toPrecision(MAX_PRECISION));
 
 /** Returns the value that the field shows for one tablet, or for one labelled volume of a liquid. */
 function getValuePerUnit(drug, unit) {
@@ -42,6 +43,20 @@ export function createDoseInput({ drug, doseMg, unitCount }) {
   return createInput(drug, getDoseUnits(drug)[0], count);
 }
 
+/**
+ * Returns the doseMg with the fewest digits that the field shows as it shows `unitCount`.
+ * 100 mg of a 120 mg/5 mL liquid is shown as 4.166667 mL, which must not become 100.000008 mg.
+ */
+function getDoseMg(drug, unit, unitCount) {
+  const { text } = createInput(drug, unit, unitCount);
+  const doseMg = unitCount * drug.strengthMg;
+  for (let precision = 1; precision < MAX_PRECISION; precision++) {
+    const roundedMg = Number(doseMg.toPrecision(precision));
+    if (createInput(drug, unit, roundedMg / drug.strengthMg).text === text) return roundedMg;
+  }
+  return roundAmount(doseMg);
+}
+
 /** Returns `{ doseMg, unitCount }`, one of them null, or `{ error }` with the user's message. */
 export function parseDoseInput({ drug, input }) {
   const { value, errorCode } = parseDecimal(input.text);
@@ -50,7 +65,7 @@ export function parseDoseInput({ drug, input }) {
   const unitCount = value / getValuePerUnit(drug, input.unit);
   return drug.strengthMg === null
     ? { doseMg: null, unitCount }
-    : { doseMg: roundAmount(unitCount * drug.strengthMg), unitCount: null };
+    : { doseMg: getDoseMg(drug, input.unit, unitCount), unitCount: null };
 }
 
 function parseUnitCount(drug, input) {

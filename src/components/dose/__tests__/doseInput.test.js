@@ -31,6 +31,13 @@ it('shows a stored liquid dose in mL', () => {
   });
 });
 
+it('parses a volume with repeating decimals as the doseMg that it was created from', () => {
+  const drug = buildDrug({ strengthMg: 120, unitVolumeMl: 5, form: 'suspension' });
+  const input = createDoseInput({ drug, doseMg: 100 });
+
+  expect(parseDoseInput({ drug, input }).doseMg).toBe(100);
+});
+
 it('keeps the amount when the unit changes', () => {
   const input = { text: '300', unit: 'mass' };
 
