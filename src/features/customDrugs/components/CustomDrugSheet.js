@@ -1,4 +1,4 @@
-import { addCustomDrugs, nameSchema, searchDrugs } from '@dosewave/domain';
+import { addCustomDrugs, groupDrugs, nameSchema, searchDrugs } from '@dosewave/domain';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -37,10 +37,11 @@ const MIN_QUERY_LENGTH = 4;
 const customDrugSchema = z.object({ name: nameSchema, form: z.string() });
 
 /**
- * Adds a drug that the catalog lacks and passes it to `onCreate`, or renames `customDrug`.
+ * Adds a drug that the catalog lacks, or renames `customDrug`. `onSelect` receives a list: the new
+ * drug, or the strengths of the catalog drug that the user chose instead.
  * The form cannot change afterwards, because it is the unit of every recorded amount.
  */
-export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClose }) {
+export function CustomDrugSheet({ customDrug, initialName = '', onSelect, onClose }) {
   const client = useClient();
   const catalog = useCatalogState((state) => state.catalog);
   const { control, handleSubmit } = useForm({
@@ -49,13 +50,13 @@ export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClos
   });
   const query = useWatch({ control, name: 'name' }).trim();
   const isSearchable = !customDrug && query.length >= MIN_QUERY_LENGTH;
-  const [similarDrug] = isSearchable ? searchDrugs({ catalog, query }) : [];
+  const [similarGroup] = isSearchable ? groupDrugs(searchDrugs({ catalog, query })) : [];
 
   const request = useAsyncAction(
     handleSubmit(async (fields) => {
       const savedDrug = await saveCustomDrug(client, { ...fields, id: customDrug?.id });
       if (customDrug) onClose();
-      else onCreate(addCustomDrugs(catalog, [savedDrug]).getDrug(savedDrug.id));
+      else onSelect([addCustomDrugs(catalog, [savedDrug]).getDrug(savedDrug.id)]);
     }),
   );
 
@@ -82,11 +83,14 @@ export function CustomDrugSheet({ customDrug, initialName = '', onCreate, onClos
         autoCorrect={false}
         enterKeyHint="done"
       />
-      {similarDrug && (
+      {similarGroup && (
         <Banner
-          title={`Do you mean ${similarDrug.name}?`}
+          title={`Do you mean ${similarGroup.name}?`}
           message="It is already in Dosewave."
-          action={{ label: `Use ${similarDrug.name}`, onPress: () => onCreate(similarDrug) }}
+          action={{
+            label: `Use ${similarGroup.name}`,
+            onPress: () => onSelect(similarGroup.drugs),
+          }}
         />
       )}
       {!customDrug && (

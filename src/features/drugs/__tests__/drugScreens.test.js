@@ -49,6 +49,17 @@ describe('search', () => {
     expect(firstChoice).toHaveTextContent(/suspension/);
   });
 
+  it('asks for the strength of a catalog drug that is chosen in place of a custom one', async () => {
+    await renderWithTwoStrengths('/plan');
+    await pressButton(/Choose a medicine/);
+    await enterText('Search by name or brand', 'Herbal tea');
+    await pressButton('Add your own medicine');
+    await enterText('Name', 'Drug A');
+    await pressButton('Use Drug A');
+
+    expect(screen.getByText('Which one is on your package?')).toBeOnTheScreen();
+  });
+
   it('lists a drug as recently viewed after it was opened', async () => {
     await renderPatientApp({ url: '/drugs' });
     await pressButton('Drug B');

@@ -31,9 +31,9 @@ export function DrugList({ onSelect }) {
     onPress: () => setIsAddingDrug(true),
   };
 
-  function selectCustomDrug(drug) {
+  function selectFromSheet(drugs) {
     setIsAddingDrug(false);
-    onSelect([drug]);
+    onSelect(drugs);
   }
 
   return (
@@ -61,7 +61,7 @@ export function DrugList({ onSelect }) {
       {isAddingDrug && (
         <CustomDrugSheet
           initialName={query.trim()}
-          onCreate={selectCustomDrug}
+          onSelect={selectFromSheet}
           onClose={() => setIsAddingDrug(false)}
         />
       )}
