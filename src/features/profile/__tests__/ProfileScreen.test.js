@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProfile, USER_ID } from '../../../../test/factories/records.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import {
@@ -94,6 +94,41 @@ it('stores an allergy', async () => {
   await pressButton('Save profile');
 
   expect(readProfile().allergyIds).toEqual(['drug-b']);
+});
+
+describe('when another phone edits the profile while the form is open', () => {
+  async function renderWithRemoteEdit(changes) {
+    const { services, readProfile } = await renderProfile();
+    const profile = { ...readProfile(), ...changes, updatedAt: services.clock.getNow() - 1 };
+    await act(async () => services.server.writeDocuments('profiles', [profile]));
+    return { readProfile };
+  }
+
+  it('keeps its value of a field that was not edited here', async () => {
+    const { readProfile } = await renderWithRemoteEdit({ hepatic: 'severe' });
+    await enterText('Weight', '71');
+    await pressButton('Save profile');
+
+    expect(readProfile()).toMatchObject({ hepatic: 'severe', weightKg: 71 });
+  });
+
+  it('keeps the allergies that both phones added', async () => {
+    const { readProfile } = await renderWithRemoteEdit({ allergyIds: ['drug-a'] });
+    await pressButton('Add an allergy');
+    await enterText('Search allergies', 'drug b');
+    await pressButton('Drug B');
+    await pressButton('Save profile');
+
+    expect(readProfile().allergyIds).toEqual(['drug-a', 'drug-b']);
+  });
+});
+
+it('removes an allergy', async () => {
+  const { readProfile } = await renderProfile([buildProfile({ allergyIds: ['drug-b'] })]);
+  await pressButton('Remove Drug B');
+  await pressButton('Save profile');
+
+  expect(readProfile().allergyIds).toEqual([]);
 });
 
 it('asks before discarding changes', async () => {
