@@ -5,3 +5,4 @@ export { TimeZonePrompt } from './components/TimeZonePrompt.js';
 export { formatPlanDates } from './planDates.js';
 export { writePlans } from './plans.api.js';
 export { usePlanForm } from './usePlanForm.js';
+export { usePlanReview } from './usePlanReview.js';

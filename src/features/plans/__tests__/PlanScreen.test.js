@@ -1,6 +1,7 @@
-import { fireEventAsync, screen } from '@testing-library/react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { buildAsNeededPlan, buildPlan } from '../../../../test/factories/records.js';
+import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
 import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import {
   enterText,
@@ -109,6 +110,14 @@ describe('a new plan', () => {
     expect(screen.queryByRole('button', { name: 'Save plan' })).toBeNull();
     await pressButton('I understand, save anyway');
     expect(getPlans()).toHaveLength(1);
+  });
+
+  it('is checked again when an interacting plan syncs during its review', async () => {
+    const { services } = await renderScreen(NEW_PLAN_URL);
+    await pressButton('Review plan');
+    const syncedPlan = buildPlan({ drugId: 'drug-b-400mg-tablet', updatedAt: DEFAULT_NOW });
+    await act(async () => services.server.writeDocuments('plans', [syncedPlan]));
+    expect(screen.getByText('This plan could be harmful')).toBeOnTheScreen();
   });
 
   it('can be for a custom drug', async () => {

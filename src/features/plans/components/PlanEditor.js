@@ -16,6 +16,7 @@ import { playSuccessHaptic } from '../../../utils/haptics.js';
 import { showToast } from '../../../utils/toast.js';
 import { savePlan } from '../plans.api.js';
 import { usePlanForm } from '../usePlanForm.js';
+import { usePlanReview } from '../usePlanReview.js';
 import { EndPlanButton } from './EndPlanButton.js';
 import { PlanFields } from './PlanFields.js';
 import { PlanPreview } from './PlanPreview.js';
@@ -33,8 +34,15 @@ export function PlanEditor(formOptions) {
   const { errors, isDirty } = form.formState;
   const [plan] = editedPlans;
   const drugId = useWatch({ control: form.control, name: 'drugId' });
-  const [review, setReview] = useState(null);
   const [isSaved, setIsSaved] = useState(false);
+
+  const save = useAsyncAction(async (steps) => {
+    await savePlan(client, { steps, editedPlans, timeZone, now: clock.getNow() });
+    playSuccessHaptic();
+    showToast({ message: 'Plan saved' });
+    setIsSaved(true);
+  });
+  const [review, setReview] = usePlanReview(form, { isSaving: save.isRunning || isSaved });
 
   const openReview = form.handleSubmit((steps, preview) => {
     Keyboard.dismiss();
@@ -44,14 +52,6 @@ export function PlanEditor(formOptions) {
     } else {
       setReview({ steps, preview });
     }
-  });
-
-  const save = useAsyncAction(async (steps) => {
-    await savePlan(client, { steps, editedPlans, timeZone, now: clock.getNow() });
-    playSuccessHaptic();
-    showToast({ message: 'Plan saved' });
-    setReview(null);
-    setIsSaved(true);
   });
 
   // Navigation waits for the render that lifts the guard.
@@ -82,7 +82,7 @@ export function PlanEditor(formOptions) {
       )}
       <PlanFields form={form} />
       {!isSaved && !save.isRunning && <PlanPreview form={form} />}
-      {review && (
+      {review && !isSaved && (
         <SavePlanSheet
           {...review}
           todayDate={todayDate}

@@ -1,5 +1,5 @@
 import { DAY_MS } from '@dosewave/domain';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildProposal } from '../../../../test/factories/care.js';
 import { buildPlan, USER_ID } from '../../../../test/factories/records.js';
 import { DEFAULT_NOW } from '../../../../test/support/createTestServices.js';
@@ -46,6 +46,20 @@ it("needs an explicit confirmation for a drug that is dangerous with the patient
   expect(getInputs(proposePlan)).toMatchObject([
     { kind: 'new', patientId: USER_ID, fields: { drugId: 'drug-b-400mg-tablet' } },
   ]);
+});
+
+it('updates the verdict when the patient adds an interacting plan during the review', async () => {
+  const { services } = await openPlans([]);
+  await pressButton('Prescribe');
+  await pressButton(/Choose a medicine/);
+  await pickDrug('Drug B');
+  await pressButton('Review proposal');
+
+  await act(async () =>
+    services.server.writeDocuments('plans', [{ ...PLAN, updatedAt: DEFAULT_NOW }]),
+  );
+
+  expect(screen.getByRole('heading', { name: 'This could harm Patient A' })).toBeOnTheScreen();
 });
 
 it("does not store the selected drug on the professional's phone", async () => {

@@ -4,7 +4,7 @@ import { Keyboard } from 'react-native';
 import { Button, DiscardChangesGuard, FieldError, Screen } from '../../../components/ui/index.js';
 import { VerdictLine } from '../../../components/verdict/index.js';
 import { ProfileFlags } from '../../patients/index.js';
-import { PlanFields, PlanPreview, usePlanForm } from '../../plans/index.js';
+import { PlanFields, PlanPreview, usePlanForm, usePlanReview } from '../../plans/index.js';
 import { usePropose } from '../usePropose.js';
 import { ChangeResult } from './ChangeResult.js';
 import { OtherPlans } from './OtherPlans.js';
@@ -14,20 +14,20 @@ import { ReviewSheet } from './ReviewSheet.js';
 export function PrescribeForm({ patientName, plan }) {
   const form = usePlanForm({ plan });
   const { errors, isDirty } = form.formState;
-  const [review, setReview] = useState(null);
+  const [review, setReview] = usePlanReview(form);
+  const fields = review && planFieldsSchema.parse(review.steps[0]);
   const [isSent, setIsSent] = useState(false);
   const request = usePropose(() => {
     setReview(null);
     setIsSent(true);
   });
 
-  const openReview = form.handleSubmit(([step], preview) => {
+  const openReview = form.handleSubmit((steps, preview) => {
     Keyboard.dismiss();
-    setReview({ fields: planFieldsSchema.parse(step), preview });
+    setReview({ steps, preview });
   });
 
   function sendProposal() {
-    const { fields } = review;
     request.run(
       plan ? { kind: 'change', seriesId: plan.seriesId, fields } : { kind: 'new', fields },
     );
@@ -49,7 +49,7 @@ export function PrescribeForm({ patientName, plan }) {
       <OtherPlans editedSeriesId={plan?.seriesId} />
       {review && (
         <ReviewSheet
-          plan={{ ...review.fields, timeZone: form.timeZone }}
+          plan={{ ...fields, timeZone: form.timeZone }}
           currentPlan={plan}
           preview={review.preview}
           patientName={patientName}
