@@ -157,6 +157,16 @@ describe('a refused write', () => {
     consoleError.mockRestore();
   });
 
+  it('is named before a sign-out', async () => {
+    const { server } = await renderSettings();
+    server.refusesWrite = ({ collection }) => collection === 'users';
+    await selectOption('lb, ft');
+
+    await pressButton('Sign out');
+
+    expect(screen.getByText(/did not save 1 change/)).toBeOnTheScreen();
+  });
+
   it('can be sent again', async () => {
     const { server } = await renderRefusedEdit();
     server.refusesWrite = () => false;

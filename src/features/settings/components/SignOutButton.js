@@ -7,22 +7,25 @@ import { useSession } from '../../../hooks/useSession.js';
 import { showSignOutError } from '../../auth/index.js';
 import { signOut } from '../settings.api.js';
 
-function describeConsequences({ pendingWriteCount, isOnline, isPatient }) {
+function describeConsequences({ pendingWriteCount, failedWriteCount, isOnline, isPatient }) {
   const sentences = [
-    pendingWriteCount > 0
-      ? `This phone has ${formatCount(pendingWriteCount, 'change')} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`
-      : 'Everything has synced.',
+    pendingWriteCount > 0 &&
+      `This phone has ${formatCount(pendingWriteCount, 'change')} still to sync. Nothing is lost, but syncing stops until you sign in on this phone again.`,
+    failedWriteCount > 0 &&
+      `The server did not save ${formatCount(failedWriteCount, 'change')}, which your other phones and professionals cannot see. Open Sync in Settings first.`,
+    pendingWriteCount + failedWriteCount === 0 && 'Everything has synced.',
     isPatient && 'Dose reminders stop.',
     !isOnline && 'You are offline, and need a connection to sign in again.',
   ];
   return sentences.filter(Boolean).join(' ');
 }
 
-/** Signs out at once, or asks first while the phone is offline or writes are pending. */
+/** Signs out at once, or asks first while the phone is offline or writes are pending or failed. */
 export function SignOutButton({ variant = 'secondary' }) {
   const client = useClient();
   const { database } = useServices();
   const pendingWriteCount = useSession((session) => session.pendingWriteCount);
+  const failedWriteCount = useSession((session) => session.failedWrites.length);
   const isOnline = useSession((session) => session.isOnline);
   const isPatient = useSession((session) => session.user?.role === 'patient');
   const [isConfirming, setIsConfirming] = useState(false);
@@ -31,7 +34,7 @@ export function SignOutButton({ variant = 'secondary' }) {
     setIsConfirming(false);
     return signOut({ client, database }).catch(showSignOutError);
   });
-  const needsConfirmation = pendingWriteCount > 0 || !isOnline;
+  const needsConfirmation = pendingWriteCount > 0 || failedWriteCount > 0 || !isOnline;
   return (
     <>
       <Button
@@ -44,7 +47,7 @@ export function SignOutButton({ variant = 'secondary' }) {
       <ConfirmSheet
         isVisible={isConfirming}
         title="Sign out now?"
-        message={describeConsequences({ pendingWriteCount, isOnline, isPatient })}
+        message={describeConsequences({ pendingWriteCount, failedWriteCount, isOnline, isPatient })}
         confirmLabel={needsConfirmation ? 'Sign out anyway' : 'Sign out'}
         cancelLabel="Stay signed in"
         onConfirm={request.run}
