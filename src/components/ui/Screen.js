@@ -12,7 +12,7 @@ import { ToastClearance } from './ToastClearance.js';
  * Set `isScrollable` to false when the content is a list that scrolls itself.
  * A screen outside the tabs has a back button unless `hasBackButton` is false.
  */
-export function Screen({ isScrollable = true, scrollRef, footer, children, ...headerProps }) {
+export function Screen({ isScrollable = true, footer, children, ...headerProps }) {
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
@@ -24,7 +24,7 @@ export function Screen({ isScrollable = true, scrollRef, footer, children, ...he
     <KeyboardSafeView style={[styles.screen, { paddingTop: insets.top }]}>
       {header}
       {isScrollable ? (
-        <ScrollContent ref={scrollRef}>{children}</ScrollContent>
+        <ScrollContent>{children}</ScrollContent>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
