@@ -1,7 +1,15 @@
-import { endPlan, movePlanToTimeZone } from '@dosewave/domain';
+import { endPlan, findCurrentPlan, movePlanToTimeZone } from '@dosewave/domain';
 import { createDraft } from './planDraft.js';
 
 const getPatient = (client) => client.patientSource.store.getState();
+
+/** True if one of `editedPlans` is no longer the current version of its series. */
+export function hasOutdatedPlan(client, { editedPlans, now }) {
+  const { plans } = getPatient(client);
+  return editedPlans.some(
+    ({ id, seriesId }) => findCurrentPlan({ plans, seriesId, now })?.id !== id,
+  );
+}
 
 /** Queues plan documents that commit together. */
 export function writePlans(client, plans) {

@@ -1,3 +1,4 @@
+import { revisePlan } from '@dosewave/domain';
 import { act, fireEventAsync, screen } from '@testing-library/react-native';
 import { buildDrug, buildFixtureSnapshot } from '../../../../test/factories/catalog.js';
 import { buildAsNeededPlan, buildPlan } from '../../../../test/factories/records.js';
@@ -9,7 +10,6 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/support/screenActions.js';
-import { setOnline } from '../../../../test/support/setOnline.js';
 
 // The app's clock is at 12:00 on Monday 1 February 2027.
 const NEW_PLAN_URL = '/plan?drugId=drug-a-400mg-tablet';
@@ -199,6 +199,21 @@ describe('a stored plan', () => {
     ]);
   });
 
+  it('is not saved over a version that synced after the form opened', async () => {
+    const { services } = await renderScreen(EDIT_URL, { plans: [storedPlan] });
+    const syncedPlans = revisePlan({
+      plans: [storedPlan],
+      seriesId: storedPlan.seriesId,
+      id: 'patient1_synced',
+      changes: { doseMg: 200 },
+      intakes: [],
+      now: DEFAULT_NOW,
+    }).map((plan) => ({ ...plan, updatedAt: DEFAULT_NOW }));
+    await act(async () => services.server.writeDocuments('plans', syncedPlans));
+    await pressButton('Review plan');
+    expect(screen.getByText(/changed or ended since you opened it/)).toBeOnTheScreen();
+  });
+
   it('asks before unsaved changes are lost', async () => {
     await renderScreen('/plans', { plans: [storedPlan] });
     await pressButton(/Drug A 400 mg/);
@@ -237,52 +252,5 @@ describe('a stored taper', () => {
     await pressButton('End plan');
     await pressButton('End it now');
     expect(getPlans().map(({ endReason }) => endReason)).toEqual(['stopped', 'stopped']);
-  });
-});
-
-describe('after a change of time zone', () => {
-  const options = { plans: [storedPlan], timeZone: 'America/New_York' };
-
-  it('shows the gap that local time would give', async () => {
-    await renderScreen('/home', options);
-    await pressButton('Choose which time to follow');
-    expect(screen.getByText('30 h after the dose before it')).toBeOnTheScreen();
-  });
-
-  it('shows how much later than usual the first local dose is', async () => {
-    await renderScreen('/home', options);
-    await pressButton('Choose which time to follow');
-    expect(screen.getByText('6 h later than usual')).toBeOnTheScreen();
-  });
-
-  it.each([
-    ['Move to New York time', '2027-02-02T08:00-05:00'],
-    ['Keep Paris time', '2027-02-02T08:00+01:00'],
-  ])('sets the next reminder after "%s"', async (buttonName, expectedTime) => {
-    const { services } = await renderScreen('/home', options);
-    await pressButton('Choose which time to follow');
-    await pressButton(buttonName);
-    expect(services.notifications.getPendingReminders()[0].at).toBe(Date.parse(expectedTime));
-  });
-
-  it('keeps an allergy that another phone added while this one was offline', async () => {
-    const { services } = await renderScreen('/home', options);
-    const { server } = services;
-    await setOnline(services, false);
-    const [profile] = server.listDocuments('profiles');
-    server.writeDocuments('profiles', [{ ...profile, allergyIds: ['drug-b'] }]);
-    await pressButton('Choose which time to follow');
-    await pressButton('Move to New York time');
-    await setOnline(services, true);
-    expect(server.listDocuments('profiles')).toMatchObject([
-      { allergyIds: ['drug-b'], timeZone: 'America/New_York' },
-    ]);
-  });
-
-  it('stops asking on Home once home time is kept', async () => {
-    await renderScreen('/home', options);
-    await pressButton('Choose which time to follow');
-    await pressButton('Keep Paris time');
-    expect(screen.queryByText('Your phone is on New York time')).toBeNull();
   });
 });

@@ -14,7 +14,7 @@ import { useClient, useServices } from '../../../contexts/ClientContext.js';
 import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { playSuccessHaptic } from '../../../utils/haptics.js';
 import { showToast } from '../../../utils/toast.js';
-import { savePlan } from '../plans.api.js';
+import { hasOutdatedPlan, savePlan } from '../plans.api.js';
 import { usePlanForm } from '../usePlanForm.js';
 import { usePlanReview } from '../usePlanReview.js';
 import { EndPlanButton } from './EndPlanButton.js';
@@ -23,6 +23,8 @@ import { PlanPreview } from './PlanPreview.js';
 import { SavePlanSheet } from './SavePlanSheet.js';
 
 const PLAN_LIMIT_MESSAGE = `You can have up to ${INPUT_LIMITS.maxActivePlans} plans. End one to add another.`;
+const OUTDATED_MESSAGE =
+  'This plan has changed or ended since you opened it. Go back and open it again.';
 
 /** Creates or edits a plan, then opens the agenda. Its props are the options of `usePlanForm`. */
 export function PlanEditor(formOptions) {
@@ -47,7 +49,9 @@ export function PlanEditor(formOptions) {
   const openReview = form.handleSubmit((steps, preview) => {
     Keyboard.dismiss();
     const addsPlans = steps.length > editedPlans.length;
-    if (addsPlans && preview.currentPlanCount > INPUT_LIMITS.maxActivePlans) {
+    if (hasOutdatedPlan(client, { editedPlans, now: clock.getNow() })) {
+      form.setError('root', { message: OUTDATED_MESSAGE });
+    } else if (addsPlans && preview.currentPlanCount > INPUT_LIMITS.maxActivePlans) {
       form.setError('root', { message: PLAN_LIMIT_MESSAGE });
     } else {
       setReview({ steps, preview });
