@@ -11,6 +11,7 @@ import { useTimeFormat } from '../../hooks/useTimeFormat.js';
 import { previewDraft } from './planDraft.js';
 import { createPlanFormSchema } from './planFormSchema.js';
 import { createFormValues, getPlanValues, getSingleDoseValues } from './planFormValues.js';
+import { useResetPrescription } from './useResetPrescription.js';
 
 function getEditedPlans({ plan, laterSteps, isPrescribing }) {
   if (!plan) return [];
@@ -49,6 +50,7 @@ export function usePlanForm({ plan, laterSteps = [], drugId, doseMg, unitCount, 
     },
   });
   const { isSubmitted } = form.formState;
+  useResetPrescription(form, { plan, isPrescribing });
 
   // One field can cause or fix another's error, so after a submit each change validates them all.
   useEffect(() => {

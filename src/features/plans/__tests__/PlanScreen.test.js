@@ -10,6 +10,7 @@ import {
   pressButton,
   selectOption,
 } from '../../../../test/support/screenActions.js';
+import { setOnline } from '../../../../test/support/setOnline.js';
 
 // The app's clock is at 12:00 on Monday 1 February 2027.
 const NEW_PLAN_URL = '/plan?drugId=drug-a-400mg-tablet';
@@ -34,6 +35,13 @@ describe('a new plan', () => {
     await selectOption('2');
     await savePlan();
     expect(await screen.findByRole('button', { name: /^Drug A 400 mg, 20:00/ })).toBeOnTheScreen();
+  });
+
+  it('says offline that its review may miss doses from another phone', async () => {
+    const { services } = await renderScreen(NEW_PLAN_URL);
+    await setOnline(services, false);
+    await pressButton('Review plan');
+    expect(screen.getByText(/may miss doses recorded on another phone/)).toBeOnTheScreen();
   });
 
   it.each([
@@ -220,6 +228,34 @@ describe('a stored plan', () => {
     await enterText('Dose', '200');
     await pressButton('Back');
     expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+  });
+});
+
+describe('a stored plan with a prescription', () => {
+  const getCheckbox = () =>
+    screen.getByRole('checkbox', { name: 'I have a prescription for this dose' });
+
+  beforeEach(() => renderScreen(EDIT_URL, { plans: [{ ...storedPlan, isPrescribed: true }] }));
+
+  it('loses it when the dose changes', async () => {
+    await enterText('Dose', '800');
+    expect(getCheckbox()).not.toBeChecked();
+  });
+
+  it('loses it when a time is added', async () => {
+    await selectOption('2');
+    expect(getCheckbox()).not.toBeChecked();
+  });
+
+  it('keeps it when the note changes', async () => {
+    await enterText('Note (optional)', 'With a meal');
+    expect(getCheckbox()).toBeChecked();
+  });
+
+  it('can have it declared again for the new dose', async () => {
+    await enterText('Dose', '800');
+    await toggleCheckbox('I have a prescription for this dose');
+    expect(getCheckbox()).toBeChecked();
   });
 });
 

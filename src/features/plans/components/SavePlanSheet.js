@@ -1,5 +1,6 @@
 import { formatDose, formatDrugDose, formatSchedule } from '@dosewave/domain';
 import { formatUnitsHint } from '../../../components/dose/index.js';
+import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
 import {
   Banner,
   BottomSheet,
@@ -69,6 +70,7 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
       )}
       <ExpiryBanner />
       {!isDanger && <VerdictCard verdict={verdict} findings={findings} />}
+      {verdict !== null && <UnsyncedDosesNotice />}
     </BottomSheet>
   );
 }

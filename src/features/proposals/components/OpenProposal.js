@@ -1,5 +1,6 @@
 import { findCurrentPlan, formatDrugName, formatUnitCount, getUnitCount } from '@dosewave/domain';
 import { useMemo } from 'react';
+import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
 import { Avatar, Badge, Banner, ListGroup, ListRow, Screen } from '../../../components/ui/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useNow } from '../../../hooks/useNow.js';
@@ -63,6 +64,7 @@ export function OpenProposal({ proposal }) {
         />
       )}
       {preview?.nextDose && <NextDoseBanner dose={preview.nextDose} />}
+      {preview && <UnsyncedDosesNotice />}
       {preview && <PlanResult plan={proposal} simulation={preview} />}
     </Screen>
   );
