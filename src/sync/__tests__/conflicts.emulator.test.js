@@ -41,6 +41,9 @@ const waitForPatient = (phone, predicate) =>
   waitForState(phone.client.patientSource.store, predicate);
 const waitForUpload = (phone) =>
   waitForState(phone.client.sessionStore, (state) => state.pendingWriteCount === 0);
+// The emulator can omit a write that commits while a listener opens, so tests wait for the answer.
+const waitForListeners = (phone) =>
+  waitForState(phone.client.sessionStore, (state) => state.isCacheCurrent);
 const createEditWrite = (changes) => createSetWrite('intakes', { ...intake, ...changes });
 const readIntakes = () => queryDocuments('intakes', { userId: account.uid });
 
@@ -49,7 +52,7 @@ async function startPhone() {
   await services.auth.signIn(account);
   const phone = { services, client: await startClient(services) };
   runningPhones.push(phone);
-  await waitForPatient(phone, (state) => state.isHistoryComplete);
+  await waitForListeners(phone);
   return phone;
 }
 
@@ -63,6 +66,7 @@ async function replayConflict({ earlierWrite, laterWrites, order }) {
 
   for (const index of order) {
     phones[index].services.network.setOnline(true);
+    await waitForListeners(phones[index]);
     expect(await waitForUpload(phones[index])).toMatchObject({ failedWrites: [] });
   }
   return phones;
@@ -125,13 +129,10 @@ it('removes the tombstone when a deletion is undone', async () => {
 
 it("has another phone's dose once it is current after a return to the foreground", async () => {
   const phone = await startPhone();
-  const waitUntilCurrent = () =>
-    waitForState(phone.client.sessionStore, (state) => state.isCacheCurrent);
-  await waitUntilCurrent();
   await writeDocuments('intakes', [intake]);
 
   phone.services.network.setOnline(true);
-  await waitUntilCurrent();
+  await waitForListeners(phone);
 
   expect(phone.client.patientSource.store.getState().intakes).toHaveLength(1);
 });
