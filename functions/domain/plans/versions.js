@@ -45,7 +45,6 @@ function clampRange({ plan, startAt, endAt }, minAt, maxAt) {
 function getEffectiveStartAt(plan, olderRanges) {
   const day = getDayRange(getLocalDate(plan.validFrom, plan.timeZone), plan.timeZone);
   const earlierDoses = olderRanges
-    .filter((range) => range.endAt > day.startAt)
     .filter((range) => range.plan.timeZone === plan.timeZone && !hasSameTimes(range.plan, plan))
     .flatMap((range) => expandSchedule(clampRange(range, day.startAt, plan.validFrom)));
   return earlierDoses.length > 0 ? day.endAt : plan.validFrom;
@@ -73,11 +72,13 @@ export function getVersionRanges({ versions, startAt, endAt }) {
   const oldestIndex = versions.findIndex((plan) => plan.validFrom < startAt - 2 * DAY_MS);
   const recentVersions = versions.slice(0, oldestIndex === -1 ? versions.length : oldestIndex + 1);
 
-  const ranges = [];
+  let ranges = [];
   for (const plan of recentVersions.reverse()) {
     const planStartAt = ranges.length > 0 ? getEffectiveStartAt(plan, ranges) : plan.validFrom;
-    for (const range of ranges) range.endAt = Math.min(range.endAt, planStartAt);
-    ranges.push({ plan, startAt: planStartAt, endAt: getVersionEndAt(plan, stopTimes) });
+    ranges = [
+      ...ranges.map((range) => clampRange(range, -Infinity, planStartAt)),
+      { plan, startAt: planStartAt, endAt: getVersionEndAt(plan, stopTimes) },
+    ];
   }
   return ranges.map((range) => clampRange(range, startAt, endAt));
 }
