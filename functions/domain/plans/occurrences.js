@@ -39,10 +39,15 @@ export function findPreviousOccurrence({ plans, at }) {
   return null;
 }
 
+/** Returns the first occurrence of a series after the instant `at`, or null. */
+export function findNextSeriesOccurrence({ plans, seriesId, at }) {
+  const seriesPlans = plans.filter((plan) => plan.seriesId === seriesId);
+  return findNextOccurrence({ plans: seriesPlans, at: at + 1 });
+}
+
 /** True once a later occurrence of the same series has fallen due. */
-export function isSuperseded({ plans, occurrence, now }) {
-  const seriesPlans = plans.filter((plan) => plan.seriesId === occurrence.seriesId);
-  const nextOccurrence = findNextOccurrence({ plans: seriesPlans, at: occurrence.at + 1 });
+export function isSuperseded({ plans, occurrence: { seriesId, at }, now }) {
+  const nextOccurrence = findNextSeriesOccurrence({ plans, seriesId, at });
   return nextOccurrence !== null && nextOccurrence.at <= now;
 }
 

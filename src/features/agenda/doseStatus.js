@@ -1,4 +1,4 @@
-import { DAY_MS, groupBy, MAX_EARLY_MS } from '@dosewave/domain';
+import { getEvenIntervalMs, groupBy, MAX_EARLY_MS } from '@dosewave/domain';
 
 /** How each status of an agenda dose is named and drawn. */
 export const DOSE_STATUSES = {
@@ -30,7 +30,7 @@ export const isLate = (dose, now) => now > dose.missedAt;
  * from its planned time, if it is less than half of the plan's even interval before `dose`.
  */
 export function findRecentExtraIntake({ catalog, intakes, dose }) {
-  const startAt = dose.at - DAY_MS / dose.plan.timesOfDay.length / 2;
+  const startAt = dose.at - getEvenIntervalMs(dose.plan) / 2;
   const getGroupId = (drugId) => catalog.getDrug(drugId)?.groupId ?? drugId;
   return intakes.findLast(
     ({ drugId, status, at, plannedAt }) =>

@@ -1,4 +1,4 @@
-import { findNextOccurrence, formatDuration } from '@dosewave/domain';
+import { findNextSeriesOccurrence, formatDuration } from '@dosewave/domain';
 import { Banner, Button, ButtonRow } from '../../../components/ui/index.js';
 import { useDoseActions } from '../../../hooks/useDoseActions.js';
 import { usePatient } from '../../../hooks/usePatient.js';
@@ -9,8 +9,11 @@ import { MissedDoseAdvice } from './MissedDoseAdvice.js';
 
 /** Returns the first instant at which a plan of `doses` has another dose, or Infinity. */
 function getNextDoseAt(plans, doses) {
-  const seriesPlans = plans.filter((plan) => doses.some((dose) => dose.seriesId === plan.seriesId));
-  return findNextOccurrence({ plans: seriesPlans, at: doses[0].at + 1 })?.at ?? Infinity;
+  return Math.min(
+    ...doses.map(
+      ({ seriesId, at }) => findNextSeriesOccurrence({ plans, seriesId, at })?.at ?? Infinity,
+    ),
+  );
 }
 
 /** The ways to answer the open `doses` of one slot. `onAnswer(action)` closes the sheet and runs it. */
@@ -24,8 +27,8 @@ export function DoseAnswers({ doses, now, onAnswer }) {
     <Button label={label} variant={variant} onPress={() => onAnswer(action)} />
   );
   const takeNow = () => takeDoses(doses);
-  const skip = () => skipDoses(doses);
-  const skipButton = renderButton('Skip', skip);
+  const skipSlot = () => skipDoses(doses);
+  const skipButton = renderButton('Skip', skipSlot);
   const checks = <DoseChecks doses={doses} now={now} />;
 
   if (isEarly(doses[0], now)) {
@@ -79,7 +82,7 @@ export function DoseAnswers({ doses, now, onAnswer }) {
         )}
         <ButtonRow>
           {canTakeNow && renderButton('Take now', takeNow)}
-          {canTakeNow ? skipButton : renderButton(`I did not take ${pronoun}`, skip)}
+          {canTakeNow ? skipButton : renderButton(`I did not take ${pronoun}`, skipSlot)}
         </ButtonRow>
       </>
     );

@@ -24,7 +24,7 @@ import { useRepeatWarning } from '../useRepeatWarning.js';
  * An answered dose keeps its row, and its slot stays for a minute, so that the second tap of a
  * double tap cannot reach another dose's button.
  */
-function isShown(dose, now) {
+function keepsSlotVisible(dose, now) {
   const isJustTaken = dose.status === 'taken' && now - dose.intake.at < MINUTE_MS;
   return isAwaitingAnswer(dose, now) || (isJustTaken && !isLate(dose, now));
 }
@@ -125,7 +125,7 @@ function DueSlot({ doses, now }) {
 export function DueDoses() {
   const now = useNow();
   return groupBySlot(useAgendaDoses({ startAt: now - DAY_MS, endAt: now + 1, now }))
-    .filter((doses) => doses.some((dose) => isShown(dose, now)))
+    .filter((doses) => doses.some((dose) => keepsSlotVisible(dose, now)))
     .map((doses) => <DueSlot key={doses[0].at} doses={doses} now={now} />);
 }
 

@@ -9,7 +9,7 @@ import { AlertSheet } from './AlertSheet.js';
 
 const MAX_ROW_COUNT = 3;
 
-/** Doses that were missed together share a row, or one forgotten evening would fill the card. */
+/** Missed alerts with one `plannedAt` share a row, or one slot could take all `MAX_ROW_COUNT` rows. */
 function groupAlertsByRow(alerts) {
   return [
     ...groupBy(alerts, ({ id, kind, plannedAt }) => (kind === 'missed' ? plannedAt : id)).values(),

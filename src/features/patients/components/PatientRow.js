@@ -1,4 +1,4 @@
-import { MAX_OPEN_ALERT_COUNT } from '@dosewave/domain';
+import { formatCount, MAX_OPEN_ALERT_COUNT } from '@dosewave/domain';
 import {
   Avatar,
   Badge,
@@ -23,9 +23,7 @@ export function PatientRow({ summary, now, onPress }) {
   const alertLabel = worstAlert
     ? `Open alerts: ${countText}. ${SEVERITY_LABELS[worstAlert.severity]}: ${alertText}`
     : 'No alerts';
-  const proposalText =
-    proposalCount > 0 &&
-    `${proposalCount} ${proposalCount === 1 ? 'proposal' : 'proposals'} waiting`;
+  const proposalText = proposalCount > 0 && `${formatCount(proposalCount, 'proposal')} waiting`;
 
   return (
     <ListRow

@@ -1,5 +1,5 @@
 import {
-  findNextOccurrence,
+  findNextSeriesOccurrence,
   formatDrugDose,
   formatDuration,
   formatTimeZone,
@@ -28,9 +28,10 @@ import { moveToTimeZone } from '../plans.api.js';
 /** Returns how much later `firstLocalDose` is than the dose that home time would give next. */
 function getDelayMs({ plan, firstLocalDose, gapMs, plans }) {
   if (gapMs === null) return 0;
-  const homeDose = findNextOccurrence({
-    plans: plans.filter(({ seriesId }) => seriesId === plan.seriesId),
-    at: firstLocalDose.at - gapMs + 1,
+  const homeDose = findNextSeriesOccurrence({
+    plans,
+    seriesId: plan.seriesId,
+    at: firstLocalDose.at - gapMs,
   });
   return homeDose ? firstLocalDose.at - homeDose.at : 0;
 }
