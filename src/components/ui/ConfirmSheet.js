@@ -3,7 +3,10 @@ import { Button } from './Button.js';
 import { FieldError } from './Field.js';
 import { Text } from './Text.js';
 
-/** Asks one question. `children` follow `message`, and `error` appears beside the buttons. */
+/**
+ * Asks one question. `children` follow `message`, and `error` appears beside the buttons.
+ * `isCancelPrimary` fills the cancel button instead, for a confirmation that could cause harm.
+ */
 export function ConfirmSheet({
   title,
   message,
@@ -11,22 +14,28 @@ export function ConfirmSheet({
   cancelLabel = 'Cancel',
   isVisible,
   isDestructive,
+  isCancelPrimary,
   isLoading,
   error,
   onConfirm,
   onCancel,
   children,
 }) {
+  const filledVariant = isDestructive ? 'danger' : 'primary';
   const buttons = (
     <>
       <FieldError message={error} />
       <Button
         label={confirmLabel}
-        variant={isDestructive ? 'danger' : 'primary'}
+        variant={isCancelPrimary ? 'dangerText' : filledVariant}
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button label={cancelLabel} variant="text" onPress={onCancel} />
+      <Button
+        label={cancelLabel}
+        variant={isCancelPrimary ? 'primary' : 'text'}
+        onPress={onCancel}
+      />
     </>
   );
   return (

@@ -1,14 +1,7 @@
 import { formatDose, formatDrugDose, formatSchedule } from '@dosewave/domain';
 import { formatUnitsHint } from '../../../components/dose/index.js';
 import { UnsyncedDosesNotice } from '../../../components/patient/UnsyncedDosesNotice.js';
-import {
-  Banner,
-  BottomSheet,
-  Button,
-  Column,
-  FieldError,
-  Text,
-} from '../../../components/ui/index.js';
+import { Banner, Column, ConfirmSheet, Text } from '../../../components/ui/index.js';
 import { ExpiryBanner, VerdictCard } from '../../../components/verdict/index.js';
 import { useCatalog } from '../../../hooks/useCatalog.js';
 import { useTimeFormat } from '../../../hooks/useTimeFormat.js';
@@ -21,26 +14,17 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
   const { uses24HourClock, formatDayAtTime } = useTimeFormat();
   const { verdict, findings, nextDose } = preview;
   const isDanger = verdict === 'danger';
-  const saveProps = { isLoading: save.isRunning, onPress: () => save.run(steps) };
-
-  // "Change it" is last, where the second tap of a double tap on "Review plan" lands.
-  const footer = (
-    <>
-      <FieldError message={save.error && STORAGE_ERROR_MESSAGE} />
-      {isDanger ? (
-        <Button variant="dangerText" label="I understand, save anyway" {...saveProps} />
-      ) : (
-        <Button label="Save plan" {...saveProps} />
-      )}
-      <Button variant={isDanger ? 'primary' : 'text'} label="Change it" onPress={onCancel} />
-    </>
-  );
 
   return (
-    <BottomSheet
+    <ConfirmSheet
       title={isDanger ? 'This plan could be harmful' : 'Check your plan'}
-      footer={footer}
-      onClose={onCancel}
+      confirmLabel={isDanger ? 'I understand, save anyway' : 'Save plan'}
+      cancelLabel="Change it"
+      isCancelPrimary={isDanger}
+      isLoading={save.isRunning}
+      error={save.error && STORAGE_ERROR_MESSAGE}
+      onConfirm={() => save.run(steps)}
+      onCancel={onCancel}
     >
       {isDanger && <VerdictCard verdict={verdict} findings={findings} />}
       {steps.map((step) => (
@@ -71,6 +55,6 @@ export function SavePlanSheet({ steps, preview, todayDate, save, onCancel }) {
       <ExpiryBanner />
       {!isDanger && <VerdictCard verdict={verdict} findings={findings} />}
       {verdict !== null && <UnsyncedDosesNotice />}
-    </BottomSheet>
+    </ConfirmSheet>
   );
 }
