@@ -82,3 +82,10 @@ export function getVolumeLPerKg(figure, weightKg) {
 export function getFoldDifference(first, second) {
   return Math.max(first / second, second / first);
 }
+
+/** Returns the fold difference between each of at least two values and the median of the others. */
+export function listLeaveOneOutErrors(values) {
+  return values.map((value, index) =>
+    getFoldDifference(value, getMedian(values.toSpliced(index, 1))),
+  );
+}

@@ -1,5 +1,10 @@
 import { estimateVolumes } from '../build/estimateVolumes.js';
-import { getFoldDifference, getGeometricMean, getMedian } from '../build/figures.js';
+import {
+  getFoldDifference,
+  getGeometricMean,
+  getMedian,
+  listLeaveOneOutErrors,
+} from '../build/figures.js';
 import { fitCurves } from '../build/fitCurves.js';
 
 function summarizeFoldErrors(foldErrors) {
@@ -21,14 +26,11 @@ export function crossValidateVolumes(ingredientFiles, estimateName) {
     .filter((file) => file.kinetics)
     .flatMap((file) => fitCurves(file).find(isComparable) ?? [])
     .map(({ volumes }) => volumes.peak / volumes[estimateName]);
-  const foldErrors = ratios.map((ratio, index) =>
-    getFoldDifference(ratio, getMedian(ratios.toSpliced(index, 1))),
-  );
-  return { factor: getMedian(ratios), ...summarizeFoldErrors(foldErrors) };
+  return { factor: getMedian(ratios), ...summarizeFoldErrors(listLeaveOneOutErrors(ratios)) };
 }
 
 /** Returns the fold error of each printed peak of `model`, predicted without its own study. */
-function listHiddenPeakErrors(file, model) {
+function listHeldOutPeakErrors(file, model) {
   const studies = model.studies?.filter((study) => study.peak) ?? [];
   if (studies.length < 2) return [];
   return studies.map((study, index) => {
@@ -46,7 +48,7 @@ export function crossValidatePeaks(ingredientFiles) {
     .map((file) =>
       (file.kinetics?.models ?? [])
         .filter(({ release }) => release !== 'extended')
-        .flatMap((model) => listHiddenPeakErrors(file, model)),
+        .flatMap((model) => listHeldOutPeakErrors(file, model)),
     )
     .filter((studyErrors) => studyErrors.length > 0)
     .map(getGeometricMean);

@@ -1,5 +1,10 @@
 import { groupBy } from '@dosewave/domain';
-import { getFoldDifference, getGeometricMean, getMedian } from '../build/figures.js';
+import {
+  getFoldDifference,
+  getGeometricMean,
+  getMedian,
+  listLeaveOneOutErrors,
+} from '../build/figures.js';
 import { getPeakLevelMg, REFERENCE_WEIGHT_KG } from '../build/oneCompartment.js';
 import { readCsv } from './readCsv.js';
 
@@ -28,10 +33,7 @@ function listStudyRatios(model, profiles) {
 
 /** Returns the mean fold difference between one study and the median of the others, or null. */
 function getStudyDisagreement(ratios) {
-  if (ratios.length < 2) return null;
-  return getGeometricMean(
-    ratios.map((ratio, index) => getFoldDifference(ratio, getMedian(ratios.toSpliced(index, 1)))),
-  );
+  return ratios.length < 2 ? null : getGeometricMean(listLeaveOneOutErrors(ratios));
 }
 
 /** The observed curves are of the parent drug, in a form without extended release. */
