@@ -1,4 +1,5 @@
-import { Fragment, useState } from 'react';
+import isEqual from 'fast-deep-equal';
+import { Fragment, memo, useState } from 'react';
 import { usePatientSource } from '../../contexts/PatientSourceContext.js';
 import { useTheme } from '../../contexts/ThemeContext.js';
 import { useCatalog } from '../../hooks/useCatalog.js';
@@ -47,8 +48,11 @@ export function VerdictCard({ verdict, findings, isTaken, children }) {
   );
 }
 
-/** One finding: severity, numbers, advice and sources. Only a note starts collapsed. */
-function FindingDetail({ description, isPrimary }) {
+/**
+ * One finding: severity, numbers, advice and sources. Only a note starts collapsed. Its props are
+ * compared by value, because each simulation replaces every `description`.
+ */
+const FindingDetail = memo(function FindingDetail({ description, isPrimary }) {
   const [isNoteExpanded, setIsNoteExpanded] = useState(false);
   const { severity, title, message, advice, sources } = description;
   const headline = `${SEVERITY_LABELS[severity]}: ${title}`;
@@ -80,7 +84,7 @@ function FindingDetail({ description, isPrimary }) {
       )}
     </Column>
   );
-}
+}, isEqual);
 
 /** `text` addresses the patient, so a professional sees it labelled and de-emphasized. */
 function Advice({ text }) {

@@ -6,6 +6,7 @@ import { renderPatientApp } from '../../../../test/support/renderApp.js';
 import { resumeAppAt } from '../../../../test/support/resumeApp.js';
 import { enterText, pickDrug, pressButton } from '../../../../test/support/screenActions.js';
 import { setOnline } from '../../../../test/support/setOnline.js';
+import * as sourceLinks from '../../../components/verdict/SourceLinks.js';
 import * as drugText from '../../drugs/drugText.js';
 
 function renderSimulation({ drugId = 'drug-a-400mg-tablet', ...records } = {}) {
@@ -43,6 +44,16 @@ describe('dose entry', () => {
     formatProduct.mockClear();
     await enterText('Dose', '800');
     expect(formatProduct).not.toHaveBeenCalled();
+  });
+
+  it('does not re-render a finding that a dose change leaves unchanged', async () => {
+    const renderSources = jest.spyOn(sourceLinks, 'CollapsibleSourceLinks');
+    await renderSimulation({ profiles: [buildProfile({ allergyIds: ['drug-a'] })] });
+    expect(renderSources).toHaveBeenCalled();
+
+    renderSources.mockClear();
+    await enterText('Dose', '200');
+    expect(renderSources).not.toHaveBeenCalled();
   });
 
   it('resets the amount when the drug changes', async () => {
